@@ -1,0 +1,4 @@
+// SKELETON
+export function createNativeEntitlementService(_ports: object) {
+  return {};
+}

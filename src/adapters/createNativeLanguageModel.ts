@@ -1,0 +1,4 @@
+// SKELETON
+export function createNativeLanguageModel(_ports: object): never {
+  throw new Error();
+}

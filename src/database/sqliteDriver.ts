@@ -1,0 +1,27 @@
+import { type Database, Q } from '@nozbe/watermelondb';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import type { DatabaseDriver } from '../ports/DatabaseDriver';
+import { settingsTable } from './settings';
+
+/** SQLite on a phone, and through better-sqlite3 in Node. */
+export const sqliteDriver: DatabaseDriver = {
+  async openAdapter({ absolutePath, schema, migrations }) {
+    // The JSI mode needs manual linking on Android and lacks 16 KB page alignment in 0.28.0.
+    const adapter = new SQLiteAdapter({ dbName: absolutePath, schema, migrations, jsi: false });
+    await adapter.initializingPromise;
+    return adapter;
+  },
+
+  // Zeroes the bytes of every replaced or deleted row. The setting lasts for the connection.
+  configureConnection: database => runPragma(database, 'secure_delete = on'),
+
+  purgeDeletedRows: database => runPragma(database, 'wal_checkpoint(truncate)'),
+};
+
+/** These pragmas return a row, which Android allows only in a query. The table is irrelevant. */
+async function runPragma(database: Database, pragma: string): Promise<void> {
+  await database
+    .get(settingsTable.name)
+    .query(Q.unsafeSqlQuery(`pragma ${pragma}`))
+    .unsafeFetchRaw();
+}
