@@ -1,0 +1,75 @@
+import { type ReactNode, Suspense, useCallback, useMemo, useRef } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { BackActionContext } from '../ui/Header';
+import { LoadingIndicator } from '../ui/Progress';
+import { useColors } from '../ui/theme';
+import { useBackPress } from '../ui/useBackPress';
+import type { StackAction, StackEntry } from './reduceStack';
+import type { Route } from './routes';
+import {
+  createNavigation,
+  FocusContext,
+  type LeaveGuard,
+  LeaveGuardContext,
+  NavigationContext,
+  useIsFocused,
+} from './useNavigation';
+import { useSlideTransition } from './useSlideTransition';
+
+interface StackCardProps {
+  entry: StackEntry;
+  isTopmost: boolean;
+  dispatch: (action: StackAction) => void;
+  renderRoute: (route: Route) => ReactNode;
+}
+
+/** One screen of the stack, with its navigation and its three ways back. */
+export function StackCard({ entry, isTopmost, dispatch, renderRoute }: StackCardProps) {
+  const colors = useColors();
+  const { width } = useWindowDimensions();
+  const isFocused = useIsFocused() && isTopmost;
+  const navigation = useMemo(() => createNavigation(entry.key, dispatch), [entry.key, dispatch]);
+  const content = useMemo(() => renderRoute(entry.route), [renderRoute, entry.route]);
+
+  const leaveGuardRef = useRef<LeaveGuard | null>(null);
+  const setLeaveGuard = useCallback((guard: LeaveGuard | null) => {
+    leaveGuardRef.current = guard;
+  }, []);
+  const canClose = useCallback(async () => (await leaveGuardRef.current?.()) ?? true, []);
+  const { translateX, requestClose, edgeSwipeHandlers } = useSlideTransition({
+    width,
+    canClose,
+    onClosed: navigation.goBack,
+  });
+  useBackPress(requestClose, isFocused);
+
+  return (
+    <Animated.View
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={requestClose}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.background, transform: [{ translateX }] },
+      ]}
+    >
+      <NavigationContext value={navigation}>
+        <FocusContext value={isFocused}>
+          <LeaveGuardContext value={setLeaveGuard}>
+            <BackActionContext value={requestClose}>
+              <ErrorBoundary>
+                <Suspense fallback={<LoadingIndicator />}>{content}</Suspense>
+              </ErrorBoundary>
+            </BackActionContext>
+          </LeaveGuardContext>
+        </FocusContext>
+      </NavigationContext>
+      {edgeSwipeHandlers && <View {...edgeSwipeHandlers} style={styles.swipeEdge} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Lies inside the screen margin and below the header, so that it covers no control.
+  swipeEdge: { position: 'absolute', top: 56, bottom: 0, left: 0, width: 18 },
+});

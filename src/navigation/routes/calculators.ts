@@ -1,0 +1,5 @@
+export type CalculatorsRoute = {
+  name: 'legalCalculator';
+  calculatorId: string;
+  initialValues?: Record<string, unknown>;
+};

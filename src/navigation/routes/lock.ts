@@ -1,0 +1,1 @@
+export type LockRoute = { name: 'lockSettings' };

@@ -1,0 +1,1 @@
+export type NotebookRoute = { name: 'notebook' } | { name: 'note'; documentId: string };

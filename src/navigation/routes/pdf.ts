@@ -1,0 +1,1 @@
+export type PdfRoute = { name: 'pdfTools' } | { name: 'pdfEditor'; documentId: string };

@@ -1,0 +1,4 @@
+export type PresentationRoute =
+  /** With sourceDocumentId, offers to draft slides from that document. */
+  | { name: 'presentations'; sourceDocumentId?: string }
+  | { name: 'presentation'; documentId: string };

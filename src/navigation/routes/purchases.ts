@@ -1,0 +1,1 @@
+export type PurchasesRoute = { name: 'paywall' } | { name: 'subscription' };

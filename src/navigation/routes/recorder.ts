@@ -1,0 +1,1 @@
+export type RecorderRoute = { name: 'recorder' } | { name: 'recording'; documentId: string };

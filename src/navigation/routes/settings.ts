@@ -1,0 +1,1 @@
+export type SettingsRoute = { name: 'senderProfile' };

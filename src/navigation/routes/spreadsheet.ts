@@ -1,0 +1,2 @@
+export type SpreadsheetRoute =
+  { name: 'spreadsheets' } | { name: 'spreadsheet'; documentId: string };

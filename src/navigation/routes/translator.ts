@@ -1,0 +1,1 @@
+export type TranslatorRoute = { name: 'translator'; documentId?: string };
