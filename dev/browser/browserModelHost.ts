@@ -1,0 +1,5 @@
+// SKELETON
+export const browserFileDownloader = {};
+export async function fetchModelConfig() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createBrowserScanningPorts(_ports: object) {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createBrowserVoicePorts(_ports: object) {
+  return {};
+}

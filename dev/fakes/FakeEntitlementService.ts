@@ -1,0 +1,4 @@
+// SKELETON
+export class FakeEntitlementService {
+  constructor(_ports: object) {}
+}

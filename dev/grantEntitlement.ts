@@ -1,0 +1,2 @@
+// SKELETON
+export async function grantEntitlement(_services: object) {}

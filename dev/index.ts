@@ -1,0 +1,16 @@
+import 'expo';
+import { createNativePorts } from '../src/adapters/createNativePorts';
+import { registerApp } from '../src/app/registerApp';
+import { FakeEntitlementService } from './fakes/FakeEntitlementService';
+import { FakeWeatherSource } from './fakes/FakeWeatherSource';
+
+// The entry of debug builds on a phone, which need neither store products nor a backend.
+const nativePorts = createNativePorts();
+
+registerApp({
+  ports: {
+    ...nativePorts,
+    entitlementService: new FakeEntitlementService(nativePorts),
+    weatherSource: new FakeWeatherSource(),
+  },
+});

@@ -1,0 +1,2 @@
+// SKELETON
+export async function installModel(_services: object) {}

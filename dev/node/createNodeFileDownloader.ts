@@ -1,0 +1,4 @@
+// SKELETON
+export function createNodeFileDownloader(_fileSystem: object) {
+  return {};
+}

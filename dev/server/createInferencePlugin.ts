@@ -1,0 +1,4 @@
+// SKELETON
+export function createInferencePlugin() {
+  return { name: 'inference' };
+}

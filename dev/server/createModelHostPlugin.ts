@@ -1,0 +1,4 @@
+// SKELETON
+export function createModelHostPlugin() {
+  return { name: 'model-host' };
+}

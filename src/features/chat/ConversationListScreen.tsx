@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../ui/Screen';
+
+export function ConversationListScreen(_props: { notice: React.ReactNode }) {
+  return <Screen title="ConversationListScreen" />;
+}

@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../ui/Screen';
+
+export function NearestDeadline() {
+  return null;
+}

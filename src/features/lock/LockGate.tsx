@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../ui/Screen';
+
+export function LockGate({ children }: { children: React.ReactNode }) {
+  return children;
+}

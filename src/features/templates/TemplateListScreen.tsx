@@ -1,0 +1,6 @@
+// SKELETON
+import { Screen } from '../../ui/Screen';
+
+export function TemplateListScreen() {
+  return <Screen title="TemplateListScreen" />;
+}

@@ -1,0 +1,5 @@
+// SKELETON
+export interface LawLibrary {}
+export function createLawLibrary(_dependencies: object): LawLibrary {
+  return {};
+}

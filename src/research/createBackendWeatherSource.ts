@@ -1,0 +1,4 @@
+// SKELETON
+export function createBackendWeatherSource(_ports: object) {
+  return {};
+}

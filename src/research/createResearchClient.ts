@@ -1,0 +1,5 @@
+// SKELETON
+export interface ResearchClient {}
+export function createResearchClient(_dependencies: object): ResearchClient {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createTestScanningPorts(_ports: object) {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createTestVoicePorts(_ports: object) {
+  return {};
+}
