@@ -1,5 +1,7 @@
 import type { CalculatorRoute } from '../../navigation/routes/calculator';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const calculatorScreens: ScreenRegistry<CalculatorRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const calculatorScreens = {} as ScreenRegistry<CalculatorRoute>;
+export const calculatorScreens: ScreenRegistry<CalculatorRoute> = {
+  calculator: createLazyScreen(() => import('./CalculatorScreen'), 'CalculatorScreen'),
+  calculatorHistory: createLazyScreen(() => import('./HistoryScreen'), 'HistoryScreen'),
+};

@@ -1,1 +1,2 @@
-export type CalculatorRoute = { name: 'calculator' };
+export type CalculatorRoute =
+  { name: 'calculator' } | { name: 'calculatorHistory'; onSelectResult: (result: string) => void };
