@@ -1,5 +1,7 @@
 import type { PurchasesRoute } from '../../navigation/routes/purchases';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const purchasesScreens: ScreenRegistry<PurchasesRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const purchasesScreens = {} as ScreenRegistry<PurchasesRoute>;
+export const purchasesScreens: ScreenRegistry<PurchasesRoute> = {
+  paywall: createLazyScreen(() => import('./PaywallScreen'), 'PaywallScreen'),
+  subscription: createLazyScreen(() => import('./SubscriptionScreen'), 'SubscriptionScreen'),
+};
