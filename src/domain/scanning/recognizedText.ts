@@ -1,0 +1,25 @@
+import type { NormalizedRectangle } from './geometry';
+
+/** `latin` is German, French, Italian and English; `cyrillic` is Russian. */
+export const RECOGNITION_SCRIPTS = ['latin', 'serbianLatin', 'cyrillic'] as const;
+
+export type RecognitionScript = (typeof RECOGNITION_SCRIPTS)[number];
+
+/** The names of the bundled traineddata files, in Tesseract's syntax. */
+export const TESSERACT_LANGUAGES: Record<RecognitionScript, string> = {
+  latin: 'deu+fra+ita+eng',
+  serbianLatin: 'srp_latn',
+  cyrillic: 'rus+eng',
+};
+
+export interface RecognizedWord {
+  text: string;
+  box: NormalizedRectangle;
+}
+
+/** The words of one line in reading order. */
+export type RecognizedLine = RecognizedWord[];
+
+export function joinLines(lines: readonly RecognizedLine[]): string {
+  return lines.map(words => words.map(word => word.text).join(' ')).join('\n');
+}
