@@ -23,7 +23,10 @@ export function FormScreen({ children, ...screenProps }: ScreenProps) {
 
   const scrollToFirstError = useEffectEvent(async () => {
     const content = contentRef.current;
-    const invalidAnchors = [...anchors].filter(([name]) => getIn(errors, name) !== undefined);
+    // Errors are nested like the values, or keyed by the whole path.
+    const invalidAnchors = [...anchors].filter(
+      ([name]) => name in errors || getIn(errors, name) !== undefined,
+    );
     if (!content || invalidAnchors.length === 0) return;
     const offsets = await Promise.all(
       invalidAnchors.map(([, anchor]) => measureOffset(anchor, content)),

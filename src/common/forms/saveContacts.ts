@@ -1,0 +1,30 @@
+import { getSenderProfile, saveRecipient, saveSenderProfile } from '../../database/contacts';
+import type { UnknownValues } from '../../domain/forms/condition';
+import type { Fields } from '../../domain/forms/FormDefinition';
+import { readParty, readText } from '../../domain/forms/formInputs';
+import { parseTypedInput } from '../../domain/forms/parseTypedInput';
+import { EMPTY_PARTY } from '../../domain/party';
+import type { Services } from '../../services/Services';
+
+/** Remembers the recipients in values and fills gaps in the sender profile, overwriting nothing. */
+export async function saveContacts(
+  services: Services,
+  fields: Fields,
+  values: UnknownValues,
+): Promise<void> {
+  const storedProfile = await getSenderProfile(services.database);
+  let profile = storedProfile;
+  for (const [key, field] of Object.entries(fields)) {
+    const value = values[key];
+    if (value === undefined) continue;
+    if (field.kind === 'party') {
+      if (field.role === 'recipient') await saveRecipient(services, readParty(value));
+      else if (profile.name === '') profile = { ...profile, ...readParty(value) };
+    } else if ('profileKey' in field && field.profileKey && !(field.profileKey in EMPTY_PARTY)) {
+      const isValid = 'value' in parseTypedInput(field, readText(value));
+      if (isValid && profile[field.profileKey] === '')
+        profile = { ...profile, [field.profileKey]: value };
+    }
+  }
+  if (profile !== storedProfile) await saveSenderProfile(services.database, profile);
+}

@@ -1,0 +1,99 @@
+// The package's root resolves to another build on Node, and tests must run the phone's build.
+import pdfMake from 'pdfmake/build/pdfmake';
+import type { Content, TVirtualFileSystem } from 'pdfmake/interfaces';
+import type { DocumentModel } from '../../domain/document/DocumentModel';
+import { FONT_SIZE_PT, NOTE_COLOR, PAGE_MM } from '../../domain/document/pageLayout';
+import { createPdfContent, toPoints } from './createPdfContent';
+import { loadFontBytes } from './loadFontBytes';
+
+/** The name under which drawArea finds the font; the bold face has the suffix "-Bold". */
+export const PDF_FONT_NAME = 'Liberation Sans';
+
+const FONT_FILES = {
+  normal: 'regular',
+  bold: 'bold',
+  italics: 'italic',
+  bolditalics: 'boldItalic',
+} as const;
+
+/** A full-width area at the foot of the last page, such as the payment part of a QR bill. */
+export interface BottomArea {
+  /** The text leaves this height free; if it cannot, the area gets a page of its own. */
+  heightMm: number;
+  /** topPt is the area's distance from the top of the current page of pdf. */
+  drawArea: (pdf: PDFKit.PDFDocument, topPt: number) => void;
+}
+
+let pdfMakeSetup: Promise<void> | undefined;
+
+export async function renderPdf(
+  model: DocumentModel,
+  bottomArea?: BottomArea,
+): Promise<Uint8Array> {
+  await (pdfMakeSetup ??= setUpPdfMake());
+  const { marginLeft, marginTop, marginRight, marginBottom } = PAGE_MM;
+  const content = createPdfContent(model.blocks);
+  if (bottomArea) content.push(createSpacer(bottomArea.heightMm - marginBottom));
+  const output = pdfMake.createPdf({
+    info: { title: model.title },
+    language: model.language,
+    pageSize: 'A4',
+    pageMargins: [
+      toPoints(marginLeft),
+      toPoints(marginTop),
+      toPoints(marginRight),
+      toPoints(marginBottom),
+    ],
+    defaultStyle: { font: PDF_FONT_NAME, fontSize: FONT_SIZE_PT.body, lineHeight: 1.2 },
+    header: (pageNumber, pageCount) => createHeader(model, pageNumber, pageCount),
+    content,
+  });
+  if (bottomArea) await drawBottomArea(await output.getStream(), bottomArea);
+  return new Uint8Array(await output.getBuffer());
+}
+
+async function setUpPdfMake(): Promise<void> {
+  for (const face of Object.values(FONT_FILES)) {
+    // pdfmake accepts bytes as data, but @types/pdfmake 0.3.3 declares only strings.
+    const files = { [face]: { data: await loadFontBytes(face) } };
+    pdfMake.addVirtualFileSystem(files as unknown as TVirtualFileSystem);
+  }
+  pdfMake.setFonts({ [PDF_FONT_NAME]: FONT_FILES });
+  pdfMake.setUrlAccessPolicy(() => false);
+  pdfMake.setLocalAccessPolicy(() => false);
+}
+
+/** The page number is at the top, because a bottom area may cover the foot of the page. */
+function createHeader(model: DocumentModel, pageNumber: number, pageCount: number): Content {
+  return {
+    columns: [
+      { text: model.pageHeader ?? '', bold: true },
+      {
+        text: pageCount > 1 ? `${pageNumber} / ${pageCount}` : '',
+        width: 'auto',
+        fontSize: FONT_SIZE_PT.note,
+        color: NOTE_COLOR,
+      },
+    ],
+    margin: [
+      toPoints(PAGE_MM.marginLeft),
+      toPoints(PAGE_MM.marginTop / 2),
+      toPoints(PAGE_MM.marginRight),
+      0,
+    ],
+  };
+}
+
+function createSpacer(heightMm: number): Content {
+  const line = { x1: 0, y1: 0, x2: 0, y2: toPoints(heightMm) };
+  return { canvas: [{ type: 'line', ...line, lineColor: 'white' }] };
+}
+
+async function drawBottomArea(pdf: PDFKit.PDFDocument, area: BottomArea): Promise<void> {
+  pdf.registerFont(PDF_FONT_NAME, await loadFontBytes('regular'));
+  pdf.registerFont(`${PDF_FONT_NAME}-Bold`, await loadFontBytes('bold'));
+  // swissqrbill infers the free space from the cursor, which pdfmake leaves at its last text.
+  pdf.x = 0;
+  pdf.y = 0;
+  area.drawArea(pdf, pdf.page.height - toPoints(area.heightMm));
+}
