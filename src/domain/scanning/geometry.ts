@@ -59,3 +59,12 @@ export function normalizeRectangle(rectangle: Rectangle, size: Size): Normalized
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
+
+/** Returns the smallest rectangle that contains both. */
+export function uniteRectangles(first: Rectangle, second: Rectangle): Rectangle {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  const width = Math.max(first.x + first.width, second.x + second.width) - x;
+  const height = Math.max(first.y + first.height, second.y + second.height) - y;
+  return { x, y, width, height };
+}
