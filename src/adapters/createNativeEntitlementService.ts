@@ -116,6 +116,7 @@ function toStorePurchase(
 ): StorePurchase | null {
   if (purchase.purchaseState !== 'purchased' || !purchase.purchaseToken) return null;
   return {
+    productId: purchase.productId,
     proof: purchase.purchaseToken,
     purchasedAt: purchase.transactionDate,
     isFinished,

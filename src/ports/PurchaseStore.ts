@@ -1,10 +1,8 @@
-import type { StoreName } from '../domain/entitlement/validationContract';
+import type { Receipt, StoreName } from '../domain/entitlement/validationContract';
 import type { Offer, StoreFailure } from './EntitlementService';
 
 /** A paid purchase. */
-export interface StorePurchase {
-  /** The signed transaction on the App Store, the purchase token on Google Play. */
-  proof: string;
+export interface StorePurchase extends Receipt {
   /** Epoch milliseconds. */
   purchasedAt: number;
   isFinished: boolean;

@@ -1,7 +1,7 @@
 import { canPurchase } from '../domain/entitlement/entitlement';
 import {
   ENTITLEMENT_PATH,
-  MAX_PROOF_COUNTS,
+  MAX_RECEIPT_COUNTS,
   type StoreName,
   type ValidationRequest,
   type ValidationResponse,
@@ -114,13 +114,13 @@ async function requestValidation(
   store: StoreName,
   purchases: StorePurchase[],
 ): Promise<ValidationResponse> {
-  const proofs = [...purchases]
+  const receipts = [...purchases]
     .sort((first, second) => second.purchasedAt - first.purchasedAt)
-    .slice(0, MAX_PROOF_COUNTS[store])
-    .map(({ proof }) => proof);
+    .slice(0, MAX_RECEIPT_COUNTS[store])
+    .map(({ productId, proof }) => ({ productId, proof }));
   const { status, body } = await postToBackend(ports, {
     path: ENTITLEMENT_PATH,
-    payload: { store, proofs } satisfies ValidationRequest,
+    payload: { store, receipts } satisfies ValidationRequest,
     timeoutMs: TIMEOUT_MS,
   });
   if (status !== 200) throw new Error(`POST ${ENTITLEMENT_PATH} returned status=${status}`);
