@@ -1,37 +1,53 @@
-import { type ReactElement, useState } from 'react';
-import { useErrorReporter } from '../common/useErrorReporter';
+import { type ComponentType, type ReactElement, Suspense, useState } from 'react';
+import { useSettingsUpdate } from '../common/useSettingsUpdate';
 import type { Settings } from '../database/settings';
 import { hasMemoryForModel } from '../domain/deviceMemory';
 import { ModelDownloadScreen } from '../features/model/ModelDownloadScreen';
-import { OnboardingFlow } from '../features/onboarding/OnboardingFlow';
 import { PaywallScreen } from '../features/purchases/PaywallScreen';
+import { createLazyScreen } from '../navigation/screenRegistry';
 import { useServices, useSetting } from '../services/useServices';
+
+const OnboardingFlow: ComponentType<{ onComplete: () => void }> = createLazyScreen(
+  () => import('../features/onboarding/OnboardingFlow'),
+  'OnboardingFlow',
+);
 
 /**
  * Returns the screen that precedes the home tabs, or null: onboarding, paywall and model download
  * after installation, and the paywall on each later launch without an entitlement.
  */
 export function useStartupScreen(): ReactElement | null {
-  const { device, entitlements, settings } = useServices();
-  const reportError = useErrorReporter();
+  const { device, entitlements, modelDownload } = useServices();
+  const updateSettings = useSettingsUpdate();
   const setupStep = useSetting('setupStep');
   const [isPaywallDue, setIsPaywallDue] = useState(
     () => setupStep === 'done' && !entitlements.isAllowed('edit'),
   );
 
   function goToStep(step: Settings['setupStep']) {
-    settings.updateSettings({ setupStep: step }).catch(reportError);
+    updateSettings({ setupStep: step });
   }
 
   function leavePaywall() {
     const canUseModel =
       hasMemoryForModel(device.getTotalMemoryBytes()) && entitlements.isAllowed('ai');
-    goToStep(canUseModel ? 'download' : 'done');
+    const isModelReady = modelDownload.store.getState().modelState === 'ready';
+    goToStep(canUseModel && !isModelReady ? 'download' : 'done');
+  }
+
+  // Erasing for a forgotten password repeats onboarding, but keeps the entitlement and the model.
+  function leaveOnboarding() {
+    if (entitlements.isAllowed('edit')) leavePaywall();
+    else goToStep('paywall');
   }
 
   switch (setupStep) {
     case 'onboarding':
-      return <OnboardingFlow onComplete={() => goToStep('paywall')} />;
+      return (
+        <Suspense>
+          <OnboardingFlow onComplete={leaveOnboarding} />
+        </Suspense>
+      );
     case 'paywall':
       return <PaywallScreen onComplete={leavePaywall} />;
     case 'download':

@@ -26,9 +26,16 @@ const settingsSchema = z.object({
   passwordHash: z.string().default(''),
   passwordSalt: z.string().default(''),
   failedUnlockCount: z.number().default(0),
+  /** Clock.getElapsedRealtimeMs at the last failed attempt; not an epoch time. */
+  failedUnlockRealtimeMs: z.number().default(0),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Returns the settings of a new installation. */
+export function createDefaultSettings(uiLanguage: Language): Settings {
+  return settingsSchema.parse({ uiLanguage });
+}
 
 export interface SettingsRepository {
   store: StoreApi<Settings>;

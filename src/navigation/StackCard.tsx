@@ -1,10 +1,11 @@
-import { type ReactNode, Suspense, useCallback, useMemo, useRef } from 'react';
+import { type ReactNode, Suspense, useCallback, useMemo } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { BackActionContext } from '../ui/Header';
 import { LoadingIndicator } from '../ui/Progress';
 import { useColors } from '../ui/theme';
 import { useBackPress } from '../ui/useBackPress';
+import type { LeaveGuards } from './createGuardedDispatch';
 import type { StackAction, StackEntry } from './reduceStack';
 import type { Route } from './routes';
 import {
@@ -21,22 +22,30 @@ interface StackCardProps {
   entry: StackEntry;
   isTopmost: boolean;
   dispatch: (action: StackAction) => void;
+  leaveGuards: LeaveGuards;
   renderRoute: (route: Route) => ReactNode;
 }
 
 /** One screen of the stack, with its navigation and its three ways back. */
-export function StackCard({ entry, isTopmost, dispatch, renderRoute }: StackCardProps) {
+export function StackCard(props: StackCardProps) {
+  const { entry, isTopmost, dispatch, leaveGuards, renderRoute } = props;
   const colors = useColors();
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused() && isTopmost;
   const navigation = useMemo(() => createNavigation(entry.key, dispatch), [entry.key, dispatch]);
   const content = useMemo(() => renderRoute(entry.route), [renderRoute, entry.route]);
 
-  const leaveGuardRef = useRef<LeaveGuard | null>(null);
-  const setLeaveGuard = useCallback((guard: LeaveGuard | null) => {
-    leaveGuardRef.current = guard;
-  }, []);
-  const canClose = useCallback(async () => (await leaveGuardRef.current?.()) ?? true, []);
+  const setLeaveGuard = useCallback(
+    (guard: LeaveGuard | null) => {
+      if (guard) leaveGuards.set(entry.key, guard);
+      else leaveGuards.delete(entry.key);
+    },
+    [leaveGuards, entry.key],
+  );
+  const canClose = useCallback(
+    async () => (await leaveGuards.get(entry.key)?.()) ?? true,
+    [leaveGuards, entry.key],
+  );
   const { translateX, requestClose, edgeSwipeHandlers } = useSlideTransition({
     width,
     canClose,
@@ -64,7 +73,9 @@ export function StackCard({ entry, isTopmost, dispatch, renderRoute }: StackCard
           </LeaveGuardContext>
         </FocusContext>
       </NavigationContext>
-      {edgeSwipeHandlers && <View {...edgeSwipeHandlers} style={styles.swipeEdge} />}
+      {edgeSwipeHandlers && (
+        <View {...edgeSwipeHandlers} testID="swipe-edge" style={styles.swipeEdge} />
+      )}
     </Animated.View>
   );
 }

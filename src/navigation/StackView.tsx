@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useMemo, useReducer } from 'react';
+import { type ReactNode, useEffect, useMemo, useReducer, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '../ui/theme';
+import { createGuardedDispatch, type LeaveGuards } from './createGuardedDispatch';
 import { HOME_KEY, INITIAL_STACK, reduceStack } from './reduceStack';
 import type { Route } from './routes';
 import { StackCard } from './StackCard';
-import { createNavigation, NavigationContext } from './useNavigation';
+import { createNavigation, FocusContext, NavigationContext, useIsFocused } from './useNavigation';
 
 const MIN_SPLIT_WIDTH = 768;
 const MIN_SPLIT_HEIGHT = 500;
@@ -23,11 +24,17 @@ export function StackView({ home, emptyDetail, renderRoute, isFullWidthRoute }: 
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const [{ entries }, dispatch] = useReducer(reduceStack, INITIAL_STACK);
-  const homeNavigation = useMemo(() => createNavigation(HOME_KEY, dispatch), []);
+  const [leaveGuards] = useState<LeaveGuards>(() => new Map());
+  const homeNavigation = useMemo(
+    () => createNavigation(HOME_KEY, createGuardedDispatch(leaveGuards, dispatch)),
+    [leaveGuards],
+  );
   const topEntry = entries.at(-1);
   const isTablet = width >= MIN_SPLIT_WIDTH && height >= MIN_SPLIT_HEIGHT;
   const hasHomeColumn = isTablet && emptyDetail !== undefined;
   const isSplit = hasHomeColumn && !(topEntry && isFullWidthRoute(topEntry.route));
+  const isHomeCovered = !isSplit && topEntry !== undefined;
+  const isHomeFocused = useIsFocused() && !isHomeCovered;
 
   // The cleanup runs before the next screen's effects, which may focus a field of their own.
   useEffect(() => () => Keyboard.dismiss(), [topEntry]);
@@ -35,13 +42,15 @@ export function StackView({ home, emptyDetail, renderRoute, isFullWidthRoute }: 
   return (
     <View style={styles.container}>
       <View
-        aria-hidden={!isSplit && topEntry !== undefined}
+        aria-hidden={isHomeCovered}
         collapsable={false}
         style={
           hasHomeColumn ? [styles.homeColumn, { borderColor: colors.divider }] : styles.container
         }
       >
-        <NavigationContext value={homeNavigation}>{home}</NavigationContext>
+        <NavigationContext value={homeNavigation}>
+          <FocusContext value={isHomeFocused}>{home}</FocusContext>
+        </NavigationContext>
       </View>
       <View style={[styles.cards, { left: isSplit ? HOME_COLUMN_WIDTH : 0 }]}>
         {isSplit && !topEntry && emptyDetail}
@@ -51,6 +60,7 @@ export function StackView({ home, emptyDetail, renderRoute, isFullWidthRoute }: 
             entry={entry}
             isTopmost={entry === topEntry}
             dispatch={dispatch}
+            leaveGuards={leaveGuards}
             renderRoute={renderRoute}
           />
         ))}

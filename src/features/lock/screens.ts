@@ -1,5 +1,7 @@
 import type { LockRoute } from '../../navigation/routes/lock';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const lockScreens: ScreenRegistry<LockRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const lockScreens = {} as ScreenRegistry<LockRoute>;
+export const lockScreens: ScreenRegistry<LockRoute> = {
+  lockSettings: createLazyScreen(() => import('./LockSettingsScreen'), 'LockSettingsScreen'),
+  newPassword: createLazyScreen(() => import('./NewPasswordScreen'), 'NewPasswordScreen'),
+};

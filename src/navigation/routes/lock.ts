@@ -1,1 +1,4 @@
-export type LockRoute = { name: 'lockSettings' };
+export type LockRoute =
+  | { name: 'lockSettings' }
+  /** The caller verifies the current password, if there is one. */
+  | { name: 'newPassword'; isFirstPassword: boolean };
