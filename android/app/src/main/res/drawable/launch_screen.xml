@@ -1,0 +1,5 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item android:width="96dp" android:height="96dp" android:drawable="@color/accent_fill" android:gravity="center" />
+    <item android:width="144dp" android:height="144dp" android:drawable="@drawable/ic_launcher_foreground" android:gravity="center" />
+</layer-list>
