@@ -10,7 +10,8 @@ export function createNetInfoMonitor(): NetworkMonitor {
 }
 
 function getStatus({ isConnected, type }: NetInfoState): ConnectionStatus {
-  if (isConnected === null) return 'unknown';
+  // iOS reports isConnected as false, not null, until it knows the type.
+  if (type === NetInfoStateType.unknown) return 'unknown';
   if (!isConnected) return 'offline';
   return type === NetInfoStateType.wifi || type === NetInfoStateType.ethernet ? 'wifi' : 'cellular';
 }

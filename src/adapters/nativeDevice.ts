@@ -14,7 +14,8 @@ export const nativeDevice: Device = {
   keepScreenAwake() {
     keepAwakeCount += 1;
     const tag = `task-${keepAwakeCount}`;
-    const activation = activateKeepAwakeAsync(tag);
-    return () => void activation.then(() => deactivateKeepAwake(tag));
+    // Both calls reject on Android while the app has no activity, and so no display to keep on.
+    const activation = activateKeepAwakeAsync(tag).catch(console.warn);
+    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(console.warn);
   },
 };

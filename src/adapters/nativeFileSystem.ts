@@ -68,8 +68,7 @@ export const nativeFileSystem: FileSystem = {
   getFileUri: path => Promise.resolve(getNativeFileUri(path)),
   async getFileSize(path) {
     if (!(await fs.exists(getAbsolutePath(path)))) return null;
-    // Android reports the size as a string.
-    return Number((await fs.stat(getAbsolutePath(path))).size);
+    return (await fs.stat(getAbsolutePath(path))).size;
   },
   listFiles,
   readBytes: path => new File(getNativeFileUri(path)).bytes(),

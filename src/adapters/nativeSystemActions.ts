@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { TEMPORARY_DIRECTORY } from '../ports/FileSystem';
 import type { SystemActions } from '../ports/SystemActions';
 import { nativeCryptography } from './nativeCryptography';
@@ -25,6 +25,11 @@ export const nativeSystemActions: SystemActions = {
     await setStringAsync(text);
   },
   async addCalendarEvent({ title, notes, date }) {
+    // Only iOS 16 requires a permission for the calendar's own dialog.
+    if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) {
+      const { granted } = await requestCalendarPermissionsAsync();
+      if (!granted) return Linking.openSettings();
+    }
     // Noon is on the same day whether the calendar app reads the instant as local time or as UTC.
     const noon = parseISO(`${date}T12:00`);
     await createEventInCalendarAsync({

@@ -7,6 +7,7 @@ import { settingsTable } from './settings';
 export const sqliteDriver: DatabaseDriver = {
   async openAdapter({ absolutePath, schema, migrations }) {
     // The JSI mode needs manual linking on Android and lacks 16 KB page alignment in 0.28.0.
+    // WatermelonDB's Android driver appends ".db" to dbName; iOS and Node use it unchanged.
     const adapter = new SQLiteAdapter({ dbName: absolutePath, schema, migrations, jsi: false });
     await adapter.initializingPromise;
     return adapter;
