@@ -14,12 +14,20 @@ interface DefinedFormScreenProps extends ScreenProps, FormContextValue {
 
 /** The screen of a form from useForm: its fields with their issues, and the submit button. */
 export function DefinedFormScreen(props: DefinedFormScreenProps) {
-  const { form, renderFieldAction, submitLabel, introduction, footer, children, ...screenProps } =
-    props;
+  const {
+    form,
+    isReadOnly,
+    renderFieldAction,
+    submitLabel,
+    introduction,
+    footer,
+    children,
+    ...screenProps
+  } = props;
   const { submitForm, isSubmitting } = form.formik;
   return (
     <FormikProvider value={form.formik}>
-      <FormContext value={{ form, renderFieldAction }}>
+      <FormContext value={{ form, isReadOnly, renderFieldAction }}>
         <FormScreen
           {...screenProps}
           footer={

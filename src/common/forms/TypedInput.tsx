@@ -7,13 +7,14 @@ import { useFormField } from './useFormField';
 /** A text field that holds the input at path as typed. */
 export function TypedInput({ path, ...fieldProps }: TextFieldProps & { path: string }) {
   const { t } = useTranslation('common');
-  const { input, error, setInput, markTouched } = useFormField(path);
+  const { input, error, isReadOnly, setInput, markTouched } = useFormField(path);
   return (
     <TextField
       placeholder={fieldProps.keyboard === 'date' ? t('form.datePlaceholder') : undefined}
       {...fieldProps}
       value={readText(input)}
       error={error}
+      readOnly={isReadOnly}
       onChangeText={setInput}
       onBlur={markTouched}
     />

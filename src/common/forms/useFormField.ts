@@ -7,6 +7,8 @@ import { useTextLocalizer } from './useTextLocalizer';
 
 export interface FormContextValue {
   form: Form;
+  /** Ignores every change, for saved work without an entitlement. */
+  isReadOnly?: boolean;
   /** Adds a control under a field, such as a button that fills it in. */
   renderFieldAction?: (field: Field, path: string) => ReactNode;
 }
@@ -23,7 +25,8 @@ export function useFormContext(): FormContextValue {
 export function useFormField(path: string) {
   const { t } = useTranslation(['documents', 'common']);
   const localize = useTextLocalizer();
-  const { formik, inputs, issues } = useFormContext().form;
+  const { form, isReadOnly } = useFormContext();
+  const { formik, inputs, issues } = form;
   const input: unknown = getIn(inputs, path);
   const isTouched = formik.submitCount > 0 || getIn(formik.touched, path) === true;
   const error = issues.find(issue => issue.severity === 'error' && issue.path === path);
@@ -52,7 +55,10 @@ export function useFormField(path: string) {
           issue => issue.path === path || (kind === 'party' && issue.path.startsWith(`${path}.`)),
         )
         .map(getMessage),
-    setInput: (newInput: unknown) => void formik.setFieldValue(path, newInput),
+    isReadOnly,
+    setInput(newInput: unknown) {
+      if (!isReadOnly) void formik.setFieldValue(path, newInput);
+    },
     markTouched: () => void formik.setFieldTouched(path),
   };
 }

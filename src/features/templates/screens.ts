@@ -1,5 +1,10 @@
 import type { TemplatesRoute } from '../../navigation/routes/templates';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const templatesScreens: ScreenRegistry<TemplatesRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const templatesScreens = {} as ScreenRegistry<TemplatesRoute>;
+export const templatesScreens: ScreenRegistry<TemplatesRoute> = {
+  templateForm: createLazyScreen(() => import('./NewDocumentScreen'), 'NewDocumentScreen'),
+  templateDocument: createLazyScreen(() => import('./PreviewScreens'), 'StoredDocumentScreen'),
+  templatePreview: createLazyScreen(() => import('./PreviewScreens'), 'PreviewScreen'),
+  templateText: createLazyScreen(() => import('./TextEditorScreen'), 'TextEditorScreen'),
+  templateNextSteps: createLazyScreen(() => import('./NextStepsScreen'), 'NextStepsScreen'),
+};

@@ -60,7 +60,6 @@ async function setUpPdfMake(): Promise<void> {
   }
   pdfMake.setFonts({ [PDF_FONT_NAME]: FONT_FILES });
   pdfMake.setUrlAccessPolicy(() => false);
-  pdfMake.setLocalAccessPolicy(() => false);
 }
 
 /** The page number is at the top, because a bottom area may cover the foot of the page. */

@@ -1,0 +1,88 @@
+import type { CatalogEntry } from '../../../src/domain/templates/CatalogEntry';
+
+export const authoritiesTemplates: readonly CatalogEntry[] = [
+  {
+    id: 'health-insurance-cancellation',
+    articleIds: ['KVG 7', 'KVG 4'],
+    title: [
+      'Health insurance cancellation',
+      'Kündigung der Krankenkasse',
+      'Résiliation de l’assurance-maladie',
+      'Disdetta della cassa malati',
+      'Расторжение медицинской страховки',
+      'Otkaz zdravstvenog osiguranja',
+    ],
+    description: [
+      'Change your basic insurer',
+      'Die Grundversicherung wechseln',
+      'Changer d’assurance de base',
+      'Cambiare l’assicurazione di base',
+      'Сменить страховщика по базовой страховке',
+      'Promenite osnovno osiguranje',
+    ],
+    keywords: [
+      'premium switch medical',
+      'Prämie Krankenversicherung Wechsel KVG',
+      'prime caisse maladie LAMal',
+      'premio assicurazione malattie',
+      'больничная касса взнос',
+      'premija bolesnička kasa',
+    ],
+  },
+  {
+    id: 'administrative-objection',
+    articleIds: ['DBG 132', 'DBG 133', 'DBG 130', 'ATSG 52'],
+    title: [
+      'Objection to a decision',
+      'Einsprache gegen eine Verfügung',
+      'Réclamation ou opposition à une décision',
+      'Reclamo o opposizione a una decisione',
+      'Возражение на решение ведомства',
+      'Prigovor na rešenje',
+    ],
+    description: [
+      'Contest a tax assessment or a social insurance decision',
+      'Gegen Steuerveranlagung oder Sozialversicherungsentscheid',
+      'Contester une taxation ou une décision d’assurance sociale',
+      'Contestare una tassazione o una decisione di un’assicurazione sociale',
+      'Оспорить налог или решение социального страхования',
+      'Osporite poresko rešenje ili odluku socijalnog osiguranja',
+    ],
+    keywords: [
+      'appeal taxes unemployment pension',
+      'Steuern AHV Arbeitslosenkasse Suva Einschätzung',
+      'impôts AVS chômage recours',
+      'imposte AVS disoccupazione ricorso',
+      'налоги жалоба пособие пенсия',
+      'porez žalba naknada penzija',
+    ],
+  },
+  {
+    id: 'penalty-order-objection',
+    articleIds: ['StPO 354', 'StPO 355', 'StPO 352', 'StPO 356'],
+    title: [
+      'Objection to a penalty order',
+      'Einsprache gegen einen Strafbefehl',
+      'Opposition à une ordonnance pénale',
+      'Opposizione a un decreto d’accusa',
+      'Возражение на приказ о наказании',
+      'Prigovor na kazneni nalog',
+    ],
+    description: [
+      'Object to the prosecutor within 10 days',
+      'Innert 10 Tagen bei der Staatsanwaltschaft einreichen',
+      'À adresser au ministère public dans les 10 jours',
+      'Da presentare al pubblico ministero entro 10 giorni',
+      'Подать в прокуратуру за 10 дней',
+      'Podnesite tužilaštvu u roku od 10 dana',
+    ],
+    keywords: [
+      'fine speeding criminal police',
+      'Busse Geldstrafe Polizei geblitzt',
+      'amende peine police radar',
+      'multa pena polizia',
+      'штраф полиция превышение скорости',
+      'kazna policija prekršaj',
+    ],
+  },
+];
