@@ -24,8 +24,9 @@ export const deadlinesTable = defineTable({
   indexedFields: ['dueDate'],
 });
 
+/** Returns the open deadlines, then the done ones, each by dueDate. */
 export function listDeadlines(database: AppDatabase): Promise<SavedDeadline[]> {
-  return database.findRows(deadlinesTable, Q.sortBy('due_date', Q.asc));
+  return database.findRows(deadlinesTable, Q.sortBy('is_done', Q.asc), Q.sortBy('due_date', Q.asc));
 }
 
 /** Returns the next open deadline from today on or, without one, the most recently missed. */

@@ -54,11 +54,6 @@ interface Trigger {
   isEarliest: boolean;
 }
 
-const WARNINGS_BY_TYPE: Partial<Record<DeadlineType, Warning[]>> = {
-  paymentOrderObjection: [{ code: 'objectToday' }],
-  penaltyOrderObjection: [{ code: 'serviceExpected' }],
-};
-
 export function calculateDeadline(input: DeadlineInput): DeadlineResult {
   const { deadlineType, eventDate, attemptDate, collectedDate, firstCollectionDate } = input;
   const rule = DEADLINE_RULES[deadlineType];
@@ -110,7 +105,7 @@ function calculateForwardDeadline(input: DeadlineInput, trigger: Trigger): Deadl
   const steps = [...trigger.steps, ...period.steps];
   if (deadlineDate !== period.lastDate)
     steps.push({ code: 'nextWorkingDay', values: { date: deadlineDate } });
-  const warnings = [...(WARNINGS_BY_TYPE[input.deadlineType] ?? []), ...period.warnings];
+  const warnings = [...listServiceWarnings(input), ...period.warnings];
   if (!input.cantonalHolidays?.length) warnings.push({ code: 'cantonalHolidays' });
   return {
     status: 'valid',
@@ -123,6 +118,13 @@ function calculateForwardDeadline(input: DeadlineInput, trigger: Trigger): Deadl
     warnings,
     articleIds,
   };
+}
+
+function listServiceWarnings({ deadlineType, attemptDate }: DeadlineInput): Warning[] {
+  if (deadlineType === 'paymentOrderObjection') return [{ code: 'objectToday' }];
+  return deadlineType === 'penaltyOrderObjection' && attemptDate
+    ? [{ code: 'serviceExpected' }]
+    : [];
 }
 
 /** Returns null if the period depends on input.dayCount and that is missing or out of range. */

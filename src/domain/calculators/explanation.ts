@@ -112,6 +112,7 @@ export type RefusalReason =
   | 'renovation'
   | 'referenceRateStep'
   | 'missingPriceIndex'
+  | 'missingReferenceRate'
   | 'deathBefore2023'
   | 'dailySicknessInsurance'
   | 'accident';
@@ -127,6 +128,7 @@ export type Warning = Note<WarningCode>;
 
 export interface Explanation {
   steps: Step[];
+  /** The most important first. */
   warnings: Warning[];
   /** Such as "OR 336c". */
   articleIds: string[];

@@ -23,6 +23,8 @@ export interface HeirIdentity {
     | 'father'
     | 'mother'
     | 'sibling'
+    | 'paternalHalf'
+    | 'maternalHalf'
     | 'grandparentalLine'
     | 'canton';
   /** The 1-based position of a child, grandchild or sibling. */
@@ -110,7 +112,13 @@ function listSiblingsOfSide(
 ): HeirIdentity[] {
   return siblings.flatMap((kind, index): HeirIdentity[] =>
     kind === 'full' || kind === halfKind
-      ? [{ id: `sibling${index + 1}`, relation: 'sibling', position: index + 1 }]
+      ? [
+          {
+            id: `sibling${index + 1}`,
+            relation: kind === 'full' ? 'sibling' : kind,
+            position: index + 1,
+          },
+        ]
       : [],
   );
 }

@@ -1,5 +1,10 @@
 import type { CalculatorsRoute } from '../../navigation/routes/calculators';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const calculatorsScreens: ScreenRegistry<CalculatorsRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const calculatorsScreens = {} as ScreenRegistry<CalculatorsRoute>;
+export const calculatorsScreens: ScreenRegistry<CalculatorsRoute> = {
+  legalCalculator: createLazyScreen(() => import('./CalculatorFormScreen'), 'CalculatorFormScreen'),
+  calculatorResult: createLazyScreen(
+    () => import('./CalculatorResultScreen'),
+    'CalculatorResultScreen',
+  ),
+};

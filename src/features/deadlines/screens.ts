@@ -1,5 +1,7 @@
 import type { DeadlinesRoute } from '../../navigation/routes/deadlines';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const deadlinesScreens: ScreenRegistry<DeadlinesRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const deadlinesScreens = {} as ScreenRegistry<DeadlinesRoute>;
+export const deadlinesScreens: ScreenRegistry<DeadlinesRoute> = {
+  deadlines: createLazyScreen(() => import('./DeadlinesScreen'), 'DeadlinesScreen'),
+  deadlineEditor: createLazyScreen(() => import('./DeadlineEditorScreen'), 'DeadlineEditorScreen'),
+};

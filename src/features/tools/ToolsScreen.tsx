@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { CALCULATOR_IDS, type CalculatorId } from '../../domain/calculators/catalog';
 import { useNavigation } from '../../navigation/useNavigation';
+import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -29,11 +31,24 @@ const TOOLS_BY_SECTION = {
   ],
 } as const;
 
+const CALCULATOR_ICONS: Record<CalculatorId, IconName> = {
+  deadline: 'alarm-clock',
+  employmentNotice: 'briefcase',
+  salaryContinuation: 'heart-pulse',
+  leaseNotice: 'house',
+  rentChange: 'percent',
+  rentIncreaseTiming: 'trending-up',
+  defaultInterest: 'coins',
+  limitation: 'hourglass',
+  inheritance: 'users',
+};
+
 export function ToolsScreen() {
   const { t } = useTranslation('common');
   return (
     <Screen title={t('tabs.tools')}>
       <ToolSection sectionId="letters" />
+      <CalculatorSection />
       <ToolSection sectionId="business" />
       <ToolSection sectionId="office" />
     </Screen>
@@ -52,6 +67,24 @@ function ToolSection({ sectionId }: { sectionId: keyof typeof TOOLS_BY_SECTION }
           title={t(`${name}.title`)}
           subtitle={t(`${name}.subtitle`)}
           onPress={() => navigation.openRoute({ name })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function CalculatorSection() {
+  const { t } = useTranslation(['calculators', 'tools']);
+  const navigation = useNavigation();
+  return (
+    <Section title={t('tools:sections.calculators')}>
+      {CALCULATOR_IDS.map(calculatorId => (
+        <ListRow
+          key={calculatorId}
+          icon={CALCULATOR_ICONS[calculatorId]}
+          title={t(`titles.${calculatorId}`)}
+          subtitle={t(`subtitles.${calculatorId}`)}
+          onPress={() => navigation.openRoute({ name: 'legalCalculator', calculatorId })}
         />
       ))}
     </Section>

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { DEADLINE_TITLES } from '../../../content/calculators/deadlineTitles';
+import type { Deadline, DeadlineResult } from '../../domain/calculators/calculateDeadline';
+import type { DeadlineType } from '../../domain/calculators/deadlineRules';
+import { formatDate } from '../../domain/calendarDate';
+import { Banner } from '../../ui/Banner';
+import { Column } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { ExplanationView } from '../calculators/ExplanationView';
+import { Headline } from '../calculators/Headline';
+import { RefusalNotice } from '../calculators/RefusalNotice';
+import { useTextLocalizer } from '../forms/useTextLocalizer';
+import { ArticleChips } from '../law/ArticleChips';
+import { formatDaysLeft } from './formatDeadline';
+import { SaveDeadlineButton } from './SaveDeadlineButton';
+import { useToday } from './useToday';
+
+/** The other deadlines cannot be restored. */
+const RESTORATION_ARTICLE_IDS: Partial<Record<DeadlineType, string>> = {
+  paymentOrderObjection: 'SchKG 33',
+  penaltyOrderObjection: 'StPO 94',
+  taxAssessmentObjection: 'DBG 133',
+  socialInsuranceObjection: 'ATSG 41',
+  civilCourt: 'ZPO 148',
+  inheritanceDisclaimer: 'ZGB 576',
+};
+
+interface DeadlineResultViewProps<Result = DeadlineResult> {
+  deadlineType: DeadlineType;
+  result: Result;
+  /** The letter that a saved deadline links to. */
+  documentId?: string;
+}
+
+/** Shows a result of calculateDeadline: the last day, the button that saves it, steps and articles. */
+export function DeadlineResultView({ result, ...props }: DeadlineResultViewProps) {
+  const { t } = useTranslation('deadlines');
+  switch (result.status) {
+    case 'unsupported':
+      return <RefusalNotice reason={result.reason} />;
+    case 'notServed':
+      return (
+        <Column>
+          <Text role="heading" variant="title">
+            {t('notServed.title')}
+          </Text>
+          <Text>{t('notServed.text')}</Text>
+          <ArticleChips articleIds={result.articleIds} />
+        </Column>
+      );
+    case 'valid':
+      return (
+        <Column gap="xl">
+          <DeadlineSummary {...props} result={result} />
+          <ExplanationView calculatorId="deadline" explanation={result} />
+        </Column>
+      );
+  }
+}
+
+function DeadlineSummary({ deadlineType, result, documentId }: DeadlineResultViewProps<Deadline>) {
+  const { t } = useTranslation('deadlines');
+  const localizeText = useTextLocalizer();
+  const today = useToday();
+  const { deadlineDate, recommendedDate, delivery, isEarliest } = result;
+  const dueDate = today <= recommendedDate ? recommendedDate : deadlineDate;
+  const hasPassed = dueDate < today;
+  return (
+    <Column>
+      <Headline
+        label={isEarliest ? t('earliest.label') : t(`delivery.${delivery}.label`)}
+        value={formatDate(dueDate)}
+        note={hasPassed ? undefined : formatDaysLeft(t, today, dueDate)}
+      />
+      {hasPassed ? (
+        <PassedNotice deadlineType={deadlineType} isEarliest={isEarliest} />
+      ) : (
+        <Text>{t(`delivery.${delivery}.text`)}</Text>
+      )}
+      {isEarliest && <Banner text={t('earliest.text')} />}
+      {!hasPassed && (
+        <SaveDeadlineButton
+          title={localizeText(DEADLINE_TITLES[deadlineType])}
+          dueDate={dueDate}
+          delivery={delivery}
+          documentId={documentId}
+        />
+      )}
+    </Column>
+  );
+}
+
+function PassedNotice({
+  deadlineType,
+  isEarliest,
+}: {
+  deadlineType: DeadlineType;
+  isEarliest: boolean;
+}) {
+  const { t } = useTranslation('deadlines');
+  const articleId = RESTORATION_ARTICLE_IDS[deadlineType];
+  return (
+    <Banner
+      tone="error"
+      title={isEarliest ? t('passed.possiblyTitle') : t('passed.title')}
+      text={articleId ? t('passed.restoration') : t('passed.advice')}
+    >
+      {articleId && <ArticleChips articleIds={[articleId]} />}
+    </Banner>
+  );
+}

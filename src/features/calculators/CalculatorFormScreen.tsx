@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../common/deadlines/useToday';
+import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
+import { useForm } from '../../common/forms/useForm';
+import type { CalculatorId } from '../../domain/calculators/catalog';
+import type { FormInputs } from '../../domain/forms/FormDefinition';
+import { createInputs } from '../../domain/forms/formInputs';
+import { useNavigation } from '../../navigation/useNavigation';
+import { CALCULATORS } from './definitions';
+
+interface CalculatorFormScreenProps {
+  calculatorId: CalculatorId;
+  initialValues?: FormInputs;
+}
+
+export function CalculatorFormScreen({ calculatorId, initialValues }: CalculatorFormScreenProps) {
+  const { t } = useTranslation('calculators');
+  const navigation = useNavigation();
+  const today = useToday();
+  const definition = CALCULATORS[calculatorId].form;
+  const form = useForm({
+    definition,
+    initialInputs: createInputs(definition.fields, { today }, initialValues),
+    onSubmit: values => navigation.openRoute({ name: 'calculatorResult', calculatorId, values }),
+  });
+  return (
+    <DefinedFormScreen
+      title={t(`titles.${calculatorId}`)}
+      form={form}
+      submitLabel={t('calculate')}
+    />
+  );
+}

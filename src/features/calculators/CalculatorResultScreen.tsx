@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { RefusalNotice } from '../../common/calculators/RefusalNotice';
+import { DeadlineResultView } from '../../common/deadlines/DeadlineResultView';
+import { useTextLocalizer } from '../../common/forms/useTextLocalizer';
+import type { CalculatorId } from '../../domain/calculators/catalog';
+import type { UnknownValues } from '../../domain/forms/condition';
+import { useNavigation } from '../../navigation/useNavigation';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { CALCULATORS } from './definitions';
+import { FigureList } from './FigureList';
+import { listAnswers } from './formatValues';
+import { SummaryView } from './SummaryView';
+import { getTemplateRoute } from './templateLinks';
+
+interface CalculatorResultScreenProps {
+  calculatorId: CalculatorId;
+  values: UnknownValues;
+}
+
+export function CalculatorResultScreen({ calculatorId, values }: CalculatorResultScreenProps) {
+  const { t } = useTranslation('calculators');
+  const { t: translateCommon } = useTranslation('common');
+  const localizeText = useTextLocalizer();
+  const navigation = useNavigation();
+  const { form, getOutcome } = CALCULATORS[calculatorId];
+  const outcome = getOutcome(values, t);
+  const template = outcome.status === 'unsupported' ? undefined : outcome.template;
+  return (
+    <Screen
+      title={t(`titles.${calculatorId}`)}
+      footer={
+        template && (
+          <Button
+            label={t(`templates.${template.templateId}`)}
+            onPress={() => navigation.openRoute(getTemplateRoute(template, form.fields, values))}
+          />
+        )
+      }
+    >
+      {outcome.status === 'unsupported' && <RefusalNotice reason={outcome.reason} />}
+      {outcome.status === 'summary' && (
+        <SummaryView calculatorId={calculatorId} summary={outcome} />
+      )}
+      {outcome.status === 'deadline' && (
+        <DeadlineResultView deadlineType={outcome.deadlineType} result={outcome.result} />
+      )}
+      <Section title={t('sections.inputs')} gap="md">
+        <FigureList
+          figures={listAnswers(form.fields, values, {
+            localizeText,
+            yesText: translateCommon('yes'),
+          })}
+        />
+        <Button
+          variant="link"
+          icon="pencil"
+          label={t('changeInputs')}
+          onPress={() => navigation.goBack()}
+        />
+      </Section>
+    </Screen>
+  );
+}

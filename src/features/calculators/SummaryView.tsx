@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { ExplanationView } from '../../common/calculators/ExplanationView';
+import { Headline } from '../../common/calculators/Headline';
+import { formatDaysLeft, formatDueDate } from '../../common/deadlines/formatDeadline';
+import { SaveDeadlineButton } from '../../common/deadlines/SaveDeadlineButton';
+import { useToday } from '../../common/deadlines/useToday';
+import { useTextLocalizer } from '../../common/forms/useTextLocalizer';
+import type { CalculatorId } from '../../domain/calculators/catalog';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import type { FollowUpDeadline, Summary } from './Calculator';
+import { FigureList } from './FigureList';
+
+export function SummaryView({
+  calculatorId,
+  summary,
+}: {
+  calculatorId: CalculatorId;
+  summary: Summary;
+}) {
+  const { headline, details = [], deadline, explanation } = summary;
+  return (
+    <>
+      <Headline {...headline} />
+      {details.length > 0 && <FigureList figures={details} />}
+      {deadline && <DeadlineSection deadline={deadline} />}
+      <ExplanationView calculatorId={calculatorId} explanation={explanation} />
+    </>
+  );
+}
+
+function DeadlineSection({ deadline }: { deadline: FollowUpDeadline }) {
+  const { t } = useTranslation('deadlines');
+  const today = useToday();
+  const title = useTextLocalizer()(deadline.title);
+  return (
+    <Section title={title} gap="md">
+      <Text>{`${formatDueDate(t, deadline)} · ${formatDaysLeft(t, today, deadline.dueDate)}`}</Text>
+      {today <= deadline.dueDate && <SaveDeadlineButton {...deadline} title={title} />}
+    </Section>
+  );
+}

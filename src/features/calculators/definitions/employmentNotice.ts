@@ -1,0 +1,39 @@
+import { createAbsence } from '../../../../content/calculators/absencesField';
+import { employmentNoticeForm } from '../../../../content/calculators/employmentNoticeForm';
+import { calculateEmploymentNotice } from '../../../domain/calculators/calculateEmploymentNotice';
+import { formatDate } from '../../../domain/calendarDate';
+import { defineCalculator, type Summary } from '../Calculator';
+import { createTerminationTemplate } from '../templateLinks';
+import { findFollowUpDeadline } from './findFollowUpDeadline';
+
+export const employmentNotice = defineCalculator({
+  form: employmentNoticeForm,
+  getOutcome(values, t) {
+    const result = calculateEmploymentNotice({
+      ...values,
+      absences: values.absences.map(createAbsence),
+    });
+    if (result.status === 'unsupported') return result;
+
+    const figures =
+      result.status === 'valid'
+        ? { headline: { label: t('figures.employmentEnd'), value: formatDate(result.endDate) } }
+        : {
+            headline: { label: t('figures.notice'), value: t('figures.void') },
+            details: [
+              { label: t('figures.newNotice'), value: formatDate(result.earliestNewNoticeDate) },
+            ],
+          };
+    const summary: Summary = { status: 'summary', ...figures, explanation: result };
+    if (values.noticeGivenBy === 'employee')
+      return { ...summary, template: createTerminationTemplate('employment') };
+    return {
+      ...summary,
+      deadline: findFollowUpDeadline({
+        deadlineType: 'abusiveDismissalObjection',
+        eventDate: result.ordinaryEndDate,
+      }),
+      template: { templateId: 'dismissal-objection' },
+    };
+  },
+});

@@ -1,0 +1,16 @@
+import { DEADLINE_TITLES } from '../../../../content/calculators/deadlineTitles';
+import {
+  calculateDeadline,
+  type DeadlineInput,
+} from '../../../domain/calculators/calculateDeadline';
+import type { FollowUpDeadline } from '../Calculator';
+
+export function findFollowUpDeadline(input: DeadlineInput): FollowUpDeadline | undefined {
+  const result = calculateDeadline(input);
+  if (result.status !== 'valid') return undefined;
+  return {
+    title: DEADLINE_TITLES[input.deadlineType],
+    dueDate: result.recommendedDate,
+    delivery: result.delivery,
+  };
+}

@@ -1,0 +1,42 @@
+import { leaseNoticeForm } from '../../../../content/calculators/leaseNoticeForm';
+import { createLeaseTerms } from '../../../../content/calculators/leaseTermsFields';
+import { calculateLeaseNotice } from '../../../domain/calculators/calculateLeaseNotice';
+import { formatDate } from '../../../domain/calendarDate';
+import { defineCalculator, type Summary } from '../Calculator';
+import { createTerminationTemplate } from '../templateLinks';
+import { findFollowUpDeadline } from './findFollowUpDeadline';
+
+export const leaseNotice = defineCalculator({
+  form: leaseNoticeForm,
+  getOutcome(values, t) {
+    const result = calculateLeaseNotice({ ...values, ...createLeaseTerms(values) });
+    if (result.status === 'unsupported') return result;
+
+    const isValid = result.status === 'valid';
+    const headline = isValid
+      ? { label: t('figures.leaseEnd'), value: formatDate(result.endDate) }
+      : { label: t('figures.notice'), value: t('figures.void') };
+    const summary: Summary = { status: 'summary', headline, explanation: result };
+    if (values.noticeGivenBy === 'landlord') {
+      return {
+        ...summary,
+        deadline: findFollowUpDeadline({
+          deadlineType: 'leaseTerminationChallenge',
+          deliveryDate: values.noticeReceiptDate,
+        }),
+        template: { templateId: 'lease-termination-challenge' },
+      };
+    }
+    return {
+      ...summary,
+      deadline: isValid
+        ? {
+            title: t('figures.leaseNoticeDeadline'),
+            dueDate: result.recommendedReceiptDate,
+            delivery: 'arrive',
+          }
+        : undefined,
+      template: createTerminationTemplate('lease'),
+    };
+  },
+});
