@@ -10,7 +10,11 @@ const BUNDLED_COMPONENTS = [
   { name: 'Liberation Sans', licenseId: 'OFL-1.1', path: 'assets/fonts/LICENSE.txt' },
   { name: 'llama.cpp', licenseId: 'MIT', path: 'node_modules/llama.rn/cpp/LICENSE' },
   { name: 'Lucide', licenseId: 'ISC', path: 'scripts/licenses/texts/lucide.txt' },
-  { name: 'Tesseract', licenseId: 'Apache-2.0', path: 'scripts/licenses/texts/tesseract.txt' },
+  {
+    name: 'Tesseract',
+    licenseId: 'Apache-2.0',
+    path: 'modules/device-services/android/src/main/assets/tessdata/LICENSE.txt',
+  },
 ];
 
 const notices: LicenseNotice[] = [

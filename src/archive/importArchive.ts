@@ -89,8 +89,8 @@ async function readChanges({ database, reader, advanceProgress }: ImportContext)
 /** A row with a filePath is later turned into paths that the app reads, shares and removes. */
 function hasSafePaths(row: Identified): boolean {
   if (!('filePath' in row)) return true;
-  const directory = getDocumentDirectory(row.id);
-  return isDocumentPath(row.filePath ? `${directory}/${String(row.filePath)}` : directory);
+  const isFilePathSafe = !row.filePath || isDocumentPath(String(row.filePath));
+  return isFilePathSafe && isDocumentPath(getDocumentDirectory(row.id));
 }
 
 /** Extracts the files to add into STAGING_DIRECTORY and returns their final paths. */

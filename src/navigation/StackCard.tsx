@@ -51,7 +51,8 @@ export function StackCard(props: StackCardProps) {
     canClose,
     onClosed: navigation.goBack,
   });
-  useBackPress(requestClose, isFocused);
+  // With isFocused, unlocking would register this handler again, above that of an open sheet.
+  useBackPress(requestClose, isTopmost);
 
   return (
     <Animated.View

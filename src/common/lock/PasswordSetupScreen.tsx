@@ -68,7 +68,10 @@ export function PasswordSetupScreen(props: PasswordSetupScreenProps) {
         onBack={onBack}
         footer={footer}
       >
-        <Text>{t('explanation')}</Text>
+        <Column>
+          <Text>{t('explanation')}</Text>
+          <Banner tone="warning" text={t('setup.noRecovery')} />
+        </Column>
         <Column gap="lg">
           <FormTextField
             name="password"
@@ -90,7 +93,6 @@ export function PasswordSetupScreen(props: PasswordSetupScreenProps) {
             <FormCheckbox name="biometricsEnabled" label={t('biometrics.label')} />
           )}
         </Column>
-        <Banner tone="warning" text={t('setup.noRecovery')} />
       </FormScreen>
     </FormikProvider>
   );

@@ -15,9 +15,9 @@ import { useLockStatus } from './useLockStatus';
 export function LockGate({ children }: { children: ReactNode }) {
   const { appSwitcher } = useServices();
   const lockEnabled = useSetting('lockEnabled');
-  const [status, setStatus] = useLockStatus();
-  const isHidden = status !== 'unlocked';
-  const isLocked = status === 'locked' || status === 'erasing';
+  const { status, setStatus, isTimeoutRunning } = useLockStatus();
+  const isLocked = status !== 'unlocked';
+  const isHidden = isLocked || isTimeoutRunning;
 
   useEffect(() => {
     appSwitcher.setContentHidden(lockEnabled).catch(logError);

@@ -3,15 +3,16 @@ import { Keyboard } from 'react-native';
 import { hasLockTimeoutElapsed } from '../../domain/lock/lockTiming';
 import { useServices } from '../../services/useServices';
 
-/**
- * `covered`: the app has left the foreground and may have to lock when it returns.
- * `erasing`: locked, and the user has chosen to erase the data instead of unlocking.
- */
-export type LockStatus = 'unlocked' | 'covered' | 'locked' | 'erasing';
+/** `erasing`: locked, and the user has chosen to erase the data instead of unlocking. */
+type LockStatus = 'unlocked' | 'locked' | 'erasing';
 
-/** Locks on launch and after the lock timeout, which is measured on the monotonic clock. */
-export function useLockStatus(): [LockStatus, (status: LockStatus) => void] {
+/**
+ * Locks on launch and after the lock timeout, which is measured on the monotonic clock.
+ * isTimeoutRunning is true while the app is out of the foreground with the lock enabled.
+ */
+export function useLockStatus() {
   const { appLifecycle, clock, settings } = useServices();
+  const [isTimeoutRunning, setIsTimeoutRunning] = useState(false);
   const [status, setStatus] = useState<LockStatus>(
     settings.store.getState().lockEnabled ? 'locked' : 'unlocked',
   );
@@ -22,19 +23,17 @@ export function useLockStatus(): [LockStatus, (status: LockStatus) => void] {
     function enterBackground() {
       if (!settings.store.getState().lockEnabled) return;
       backgroundStartMs ??= clock.getElapsedRealtimeMs();
-      setStatus(current => (current === 'unlocked' ? 'covered' : current));
+      setIsTimeoutRunning(true);
     }
 
     function enterForeground() {
       if (backgroundStartMs === null) return;
-      const mustLock = hasLockTimeoutElapsed(clock.getElapsedRealtimeMs() - backgroundStartMs);
-      backgroundStartMs = null;
-      if (mustLock) {
+      if (hasLockTimeoutElapsed(clock.getElapsedRealtimeMs() - backgroundStartMs)) {
         Keyboard.dismiss();
-        setStatus(current => (current === 'erasing' ? current : 'locked'));
-      } else {
-        setStatus(current => (current === 'covered' ? 'unlocked' : current));
+        setStatus(current => (current === 'unlocked' ? 'locked' : current));
       }
+      backgroundStartMs = null;
+      setIsTimeoutRunning(false);
     }
 
     return appLifecycle.observeState(state =>
@@ -42,5 +41,5 @@ export function useLockStatus(): [LockStatus, (status: LockStatus) => void] {
     );
   }, [appLifecycle, clock, settings]);
 
-  return [status, setStatus];
+  return { status, setStatus, isTimeoutRunning };
 }

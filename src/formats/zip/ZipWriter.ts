@@ -1,4 +1,3 @@
-import { buf as updateCrc32 } from 'crc-32';
 import { strToU8 } from 'fflate';
 import { concatBytes } from './concatBytes';
 import {
@@ -7,6 +6,7 @@ import {
   encodeEndRecords,
   encodeLocalHeader,
 } from './encodeZipRecords';
+import { updateCrc32 } from './updateCrc32';
 import { CHUNK_BYTE_COUNT, MAX_UINT32, METHOD_STORED, type ZipEntry } from './zipFormat';
 
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
@@ -39,7 +39,7 @@ export class ZipWriter {
     };
     await this.writeBytes(encodeLocalHeader(entry, this.modifiedAt));
     await writeContent(chunk => {
-      entry.crc32 = updateCrc32(chunk, entry.crc32) >>> 0;
+      entry.crc32 = updateCrc32(entry.crc32, chunk);
       entry.byteCount += chunk.length;
       return this.writeBytes(chunk);
     });

@@ -1,6 +1,6 @@
-import { buf as updateCrc32 } from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 import { concatBytes } from './concatBytes';
+import { updateCrc32 } from './updateCrc32';
 import {
   CHUNK_BYTE_COUNT,
   InvalidZipError,
@@ -41,7 +41,7 @@ export async function extractZipEntry(
     const chunk = decompressChunk(input, chunkEnd === endOffset);
     byteCount += chunk.length;
     if (byteCount > entry.byteCount) break;
-    crc32 = updateCrc32(chunk, crc32) >>> 0;
+    crc32 = updateCrc32(crc32, chunk);
     await writeChunk(chunk);
   }
   if (byteCount !== entry.byteCount || crc32 !== entry.crc32) {
