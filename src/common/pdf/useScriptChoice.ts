@@ -6,12 +6,11 @@ import { useDialogs } from '../../ui/dialogs/useDialogs';
 /** Returns a function that asks for the language of a text and marks those that the device cannot read. */
 export function useScriptChoice(): (
   selectedScript?: RecognitionScript,
-  message?: string,
 ) => Promise<RecognitionScript | null> {
   const { t } = useTranslation('scanner');
   const { textRecognizer } = useServices();
   const dialogs = useDialogs();
-  return async (selectedValue, message) => {
+  return async selectedValue => {
     const supportedScripts = await textRecognizer.listScripts();
     const options = RECOGNITION_SCRIPTS.map(value => {
       const isDisabled = !supportedScripts.includes(value);
@@ -22,6 +21,6 @@ export function useScriptChoice(): (
         description: isDisabled ? t('script.unsupported') : undefined,
       };
     });
-    return dialogs.chooseOption({ title: t('script.title'), message, options, selectedValue });
+    return dialogs.chooseOption({ title: t('script.title'), options, selectedValue });
   };
 }

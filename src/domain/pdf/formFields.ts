@@ -28,3 +28,22 @@ export type FieldInput =
     };
 
 export type FormField = FieldInput & { name: string; label: string; widgets: FieldWidget[] };
+
+/** Returns fields with their changed values. A value of the wrong type is ignored. */
+export function applyFormValues(fields: readonly FormField[], values: FormValues): FormField[] {
+  return fields.map(field => {
+    const value = values[field.name];
+    if (field.type === 'text' && typeof value === 'string') return { ...field, value };
+    if (field.type === 'checkbox' && typeof value === 'boolean') return { ...field, value };
+    return field.type === 'choice' && Array.isArray(value) ? { ...field, value } : field;
+  });
+}
+
+/** Returns the text that a text or choice field shows. */
+export function getFieldText(field: FormField): string {
+  if (field.type === 'checkbox') return '';
+  if (field.type === 'text') return field.value;
+  return field.value
+    .map(value => field.options.find(option => option.value === value)?.label ?? value)
+    .join(', ');
+}

@@ -23,3 +23,18 @@ export type RecognizedLine = RecognizedWord[];
 export function joinLines(lines: readonly RecognizedLine[]): string {
   return lines.map(words => words.map(word => word.text).join(' ')).join('\n');
 }
+
+/** A PDF page with fewer words may be a scan whose only text is a stamp or a page number. */
+export const MIN_TEXT_PAGE_WORD_COUNT = 25;
+
+/** Returns the supported script that suits text best. */
+export function guessScript(
+  text: string,
+  supportedScripts: readonly RecognitionScript[],
+): RecognitionScript {
+  const countMatches = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  if (supportedScripts.includes('cyrillic') && countMatches(/[а-я]/gi) > countMatches(/[a-z]/gi))
+    return 'cyrillic';
+  const isSerbian = countMatches(/[čćđšž]/gi) > countMatches(/[äöüàèéìòù]/gi);
+  return supportedScripts.includes('serbianLatin') && isSerbian ? 'serbianLatin' : 'latin';
+}

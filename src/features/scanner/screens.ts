@@ -1,5 +1,8 @@
 import type { ScannerRoute } from '../../navigation/routes/scanner';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const scannerScreens: ScreenRegistry<ScannerRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const scannerScreens = {} as ScreenRegistry<ScannerRoute>;
+export const scannerScreens: ScreenRegistry<ScannerRoute> = {
+  scanner: createLazyScreen(() => import('./ScannerScreen'), 'ScannerScreen'),
+  scan: createLazyScreen(() => import('./ScanScreen'), 'ScanScreen'),
+  scanText: createLazyScreen(() => import('./ScanTextScreen'), 'ScanTextScreen'),
+};

@@ -1,0 +1,46 @@
+import type { PdfServices } from '../../../common/pdf/pageImages';
+import { getDocument } from '../../../database/documents';
+import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
+import type { PdfFailure } from '../../../domain/pdf/pdfLimits';
+import { splitPageTexts } from '../../../domain/scanning/pageTexts';
+import { createFlattenedFile } from '../../../formats/pdfEditing/flattenAnnotations';
+import { parsePdf } from '../../../formats/pdfEditing/pdfFile';
+import { hasDigitalSignature, readFormFields } from '../../../formats/pdfEditing/readFormFields';
+import { readPageSize } from '../../../formats/pdfEditing/readPageGeometry';
+import { type FileSystem, TEMPORARY_DIRECTORY } from '../../../ports/FileSystem';
+
+/** Reads the structure of a stored PDF or scan. It renders no page. Call closePdf afterwards. */
+export async function openPdf(
+  { cryptography, database, fileSystem }: PdfServices,
+  documentId: string,
+): Promise<OpenedPdf | PdfFailure> {
+  const document = await getDocument(database, documentId);
+  if (!document?.filePath || (await fileSystem.getFileSize(document.filePath)) === null)
+    return { error: 'damaged' };
+  const pdf = await parsePdf(await fileSystem.readBytes(document.filePath), '');
+  if ('error' in pdf) return pdf;
+
+  const pageSizes = pdf.getPages().map(readPageSize);
+  const storedTexts = splitPageTexts(document.body);
+  const openedPdf = {
+    documentId,
+    path: document.filePath,
+    renderPath: document.filePath,
+    pageSizes,
+    pageTexts: pageSizes.map((_, pageIndex) => storedTexts[pageIndex] ?? ''),
+    fields: readFormFields(pdf),
+    isDigitallySigned: hasDigitalSignature(pdf),
+  };
+  const flattenedBytes = await createFlattenedFile(pdf);
+  if (!flattenedBytes) return openedPdf;
+  const renderPath = `${TEMPORARY_DIRECTORY}/${cryptography.createUuid()}.pdf`;
+  await fileSystem.writeFile(renderPath, flattenedBytes);
+  return { ...openedPdf, renderPath };
+}
+
+export async function closePdf(
+  fileSystem: FileSystem,
+  { path, renderPath }: OpenedPdf,
+): Promise<void> {
+  if (renderPath !== path) await fileSystem.removePath(renderPath);
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccess } from '../../common/access/useAccess';
+import { readPickedPdf } from '../../common/pdf/readPickedPdf';
+import { usePageTask } from '../../common/pdf/usePageTask';
+import { usePdfFailureMessage } from '../../common/pdf/usePdfFailureMessage';
+import { usePickedPdfTask } from '../../common/pdf/usePickedPdfTask';
+import { useScriptChoice } from '../../common/pdf/useScriptChoice';
+import { useTask } from '../../common/useTask';
+import { formatDateTime } from '../../domain/calendarDate';
+import { EMPTY_SCAN, MAX_SCAN_PAGE_COUNT } from '../../domain/scanning/scan';
+import type { ImageFile, PhotoViewHandle } from '../../ports/ScanningPorts';
+import { useServices } from '../../services/useServices';
+import {
+  addPdfPages,
+  addScanPage,
+  changeScanScript,
+  recognizeScan,
+  type ScanTarget,
+} from './scanPages';
+import { useScanDocument } from './useScanDocument';
+
+/** The state and the actions of the scanner for a scan that may not exist yet. */
+export function useScanCapture(documentId: string) {
+  const { t } = useTranslation('scanner');
+  const services = useServices();
+  const { requestAccess } = useAccess('edit');
+  const { isRunning, runTask } = useTask();
+  const runPageTask = usePageTask();
+  const runPickedPdfTask = usePickedPdfTask();
+  const showFailure = usePdfFailureMessage();
+  const chooseScript = useScriptChoice();
+  const [emptyScan, setEmptyScan] = useState(EMPTY_SCAN);
+  const scan = useScanDocument(documentId)?.scan ?? emptyScan;
+  const maxCount = MAX_SCAN_PAGE_COUNT - scan.pages.length;
+
+  function getTarget(): ScanTarget {
+    return {
+      documentId,
+      script: scan.script,
+      title: t('defaultTitle', { time: formatDateTime(services.clock.getTimeMs()) }),
+    };
+  }
+
+  function runEdit(work: () => Promise<void>): void {
+    if (!isRunning && requestAccess()) void runTask(work);
+  }
+
+  function runAddition(work: () => Promise<unknown>): void {
+    runEdit(async () => {
+      if (maxCount > 0) await work();
+      else await showFailure({ error: 'too-many-pages', maxPageCount: MAX_SCAN_PAGE_COUNT });
+    });
+  }
+
+  async function addImages(images: ImageFile[]) {
+    for (const image of images) await addScanPage(services, getTarget(), image);
+  }
+
+  function importPdf() {
+    return runPickedPdfTask(async (file, options) => {
+      const pdf = await readPickedPdf(services.fileSystem, file, {
+        ...options,
+        maxPageCount: maxCount,
+      });
+      if (!('error' in pdf)) await addPdfPages(services, getTarget(), pdf, options.reportProgress);
+      return pdf;
+    });
+  }
+
+  async function changeScript() {
+    const script = await chooseScript(scan.script);
+    if (script === null || script === scan.script) return;
+    setEmptyScan({ ...EMPTY_SCAN, script });
+    if (scan.pages.length > 0) await changeScanScript(services, documentId, script);
+  }
+
+  return {
+    scan,
+    isBusy: isRunning,
+    runEdit,
+    addPhoto: (photoView: PhotoViewHandle) =>
+      runAddition(async () => addImages([await photoView.takePhoto()])),
+    addPickedImages: () =>
+      runAddition(async () => addImages(await services.imagePicker.pickImages({ maxCount }))),
+    addPdf: () => runAddition(importPdf),
+    selectScript: () => runEdit(changeScript),
+    /** Recognizes the pages and writes the PDF. Resolves to its success. */
+    async finishScan(): Promise<boolean> {
+      if (!requestAccess()) return false;
+      const isFinished = await runPageTask(t('recognizing'), async reportProgress => {
+        await recognizeScan(services, documentId, reportProgress);
+        return true;
+      });
+      return isFinished ?? false;
+    },
+  };
+}
