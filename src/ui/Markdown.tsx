@@ -65,7 +65,7 @@ function List({ list }: { list: Tokens.List }) {
     <Column gap="xs">
       {list.items.map((item, index) => (
         <Row key={index} style={styles.topAligned}>
-          <Text>{getListMarker(list, item, index)}</Text>
+          <Text>{getListMarker(item)}</Text>
           <Column gap="xs" style={styles.fill}>
             {renderBlocks(item.tokens)}
           </Column>
@@ -75,9 +75,10 @@ function List({ list }: { list: Tokens.List }) {
   );
 }
 
-function getListMarker(list: Tokens.List, item: Tokens.ListItem, index: number): string {
+/** Keeps the written number: renumbering would change German dates such as "31. März". */
+function getListMarker(item: Tokens.ListItem): string {
   if (item.task) return item.checked ? '✓' : '○';
-  return list.ordered ? `${Number(list.start) + index}.` : '•';
+  return /^\s*(\d+[.)])/.exec(item.raw)?.[1] ?? '•';
 }
 
 function Table({ table }: { table: Tokens.Table }) {

@@ -8,14 +8,15 @@ import type {
 } from '../../src/inference/llama/LlamaBinding';
 import { createTestDirectory } from './createTestDirectory';
 
-let modelPath: string | undefined;
+/** Shared by a test file, because each load prints 200 log lines that cannot be turned off. */
+let sharedContext: ReturnType<typeof loadModel> | undefined;
 
-function getModelPath(): string {
-  if (!modelPath) {
-    modelPath = join(createTestDirectory(), 'generated.gguf');
-    generateModel(modelPath, MODEL_SHAPES.small);
-  }
-  return modelPath;
+afterAll(async () => (await sharedContext)?.release());
+
+function loadGeneratedModel(options: ContextOptions) {
+  const model = join(createTestDirectory(), 'generated.gguf');
+  generateModel(model, MODEL_SHAPES.small);
+  return loadModel({ ...options, model, n_threads: 1, n_gpu_layers: 0, flash_attn_type: 'off' });
 }
 
 /** Real llama.cpp on a generated model, with greedy sampling and a record of its calls. */
@@ -25,18 +26,15 @@ export class TestLlamaBinding {
   readonly loads: ContextOptions[] = [];
   readonly completions: { options: CompletionOptions; evaluatedTokenCount: number }[] = [];
   releaseCount = 0;
+  /** Caps n_predict, because unscripted output never ends by itself. */
+  maxOutputTokenCount = Infinity;
   /** Runs right after a completion has been handed to llama.cpp. */
   onCompletionStart?: () => void;
 
   loadContext: LoadContext = async contextOptions => {
     this.loads.push(contextOptions);
-    const context = await loadModel({
-      ...contextOptions,
-      model: getModelPath(),
-      n_threads: 1,
-      n_gpu_layers: 0,
-      flash_attn_type: 'off',
-    });
+    sharedContext ??= loadGeneratedModel(contextOptions);
+    const context = await sharedContext;
     return {
       getFormattedChat: context.getFormattedChat.bind(context),
       stopCompletion: context.stopCompletion.bind(context),
@@ -45,14 +43,18 @@ export class TestLlamaBinding {
       completion: async (options, onToken) => {
         const answer = options.messages && this.scriptedAnswers.shift();
         const script = answer ? { grammar: `root ::= ${JSON.stringify(answer)}` } : {};
-        const completion = context.completion({ ...options, ...script, temperature: 0 }, onToken);
+        const sampling = {
+          temperature: 0,
+          n_predict: Math.min(options.n_predict, this.maxOutputTokenCount),
+        };
+        const completion = context.completion({ ...options, ...script, ...sampling }, onToken);
         this.onCompletionStart?.();
         const result = await completion;
         this.completions.push({ options, evaluatedTokenCount: result.timings.prompt_n });
         return result;
       },
       release: async () => {
-        await context.release();
+        context.clearCache(true);
         this.releaseCount += 1;
       },
     };

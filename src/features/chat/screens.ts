@@ -1,5 +1,7 @@
 import type { ChatRoute } from '../../navigation/routes/chat';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const chatScreens: ScreenRegistry<ChatRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const chatScreens = {} as ScreenRegistry<ChatRoute>;
+export const chatScreens: ScreenRegistry<ChatRoute> = {
+  conversation: createLazyScreen(() => import('./ConversationScreen'), 'ConversationScreen'),
+  voiceAssistant: createLazyScreen(() => import('./ConversationScreen'), 'ConversationScreen'),
+};

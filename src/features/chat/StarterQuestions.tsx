@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ExpertId } from '../../../content/experts/experts';
+import { ListRow } from '../../ui/ListRow';
+
+const STARTER_KEYS = ['first', 'second', 'third'] as const;
+
+interface StarterQuestionsProps {
+  expertId: ExpertId;
+  isDisabled?: boolean;
+  onSelect: (question: string) => void;
+}
+
+export function StarterQuestions({ expertId, isDisabled, onSelect }: StarterQuestionsProps) {
+  const { t } = useTranslation('chat');
+  const questions = STARTER_KEYS.map(key => t(`experts.${expertId}.starters.${key}`));
+  return (
+    <View>
+      {questions.map(question => (
+        <ListRow
+          key={question}
+          title={question}
+          isDisabled={isDisabled}
+          onPress={() => onSelect(question)}
+        />
+      ))}
+    </View>
+  );
+}

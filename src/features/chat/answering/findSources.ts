@@ -1,0 +1,54 @@
+import { EXPERTS, type ExpertId } from '../../../../content/experts/experts';
+import type { Language } from '../../../domain/language';
+import { formatCitation } from '../../../domain/law/formatCitation';
+import type { LawLibrary, LawQuery } from '../../../law/createLawLibrary';
+import type { Passage } from './buildPrompt';
+
+export const WEAK_MATCH_NOTE =
+  'The built-in law may not cover this question. If no source answers it, say so and cite nothing.';
+const NO_LAW_NOTE =
+  'No law was found. If this is a legal question, say that it may not be covered.';
+const OUTDATED_NOTE = '(This article has changed since this summary. Tell the user.)';
+
+/** Written in the language itself, which a small model follows more reliably than a name. */
+const LANGUAGE_NOTES: Record<Language, string> = {
+  de: 'Antworte auf Deutsch.',
+  en: 'Answer in English.',
+  fr: 'Réponds en français.',
+  it: 'Rispondi in italiano.',
+  ru: 'Отвечай на русском языке.',
+  'sr-Latn': 'Odgovori na srpskom, latinicom.',
+};
+
+/** What one answer may draw on. */
+export interface Sources {
+  passages: Passage[];
+  notes: string[];
+  /** The articles among passages, best first. */
+  articleIds: string[];
+  isWeakMatch: boolean;
+  /** False when the question matches no law and the expert's field is not a legal one. */
+  isLegalQuestion: boolean;
+}
+
+/** Uses local data only, because it also runs on unsent drafts. */
+export async function findSources(
+  lawLibrary: LawLibrary,
+  expertId: ExpertId,
+  query: LawQuery,
+): Promise<Sources> {
+  const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
+  const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
+  const lawPassages = isLegalQuestion ? passages : [];
+  const matchNote = lawPassages.length > 0 ? WEAK_MATCH_NOTE : NO_LAW_NOTE;
+  return {
+    passages: lawPassages.map(({ id, text, mayBeOutdated }) => ({
+      label: formatCitation(id, language),
+      text: mayBeOutdated ? `${text} ${OUTDATED_NOTE}` : text,
+    })),
+    notes: [...(isWeakMatch ? [matchNote] : []), LANGUAGE_NOTES[language]],
+    articleIds: lawPassages.map(passage => passage.id),
+    isWeakMatch,
+    isLegalQuestion,
+  };
+}

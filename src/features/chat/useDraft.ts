@@ -1,0 +1,78 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccess } from '../../common/access/useAccess';
+import { useErrorReporter } from '../../common/useErrorReporter';
+import type { Message } from '../../database/conversations';
+import { useIsFocused, useLeaveGuard } from '../../navigation/useNavigation';
+import { useDialogs } from '../../ui/dialogs/useDialogs';
+import type { ChatSession } from './answering/ChatSession';
+
+export type Draft = ReturnType<typeof useDraft>;
+
+/** Holds the composer's text: a new question, or an earlier one that is being edited. */
+export function useDraft(session: ChatSession, initialText: string) {
+  const { t } = useTranslation('chat');
+  const dialogs = useDialogs();
+  const reportError = useErrorReporter();
+  const { requestAccess } = useAccess('ai');
+  const [newText, setNewText] = useState(initialText);
+  const [edit, setEdit] = useState<{ question: Message; text: string } | null>(null);
+  const text = edit?.text ?? newText;
+  const hasTypedText = text.trim() !== '' && text !== initialText;
+
+  usePrefill(session, text, edit?.question);
+  useLeaveGuard(
+    hasTypedText
+      ? () =>
+          dialogs.confirmAction({
+            title: t('composer.discardTitle'),
+            confirmLabel: t('composer.discard'),
+          })
+      : null,
+  );
+
+  /** Resolves to whether the question was stored. */
+  async function sendQuestion(question: string, replacedQuestion?: Message): Promise<boolean> {
+    if (!requestAccess()) return false;
+    Keyboard.dismiss();
+    try {
+      await session.sendQuestion(question, replacedQuestion);
+      setEdit(null);
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    }
+  }
+
+  return {
+    text,
+    isEditing: edit !== null,
+    changeText: (value: string) => (edit ? setEdit({ ...edit, text: value }) : setNewText(value)),
+    startEditing: useCallback(
+      (question: Message) => setEdit({ question, text: question.text }),
+      [],
+    ),
+    cancelEditing: () => setEdit(null),
+    sendQuestion,
+    async sendDraft() {
+      const isSent = await sendQuestion(text, edit?.question);
+      if (isSent && !edit) setNewText('');
+    },
+  };
+}
+
+/** Has the prompt evaluated ahead of Send while the thread is the topmost screen. */
+function usePrefill(session: ChatSession, text: string, editedQuestion?: Message): void {
+  const isFocused = useIsFocused();
+  const isEnabled = useAccess('ai').denial === null && isFocused;
+  const expertId = useStore(session.store, state => state.expertId);
+  const isAnswering = useStore(session.store, state => state.isAnswering);
+
+  useEffect(() => (isEnabled ? () => session.stopPrefill() : undefined), [session, isEnabled]);
+  useEffect(() => {
+    if (isEnabled && !isAnswering) session.prefillDraft(text, editedQuestion);
+  }, [session, isEnabled, isAnswering, expertId, text, editedQuestion]);
+}
