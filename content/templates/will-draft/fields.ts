@@ -104,6 +104,18 @@ export const fields = {
       'Računajte preminulo dete koje ima potomke, ali ne i pastorke.',
     ],
   },
+  hasParentalLine: {
+    kind: 'boolean',
+    when: values => values.hasSpouse === true && values.childCount === 0,
+    label: [
+      'A parent, a sibling or a sibling’s descendant is alive',
+      'Eltern, Geschwister oder deren Nachkommen leben',
+      'Un parent, un frère, une sœur ou un de leurs descendants est en vie',
+      'È in vita un genitore, un fratello, una sorella o un loro discendente',
+      'Живы родители, братья, сёстры или их потомки',
+      'Živi su roditelji, braća, sestre ili njihovi potomci',
+    ],
+  },
   heirs: {
     kind: 'group',
     maxCount: 24,

@@ -76,7 +76,7 @@ export interface LetterHeadBlock {
   dateLine: string;
 }
 
-/** One line to sign on for each caption. It stays on the page of the preceding paragraph. */
+/** One line to sign on for each caption. It stays on the page of the preceding paragraphs. */
 export interface SignaturesBlock {
   type: 'signatures';
   captions: readonly string[];

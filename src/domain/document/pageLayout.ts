@@ -33,9 +33,16 @@ export function getColumnWidthsMm(columns: readonly TableColumn[]): number[] {
 }
 
 /** A heading never ends a page, and signatures never stand alone on one. */
-export function isKeptWithNext(block: Block, nextBlock: Block | undefined): boolean {
-  if (block.type === 'heading') return nextBlock !== undefined;
-  return block.type === 'paragraph' && nextBlock?.type === 'signatures';
+export function isKeptWithNext(blocks: readonly Block[], index: number): boolean {
+  const [block, ...nextBlocks] = blocks.slice(index, index + 3);
+  if (block?.type === 'heading') return nextBlocks.length > 0;
+  // Two paragraphs, because the last one is only a closing or the place and date.
+  return block?.type === 'paragraph' && nextBlocks.some(next => next.type === 'signatures');
+}
+
+/** The heading after a letter head is the subject, which stands apart from the salutation. */
+export function isLetterSubject(blocks: readonly Block[], block: Block): boolean {
+  return blocks[0]?.type === 'letterHead' && blocks[1] === block;
 }
 
 /** Arranges signature captions in rows of two. */

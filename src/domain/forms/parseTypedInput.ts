@@ -38,7 +38,8 @@ function parseNumber(field: NumberField, text: string): ParsedInput {
   const { min = 0, max = DEFAULT_MAX_NUMBER, maxDecimalCount = 0 } = field;
   const decimal = parseDecimalInput(text.replace(/%$/, ''));
   if (decimal === null) return { code: 'invalidNumber' };
-  const decimalCount = decimal.split('.')[1]?.length ?? 0;
+  // Three typed decimals count even if they are zeros, because 1.000 can mean one thousand.
+  const decimalCount = /[.,]\d{3}$/.test(text) ? 3 : (decimal.split('.')[1]?.length ?? 0);
   if (decimalCount > maxDecimalCount) {
     return {
       code: maxDecimalCount === 0 ? 'notInteger' : 'tooManyDecimals',

@@ -17,6 +17,8 @@ export interface WillShares {
   isQualifyingDivorcePending: boolean;
   /** Includes a predeceased child who left descendants. */
   childCount: number;
+  /** A parent, or a descendant of a parent, is alive. */
+  hasParentalLine: boolean;
   heirs: readonly { relation: string; share: string }[];
 }
 
@@ -50,6 +52,8 @@ export function checkWillShares(will: WillShares, today: CalendarDate): WillChec
     hasSpouse,
     isQualifyingDivorcePending,
     children,
+    // The portions depend on whether the parental line survives, not on who it is.
+    isMotherAlive: will.hasParentalLine,
   });
   const statutoryHeirs = inheritance.status === 'valid' ? inheritance.heirs : {};
   const spousePortion = statutoryHeirs.spouse?.compulsoryPortion ?? '0';

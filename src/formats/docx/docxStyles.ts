@@ -48,6 +48,12 @@ export function createStyles(language: Language): IStylesOptions {
     paragraphStyles: [
       { id: 'Normal', name: 'Normal' },
       {
+        id: 'Subject',
+        name: 'Subject',
+        basedOn: 'Heading2',
+        paragraph: { spacing: { before: 260, after: 280 } },
+      },
+      {
         id: 'BodyText',
         name: 'Body Text',
         basedOn: 'Normal',

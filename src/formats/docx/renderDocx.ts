@@ -11,7 +11,7 @@ import {
   TextRun,
 } from 'docx';
 import type { Block, DocumentModel, ListBlock } from '../../domain/document/DocumentModel';
-import { isKeptWithNext, PAGE_MM } from '../../domain/document/pageLayout';
+import { isKeptWithNext, isLetterSubject, PAGE_MM } from '../../domain/document/pageLayout';
 import { toBoldText, toPrintableString } from '../../domain/document/richText';
 import { createParagraph } from './createParagraph';
 import { createListLevel, createStyles } from './docxStyles';
@@ -49,20 +49,26 @@ export async function renderDocx(model: DocumentModel): Promise<Uint8Array> {
         properties: { page: PAGE_PROPERTIES },
         headers: { default: new Header({ children: [createParagraph(toBoldText(pageHeader))] }) },
         footers: { default: new Footer({ children: [footer] }) },
-        children: blocks.flatMap((block, index) => createBlock(block, index, blocks[index + 1])),
+        children: blocks.flatMap(createBlock),
       },
     ],
   });
   return new Uint8Array(await Packer.toArrayBuffer(file));
 }
 
-function createBlock(block: Block, blockIndex: number, nextBlock?: Block): (Paragraph | Table)[] {
+function createBlock(
+  block: Block,
+  blockIndex: number,
+  blocks: readonly Block[],
+): (Paragraph | Table)[] {
   switch (block.type) {
     case 'heading':
+      if (isLetterSubject(blocks, block))
+        return [createParagraph(block.text, { style: 'Subject' })];
       return [createParagraph(block.text, { heading: `Heading${block.level}` })];
     case 'paragraph': {
       const style = block.isNote ? 'Note' : 'BodyText';
-      return [createParagraph(block.text, { style, keepNext: isKeptWithNext(block, nextBlock) })];
+      return [createParagraph(block.text, { style, keepNext: isKeptWithNext(blocks, blockIndex) })];
     }
     case 'list':
       return createList(block, blockIndex);

@@ -15,6 +15,7 @@ import {
   getSignatureRows,
   HEADING_SIZE_PT,
   isKeptWithNext,
+  isLetterSubject,
   NOTE_COLOR,
   PAGE_MM,
   RULE_COLOR,
@@ -26,6 +27,8 @@ const CELL_GAP_PT = 8;
 const CHECKBOX_SIZE_PT = 9;
 /** Moving a longer block to the next page with its heading would leave a large gap. */
 const MAX_UNBREAKABLE_LENGTH = 900;
+/** Splitting a paragraph of up to three lines would leave one line alone on a page. */
+const SHORT_PARAGRAPH_LENGTH = 300;
 
 const TABLE_LAYOUT: CustomTableLayout = {
   vLineWidth: () => 0,
@@ -46,17 +49,22 @@ export function createPdfContent(blocks: readonly Block[]): Content[] {
   let keptBlocks: Block[] = [];
   blocks.forEach((block, index) => {
     keptBlocks.push(block);
-    if (isKeptWithNext(block, blocks[index + 1])) return;
-    const unbreakable =
-      keptBlocks.length > 1 && getPlainText({ blocks: keptBlocks }).length < MAX_UNBREAKABLE_LENGTH;
+    if (isKeptWithNext(blocks, index)) return;
+
     const stack = keptBlocks.map(kept => ({
       stack: [createBlock(kept)],
-      marginBottom: getGap(kept),
+      marginBottom: isLetterSubject(blocks, kept) ? 2 * BLOCK_GAP_PT : getGap(kept),
     }));
-    content.push({ stack, unbreakable });
+    content.push({ stack, unbreakable: isUnbreakable(keptBlocks) });
     keptBlocks = [];
   });
   return content;
+}
+
+function isUnbreakable(blocks: readonly Block[]): boolean {
+  const { length } = getPlainText({ blocks });
+  if (blocks.length > 1) return length < MAX_UNBREAKABLE_LENGTH;
+  return blocks[0]?.type === 'paragraph' && length < SHORT_PARAGRAPH_LENGTH;
 }
 
 function getGap(block: Block): number {

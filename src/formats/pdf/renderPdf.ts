@@ -60,6 +60,8 @@ async function setUpPdfMake(): Promise<void> {
   }
   pdfMake.setFonts({ [PDF_FONT_NAME]: FONT_FILES });
   pdfMake.setUrlAccessPolicy(() => false);
+  // This build warns on Node without a local access policy, yet lacks its setter (pdfmake 0.3.17).
+  Object.assign(pdfMake, { localAccessPolicy: () => false });
 }
 
 /** The page number is at the top, because a bottom area may cover the foot of the page. */
