@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DEADLINE_TITLES } from '../../../content/calculators/deadlineTitles';
 import type { Deadline, DeadlineResult } from '../../domain/calculators/calculateDeadline';
 import type { DeadlineType } from '../../domain/calculators/deadlineRules';
+import { selectDueDate } from '../../domain/calculators/selectDueDate';
 import { formatDate } from '../../domain/calendarDate';
 import { Banner } from '../../ui/Banner';
 import { Column } from '../../ui/Layout';
@@ -62,8 +63,8 @@ function DeadlineSummary({ deadlineType, result, documentId }: DeadlineResultVie
   const { t } = useTranslation('deadlines');
   const localizeText = useTextLocalizer();
   const today = useToday();
-  const { deadlineDate, recommendedDate, delivery, isEarliest } = result;
-  const dueDate = today <= recommendedDate ? recommendedDate : deadlineDate;
+  const { delivery, isEarliest } = result;
+  const dueDate = selectDueDate(result, today);
   const hasPassed = dueDate < today;
   return (
     <Column>

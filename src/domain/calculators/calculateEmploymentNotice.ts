@@ -204,7 +204,7 @@ function applyBlockingPeriods(
   if (specialLeave) return createRefusal(specialLeave.type);
 
   const blocking = findBlockingPeriods(input.employmentStartDate, absences);
-  const warnings = [...dismissal.warnings, ...listBlockingWarnings(absences, blocking)];
+  const warnings = addBlockingWarnings(dismissal.warnings, absences, blocking);
   const steps = [
     ...dismissal.steps,
     ...blocking.periods.map((period): Step => ({ code: 'blockingPeriod', values: { ...period } })),
@@ -229,9 +229,15 @@ function applyBlockingPeriods(
   return { ...dismissal, suspendedDayCount, endDate, steps, warnings };
 }
 
-function listBlockingWarnings(absences: readonly Absence[], blocking: BlockingPeriods): Warning[] {
-  const warnings: Warning[] = [];
-  if (blocking.isQuotaExhaustedBeforeAnniversary) warnings.push({ code: 'quotaBeforeAnniversary' });
+function addBlockingWarnings(
+  noticeWarnings: readonly Warning[],
+  absences: readonly Absence[],
+  blocking: BlockingPeriods,
+): Warning[] {
+  const warnings = [...noticeWarnings];
+  // This one can reverse the result, so it comes first.
+  if (blocking.isQuotaExhaustedBeforeAnniversary)
+    warnings.unshift({ code: 'quotaBeforeAnniversary' });
   if (absences.some(isIncapacity)) warnings.push({ code: 'workplaceIncapacity' });
   return [...warnings, { code: 'payDuration' }, { code: 'otherParentLeave' }];
 }

@@ -33,6 +33,8 @@ export function calculateRentIncreaseTiming(
   input: RentIncreaseTimingInput,
 ): RentIncreaseTiming | Refusal {
   const { receiptDate, statedEffectiveDate, propertyType = 'dwelling' } = input;
+  // OR 269d and 270b cover only homes and business premises.
+  if (propertyType === 'parkingSpace') return createRefusal(propertyType);
   const terms = { ...input, propertyType };
   const termsError = findLeaseTermsError(terms);
   if (termsError) return createRefusal(termsError);

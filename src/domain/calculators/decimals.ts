@@ -8,9 +8,9 @@ export function roundToHundredths(value: Big): number {
   return roundedValue.eq(0) ? 0 : roundedValue.toNumber();
 }
 
-/** Formats an amount in francs, the unit of the calculators' inputs and results, as CHF 1’234.50. */
+/** Formats francs with at most two decimals as CHF 1’234.50. */
 export function formatFrancs(francs: Big | number): string {
-  return formatMoney(new Big(francs).times(100).round().toNumber());
+  return formatMoney(Math.round(Number(francs) * 100));
 }
 
 /** Formats a change as +3.00 % or −2.91 %. */

@@ -106,6 +106,7 @@ export type RefusalReason =
   | 'parentDeathLeave'
   | 'aidAbroad'
   | 'missingEndDates'
+  | 'parkingSpace'
   | 'indexedRent'
   | 'steppedRent'
   | 'controlledRent'

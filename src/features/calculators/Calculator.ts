@@ -13,7 +13,8 @@ export type Translate = TFunction<'calculators'>;
 /** A deadline that follows from a result, which the user can save. */
 export interface FollowUpDeadline {
   title: FormText;
-  dueDate: CalendarDate;
+  recommendedDate: CalendarDate;
+  deadlineDate: CalendarDate;
   delivery: Delivery | null;
 }
 
@@ -24,6 +25,8 @@ export interface Summary {
   explanation: Explanation;
   deadline?: FollowUpDeadline;
   template?: TemplateLink;
+  /** For a user on the other side of the case. */
+  alternativeTemplate?: TemplateLink;
 }
 
 interface DeadlineOutcome {

@@ -12,7 +12,7 @@ import { CALCULATORS } from './definitions';
 import { FigureList } from './FigureList';
 import { listAnswers } from './formatValues';
 import { SummaryView } from './SummaryView';
-import { getTemplateRoute } from './templateLinks';
+import { getTemplateRoute, type TemplateLink } from './templateLinks';
 
 interface CalculatorResultScreenProps {
   calculatorId: CalculatorId;
@@ -27,17 +27,20 @@ export function CalculatorResultScreen({ calculatorId, values }: CalculatorResul
   const { form, getOutcome } = CALCULATORS[calculatorId];
   const outcome = getOutcome(values, t);
   const template = outcome.status === 'unsupported' ? undefined : outcome.template;
+  const alternativeTemplate =
+    outcome.status === 'summary' ? outcome.alternativeTemplate : undefined;
+
+  function getTemplateButtonProps(link: TemplateLink) {
+    return {
+      label: t(`templates.${link.templateId}`),
+      onPress: () => navigation.openRoute(getTemplateRoute(link, form.fields, values)),
+    };
+  }
+
   return (
     <Screen
       title={t(`titles.${calculatorId}`)}
-      footer={
-        template && (
-          <Button
-            label={t(`templates.${template.templateId}`)}
-            onPress={() => navigation.openRoute(getTemplateRoute(template, form.fields, values))}
-          />
-        )
-      }
+      footer={template && <Button {...getTemplateButtonProps(template)} />}
     >
       {outcome.status === 'unsupported' && <RefusalNotice reason={outcome.reason} />}
       {outcome.status === 'summary' && (
@@ -45,6 +48,9 @@ export function CalculatorResultScreen({ calculatorId, values }: CalculatorResul
       )}
       {outcome.status === 'deadline' && (
         <DeadlineResultView deadlineType={outcome.deadlineType} result={outcome.result} />
+      )}
+      {alternativeTemplate && (
+        <Button variant="secondary" {...getTemplateButtonProps(alternativeTemplate)} />
       )}
       <Section title={t('sections.inputs')} gap="md">
         <FigureList

@@ -6,6 +6,7 @@ import { SaveDeadlineButton } from '../../common/deadlines/SaveDeadlineButton';
 import { useToday } from '../../common/deadlines/useToday';
 import { useTextLocalizer } from '../../common/forms/useTextLocalizer';
 import type { CalculatorId } from '../../domain/calculators/catalog';
+import { selectDueDate } from '../../domain/calculators/selectDueDate';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import type { FollowUpDeadline, Summary } from './Calculator';
@@ -32,11 +33,16 @@ export function SummaryView({
 function DeadlineSection({ deadline }: { deadline: FollowUpDeadline }) {
   const { t } = useTranslation('deadlines');
   const today = useToday();
-  const title = useTextLocalizer()(deadline.title);
+  const localizeText = useTextLocalizer();
+  const title = localizeText(deadline.title);
+  const dueDate = selectDueDate(deadline, today);
+  const { delivery } = deadline;
   return (
     <Section title={title} gap="md">
-      <Text>{`${formatDueDate(t, deadline)} · ${formatDaysLeft(t, today, deadline.dueDate)}`}</Text>
-      {today <= deadline.dueDate && <SaveDeadlineButton {...deadline} title={title} />}
+      <Text>{`${formatDueDate(t, { dueDate, delivery })} · ${formatDaysLeft(t, today, dueDate)}`}</Text>
+      {today <= dueDate && (
+        <SaveDeadlineButton title={title} dueDate={dueDate} delivery={delivery} />
+      )}
     </Section>
   );
 }

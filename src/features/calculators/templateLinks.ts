@@ -1,5 +1,6 @@
 import type { DeadlineResult } from '../../domain/calculators/calculateDeadline';
 import type { DeadlineType } from '../../domain/calculators/deadlineRules';
+import { findInheritingLine, type Relatives } from '../../domain/calculators/findInheritingLine';
 import { formatDate } from '../../domain/calendarDate';
 import type { UnknownValues } from '../../domain/forms/condition';
 import type { Fields, FormInputs } from '../../domain/forms/FormDefinition';
@@ -55,6 +56,19 @@ export function findDeadlineTemplate(
 
 export function createTerminationTemplate(contractType: 'lease' | 'employment'): TemplateLink {
   return { templateId: 'termination-notice', extraInputs: { contractType } };
+}
+
+export function createRentTemplate(totalPercent: number, oldReferenceRate: number): TemplateLink {
+  const templateId = totalPercent < 0 ? 'rent-reduction-request' : 'rent-increase-challenge';
+  return { templateId, extraInputs: { oldReferenceRate } };
+}
+
+export function createWillTemplate(relatives: Relatives): TemplateLink {
+  const hasParentalLine = findInheritingLine(relatives).kind === 'parentalLine';
+  return {
+    templateId: 'will-draft',
+    extraInputs: { childCount: relatives.children?.length, hasParentalLine },
+  };
 }
 
 /** Passes each of the calculator's values under its field key. A template ignores unknown keys. */

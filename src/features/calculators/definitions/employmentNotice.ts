@@ -34,6 +34,8 @@ export const employmentNotice = defineCalculator({
         eventDate: result.ordinaryEndDate,
       }),
       template: { templateId: 'dismissal-objection' },
+      alternativeTemplate:
+        result.status === 'valid' ? createTerminationTemplate('employment') : undefined,
     };
   },
 });

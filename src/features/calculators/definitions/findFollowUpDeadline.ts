@@ -10,7 +10,8 @@ export function findFollowUpDeadline(input: DeadlineInput): FollowUpDeadline | u
   if (result.status !== 'valid') return undefined;
   return {
     title: DEADLINE_TITLES[input.deadlineType],
-    dueDate: result.recommendedDate,
+    recommendedDate: result.recommendedDate,
+    deadlineDate: result.deadlineDate,
     delivery: result.delivery,
   };
 }

@@ -3,11 +3,12 @@ import { inheritanceForm } from '../../../../content/calculators/inheritanceForm
 import { calculateInheritance } from '../../../domain/calculators/calculateInheritance';
 import { formatMoney } from '../../../domain/money';
 import { defineCalculator } from '../Calculator';
+import { createWillTemplate } from '../templateLinks';
 
 export const inheritance = defineCalculator({
   form: inheritanceForm,
   getOutcome(values, t) {
-    const result = calculateInheritance({
+    const family = {
       ...values,
       children: [
         ...repeatItem({ isAlive: true }, values.livingChildCount),
@@ -18,7 +19,8 @@ export const inheritance = defineCalculator({
         ...repeatItem('paternalHalf', values.paternalHalfSiblingCount),
         ...repeatItem('maternalHalf', values.maternalHalfSiblingCount),
       ],
-    });
+    };
+    const result = calculateInheritance(family);
     if (result.status === 'unsupported') return result;
 
     const { estateValue } = values;
@@ -42,7 +44,7 @@ export const inheritance = defineCalculator({
         }),
       ),
       explanation: result,
-      template: { templateId: 'will-draft' },
+      template: createWillTemplate(family),
     };
   },
 });

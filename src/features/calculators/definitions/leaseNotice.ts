@@ -18,6 +18,8 @@ export const leaseNotice = defineCalculator({
       : { label: t('figures.notice'), value: t('figures.void') };
     const summary: Summary = { status: 'summary', headline, explanation: result };
     if (values.noticeGivenBy === 'landlord') {
+      // OR 273 covers only homes and business premises.
+      if (values.propertyType === 'parkingSpace') return summary;
       return {
         ...summary,
         deadline: findFollowUpDeadline({
@@ -32,7 +34,8 @@ export const leaseNotice = defineCalculator({
       deadline: isValid
         ? {
             title: t('figures.leaseNoticeDeadline'),
-            dueDate: result.recommendedReceiptDate,
+            recommendedDate: result.recommendedReceiptDate,
+            deadlineDate: result.latestReceiptDate,
             delivery: 'arrive',
           }
         : undefined,

@@ -29,7 +29,8 @@ export const limitation = defineCalculator({
       explanation: result,
       deadline: {
         title: t('figures.limitationDeadline'),
-        dueDate: getWorkingDayOnOrBefore(addDays(nominalEndDate, -1)),
+        recommendedDate: getWorkingDayOnOrBefore(addDays(nominalEndDate, -1)),
+        deadlineDate: lastDate,
         delivery: null,
       },
       template: { templateId: 'debt-enforcement-request' },

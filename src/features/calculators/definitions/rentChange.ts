@@ -9,6 +9,7 @@ import { createRefusal } from '../../../domain/calculators/explanation';
 import { countCompletedMonths } from '../../../domain/calculators/periods';
 import { findReferenceRate } from '../../../domain/calculators/referenceRate';
 import { defineCalculator } from '../Calculator';
+import { createRentTemplate } from '../templateLinks';
 
 const CHANGED_INDEX_BASES = { oldPriceIndexBase: '2020', newPriceIndexBase: '2025' } as const;
 
@@ -35,10 +36,7 @@ export const rentChange = defineCalculator({
           ? []
           : [createRentFigure(t('figures.flatCostRent'), withFlatCosts)],
       explanation: result,
-      template: {
-        templateId: totalPercent < 0 ? 'rent-reduction-request' : 'rent-increase-challenge',
-        extraInputs: { oldReferenceRate },
-      },
+      template: createRentTemplate(totalPercent, oldReferenceRate),
     };
   },
 });
