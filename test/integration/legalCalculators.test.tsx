@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listDeadlines } from '../../src/database/deadlines';
 import { createTestPorts } from '../support/createTestPorts';
-import { pressAsyncButton } from '../support/pressAsyncButton';
+import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
 
 async function openCalculator(name: RegExp) {
@@ -13,7 +13,7 @@ async function openCalculator(name: RegExp) {
 
 async function selectOption(label: RegExp, option: RegExp) {
   await pressButton(label);
-  await pressButton(option);
+  await pressButtonInAct(option);
 }
 
 async function calculatePaymentOrder(receiptMethod: RegExp, dateLabel: string, date: string) {
@@ -21,7 +21,7 @@ async function calculatePaymentOrder(receiptMethod: RegExp, dateLabel: string, d
   await selectOption(/^What do you need to do/, /payment order/);
   await selectOption(/^How did the letter arrive/, receiptMethod);
   await fillField(dateLabel, date);
-  await pressAsyncButton('Calculate');
+  await pressButtonInAct('Calculate');
   return services;
 }
 
@@ -32,7 +32,7 @@ test('a result explains its steps', async () => {
 
 test('a calculated deadline can be saved', async () => {
   const { database } = await calculatePaymentOrder(/^Handed/, 'Day it arrived', '6.1.27');
-  await pressAsyncButton('Save deadline');
+  await pressButtonInAct('Save deadline');
   await screen.findByRole('button', { name: 'Add to calendar' });
   expect(await listDeadlines(database)).toMatchObject([
     { title: 'Object to a payment order', dueDate: '2027-01-18', delivery: 'post' },
@@ -58,7 +58,7 @@ test('a passed deadline points to restoration', async () => {
 test('a case outside the rules is refused with the reason', async () => {
   await openCalculator(/^Inheritance shares/);
   await fillField('Date of death', '31.12.22');
-  await pressAsyncButton('Calculate');
+  await pressButtonInAct('Calculate');
   expect(await screen.findByText(/^For a death before 2023/)).toBeOnTheScreen();
 });
 
@@ -70,6 +70,6 @@ test('a result says that a rate past its validity may be outdated', async () => 
   await pressButton(/^Rent check/);
   await fillField(/^Monthly rent/, '2000');
   await fillField('Rent last fixed on', '1.4.24');
-  await pressAsyncButton('Calculate');
+  await pressButtonInAct('Calculate');
   expect(await screen.findByText(/^This result may be outdated/)).toBeOnTheScreen();
 });
