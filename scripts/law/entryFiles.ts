@@ -25,7 +25,15 @@ const sourceEntrySchema = z.strictObject({
   /** Absent in a new entry until `check:law --record-hashes` has run. */
   officialTextHashes: z.record(z.enum(OFFICIAL_LANGUAGES), z.string()).optional(),
   relatedEntryIds: z.array(z.string()),
-  texts: z.record(z.enum(LANGUAGES), entryTextSchema),
+  texts: z
+    .record(z.enum(LANGUAGES), entryTextSchema)
+    .refine(
+      texts =>
+        Object.values(texts).every(
+          text => text.sampleQuestions.length === texts.de.sampleQuestions.length,
+        ),
+      'sampleQuestions must have the same length in every language',
+    ),
 });
 
 /** The content of one file in content/law/entries: an article in all languages. */

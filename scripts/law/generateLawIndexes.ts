@@ -1,9 +1,11 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { LANGUAGES } from '../../src/domain/language';
+import { type Language, LANGUAGES } from '../../src/domain/language';
 import { formatArticleId } from '../../src/domain/law/articleId';
-import { buildEntryIndex, toLawEntry } from './buildLawData';
-import { readSourceEntries } from './entryFiles';
+import type { LawEntry } from '../../src/domain/law/LawEntry';
+import { buildEntryIndex } from './buildEntryIndex';
+import { createEntryCorpus } from './entryCorpus';
+import { readSourceEntries, type SourceEntry } from './entryFiles';
 
 const OUTPUT_DIRECTORY = 'generated/law';
 
@@ -11,12 +13,12 @@ const OUTPUT_DIRECTORY = 'generated/law';
 const LOADER_DECLARATIONS = `import type { Language } from '../../src/domain/language';
 import type { LawEntry } from '../../src/domain/law/LawEntry';
 import type { OfficialTextHashes } from '../../src/domain/law/officialText';
-import type { SearchIndex } from '../../src/domain/retrieval/searchIndex';
+import type { EntryIndex } from '../../src/domain/retrieval/scoreEntries';
 
 type Loader<Value> = () => Promise<Value>;
 
 export const ENTRY_LOADERS: Record<Language, Loader<LawEntry[]>>;
-export const INDEX_LOADERS: Record<Language, Loader<SearchIndex>>;
+export const INDEX_LOADERS: Record<Language, Loader<EntryIndex>>;
 /** Has a key for every entry id. The value is null until the entry's hashes are recorded. */
 export const loadHashesByEntryId: Loader<Record<string, OfficialTextHashes | null>>;
 `;
@@ -34,6 +36,24 @@ function writeDataFile(fileName: string, value: unknown): string {
   return `() => import('./${fileName}').then(data => data.default)`;
 }
 
+function toLawEntry(source: SourceEntry, language: Language): LawEntry {
+  const { act, article, topic, checkedAt, validUntilDate, relatedEntryIds } = source;
+  const { title, summary } = source.texts[language];
+  const id = formatArticleId(source);
+  return {
+    id,
+    act,
+    article,
+    language,
+    topic,
+    title,
+    summary,
+    checkedAt,
+    validUntilDate,
+    relatedEntryIds,
+  };
+}
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const sources = readSourceEntries();
 
@@ -41,8 +61,11 @@ const entryLoaders = LANGUAGES.map(language => {
   const entries = sources.map(source => toLawEntry(source, language));
   return `  '${language}': ${writeDataFile(`entries-${language}.json`, entries)},`;
 });
-const indexLoaders = LANGUAGES.map(language => {
-  const index = buildEntryIndex(sources, language);
+const corpora = LANGUAGES.map(language => createEntryCorpus(sources, language));
+const indexLoaders = corpora.map(corpus => {
+  const { language } = corpus;
+  const otherCorpora = corpora.filter(otherCorpus => otherCorpus !== corpus);
+  const index = buildEntryIndex(sources, corpus, otherCorpora);
   return `  '${language}': ${writeDataFile(`index-${language}.json`, index)},`;
 });
 const hashesByEntryId = Object.fromEntries(

@@ -1,9 +1,9 @@
 import { ENTRY_LOADERS, INDEX_LOADERS, loadHashesByEntryId } from '../../generated/law/loaders';
 import { toCalendarDate } from '../domain/calendarDate';
 import type { Language } from '../domain/language';
-import { formatArticleId } from '../domain/law/articleId';
+import { resolveArticleId } from '../domain/law/articleId';
 import { type LawEntry, type LawPassage, mayBeOutdated } from '../domain/law/LawEntry';
-import type { OfficialTextHashes } from '../domain/law/officialText';
+import { OFFICIAL_LANGUAGES, type OfficialTextHashes } from '../domain/law/officialText';
 import type { EntryMatches, EntryQuery } from '../domain/retrieval/findEntries';
 import type { Clock } from '../ports/Clock';
 
@@ -11,6 +11,8 @@ export type { LawPassage };
 
 const MAX_PASSAGE_COUNT = 6;
 const MAX_SEARCH_RESULT_COUNT = 20;
+/** A term copied from a letter can be in any official language, and is too short to detect it. */
+const SINGLE_TERM_PATTERN = /^[a-zà-ü-]{7,}$/i;
 
 export interface LawQuery {
   question: string;
@@ -69,7 +71,11 @@ export function createLawLibrary({ clock }: { clock: Pick<Clock, 'getTimeMs'> })
       const { extractCitations } = await import('../domain/citations/extractCitations');
       const hashesByEntryId = await loadHashesByEntryId();
       const isVerified = (id: string) => id in hashesByEntryId || promptPassageIds.includes(id);
-      const articleIds = [...new Set(extractCitations(text).map(formatArticleId))];
+      const articleIds = [
+        ...new Set(
+          extractCitations(text).map(citation => resolveArticleId(citation, promptPassageIds)),
+        ),
+      ];
       return {
         citations: articleIds.filter(isVerified),
         unverifiedCitations: articleIds.filter(id => !isVerified(id)),
@@ -78,7 +84,14 @@ export function createLawLibrary({ clock }: { clock: Pick<Clock, 'getTimeMs'> })
 
     async searchEntries(question, uiLanguage) {
       const language = await detectQueryLanguage({ question, uiLanguage });
-      return queryIndex({ question, language, limit: MAX_SEARCH_RESULT_COUNT }, uiLanguage);
+      const query = { question, language, limit: MAX_SEARCH_RESULT_COUNT };
+      const matches = await queryIndex(query, uiLanguage);
+      if (!matches.isWeakMatch || !SINGLE_TERM_PATTERN.test(question)) return matches;
+      for (const officialLanguage of OFFICIAL_LANGUAGES) {
+        const otherMatches = await queryIndex({ ...query, language: officialLanguage }, uiLanguage);
+        if (!otherMatches.isWeakMatch) return otherMatches;
+      }
+      return matches;
     },
 
     listEntries: language => ENTRY_LOADERS[language](),

@@ -36,7 +36,7 @@ export function extractCitations(text: string): Citation[] {
   while (index < tokens.length) {
     const parsed = ARTICLE_MARKERS.has(getToken(tokens, index).folded)
       ? readMarkedCitations(tokens, index, previousEndIndex)
-      : (readActThenNumber(tokens, index) ?? readNumberThenAct(tokens, index));
+      : (readActThenNumber(tokens, index) ?? readNumberThenAct(tokens, index, previousEndIndex));
     if (parsed) {
       citations.push(...parsed.value);
       previousEndIndex = parsed.endIndex;
@@ -83,13 +83,19 @@ function readActThenNumber(tokens: readonly Token[], index: number): Parsed<Cita
   return { value: toCitations(articles, act.value), endIndex: chain.endIndex };
 }
 
-/** Reads "336c OR". */
-function readNumberThenAct(tokens: readonly Token[], index: number): Parsed<Citation[]> | null {
+/** Reads "336c OR", or the second citation of "Art. 41 OR, 28 ZGB". */
+function readNumberThenAct(
+  tokens: readonly Token[],
+  index: number,
+  previousEndIndex: number,
+): Parsed<Citation[]> | null {
   const article = readArticle(tokens, index);
   if (!article || !isPlausibleArticle(article.value)) return null;
   // In running text, a plain number can be anything: "SR 220 OR", "option 3 OR 4".
   const isPlainNumber = article.endIndex === index + 1 && /^\d+$/.test(article.value.article);
-  if (isPlainNumber && tokens.length > MAX_LOOKUP_TOKEN_COUNT) return null;
+  const continuesList =
+    previousEndIndex > 0 && skipWords(tokens, previousEndIndex, SEPARATORS) === index;
+  if (isPlainNumber && !continuesList && tokens.length > MAX_LOOKUP_TOKEN_COUNT) return null;
   if (getToken(tokens, article.endIndex - 1).hasDot) return null;
   const act = readUnmarkedAct(tokens, article.endIndex);
   if (!act || startsCitation(tokens, act.endIndex)) return null;

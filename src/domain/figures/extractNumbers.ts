@@ -13,6 +13,7 @@ export interface NumberMention {
 }
 
 interface Word {
+  text: string;
   folded: string;
   startOffset: number;
   endOffset: number;
@@ -30,11 +31,15 @@ const CURRENCY_PREFIX_PATTERN = /^(chf|s?fr|eur|€)$/;
 /** Spaces, hyphens, apostrophes, Markdown emphasis and the ".–" of whole francs. */
 const JOINING_GAP_PATTERN = /^(\.[-–—])?[ \u00a0\u202f\u2009*_'’‑-]*$/;
 const ORDINAL_ENDING_PATTERN =
-  /^(\.(?! \p{Lu}|$|[\n–-])|[°ºª]|(e|er|re|ème|st|nd|rd|th|-[а-я]{1,2})(?!\p{L}))/u;
+  /^(\.(?!$|[\n–-])|[°ºª]|(e|er|re|ème|st|nd|rd|th|-[а-я]{1,2})(?!\p{L}))/u;
 /** Adjectives between a number and its unit: "ten working days". */
 const UNIT_MODIFIER_PATTERN =
   /^(working|business|calendar|full|more|further|swiss|schweizer|voll(e|en)|weiter(e|en)|рабочи.|календарны.|полны.|швеицарски.|radn(a|ih)|kalendarsk(a|ih)|pun(a|e|ih)|svajcarsk(a|ih))$/;
 const CONJUNCTION_PATTERN = /^(and|et|i)$/;
+/** These join a number and its unit in one word: "dreimonatig", "трёхмесячный". */
+const COMPOUNDING_LANGUAGES: readonly Language[] = ['de', 'ru'];
+/** "2027 года" and "2027 godine" are dates, not periods. */
+const CALENDAR_YEAR_PATTERN = /^(19|20)\d\d (год|godin)/;
 
 function splitWords(text: string): Word[] {
   let previousEndOffset = 0;
@@ -44,7 +49,7 @@ function splitWords(text: string): Word[] {
     const folded = foldText(wordText)
       .replace(/^(per|pour)[ -]/, '$1')
       .replace(/^quatre-vingts?/, 'huitante');
-    return { folded, startOffset, endOffset: previousEndOffset, gap };
+    return { text: wordText, folded, startOffset, endOffset: previousEndOffset, gap };
   });
 }
 
@@ -53,7 +58,8 @@ function parseNumber(
   word: Word | undefined,
   languages: readonly Language[],
 ): { value: number; unit?: Unit } | null {
-  if (!word) return null;
+  // Folding makes the Italian "due" equal to the French "du".
+  if (!word || /^d[uû]$/i.test(word.text)) return null;
   if (/^\d/.test(word.folded)) {
     const ungrouped = word.folded.replace(GROUPED_NUMBER_PATTERN, digits =>
       digits.replace(/\D/g, ''),
@@ -61,9 +67,10 @@ function parseNumber(
     const value = Number(ungrouped.replace(',', '.'));
     return Number.isNaN(value) ? null : { value };
   }
-  for (const { value, remainder } of parseNumberPrefixes(word.folded, languages)) {
-    const unit = findUnit(remainder);
-    if (remainder === '' || unit) return { value, unit };
+  for (const { language, value, remainder } of parseNumberPrefixes(word.folded, languages)) {
+    if (remainder === '') return { value };
+    const unit = COMPOUNDING_LANGUAGES.includes(language) ? findUnit(remainder) : undefined;
+    if (unit) return { value, unit };
   }
   return null;
 }
@@ -115,6 +122,7 @@ function findUnitIndex(
   const unitWord = getJoinedWord(words, unitIndex)?.folded ?? '';
   // "an" is a French year only in the singular; elsewhere it is German or English.
   if (unitWord === 'an' && !/^(1|un)$/.test(words[lastIndex]?.folded ?? '')) return null;
+  if (CALENDAR_YEAR_PATTERN.test(`${words[lastIndex]?.folded} ${unitWord}`)) return null;
   return findUnit(unitWord) ? unitIndex : null;
 }
 

@@ -1,6 +1,10 @@
 import { splitFoldedWords } from '../text/foldText';
-import { extractNumbers } from './extractNumbers';
+import { extractNumbers, type NumberMention } from './extractNumbers';
 import { findUnit, type Unit } from './units';
+
+/** People state amounts and ages without a unit: "my rent is 1800", "until the age of 20". */
+const OMITTED_UNITS = ['chf', 'years'].map(findUnit);
+const MIN_UNITLESS_VALUE = 10;
 
 /**
  * Returns the periods, amounts and percentages of answer that none of sourceTexts contains, each
@@ -25,25 +29,31 @@ function getFigureKey(value: number, { dimension, factor }: Unit): string {
 }
 
 function listSupportedKeys(sourceText: string): string[] {
-  return [...listStatedKeys(sourceText), ...listImpliedKeys(sourceText)];
+  const mentions = extractNumbers(sourceText);
+  return [...listStatedKeys(mentions), ...listImpliedKeys(sourceText, mentions)];
 }
 
-/** A number without a unit takes that of its neighbours: "10 to 30 days, later 90". */
-function listStatedKeys(sourceText: string): string[] {
-  const mentions = extractNumbers(sourceText).filter(mention => !mention.isOrdinal);
+function listStatedKeys(mentions: readonly NumberMention[]): string[] {
   let previousUnit: Unit | undefined;
-  return mentions.flatMap(({ value, unit }, index) => {
-    const units = unit ? [unit] : [previousUnit, mentions[index + 1]?.unit];
-    previousUnit = unit ?? previousUnit;
+  return mentions.flatMap(({ value, unit, isOrdinal }, index) => {
+    if (unit) {
+      previousUnit = unit;
+      return getFigureKey(value, unit);
+    }
+    // A number without a unit takes that of its neighbours: "10 to 30 days, later 90".
+    const neighbourUnits = isOrdinal ? [] : [previousUnit, mentions[index + 1]?.unit];
+    const units = [...neighbourUnits, ...(value >= MIN_UNITLESS_VALUE ? OMITTED_UNITS : [])];
     return units.flatMap(candidate => (candidate ? getFigureKey(value, candidate) : []));
   });
 }
 
 /** "Within a month" and "в течение месяца" state one month without a number. */
-function listImpliedKeys(sourceText: string): string[] {
-  const textWithoutFigures = sourceText.replace(/\d\s+\p{L}+/gu, ' ');
-  return splitFoldedWords(textWithoutFigures).flatMap(word => {
+function listImpliedKeys(sourceText: string, mentions: readonly NumberMention[]): string[] {
+  const textWithoutFigures = mentions
+    .filter(mention => mention.unit)
+    .reduce((text, mention) => text.replace(mention.text, ' '), sourceText);
+  return [...new Set(splitFoldedWords(textWithoutFigures))].flatMap(word => {
     const unit = findUnit(word);
-    return unit?.dimension === 'days' || unit?.dimension === 'months' ? getFigureKey(1, unit) : [];
+    return unit ? getFigureKey(1, unit) : [];
   });
 }

@@ -22,7 +22,7 @@ const NUMBER_WORDS: Record<Language, string> = {
   it: `mezzo mezza, un uno una, , due, tre, quattro, cinque, sei, sette, otto, nove, dieci, undici,
     dodici, tredici, quattordici, quindici, sedici, diciassette, diciotto, diciannove, venti vent,
     trenta trent, quaranta quarant, cinquanta cinquant, sessanta sessant, settanta settant,
-    ottanta ottant, novanta novant, cento cent, mille mila, milione milioni`,
+    ottanta ottant, novanta novant, cento, mille mila, milione milioni`,
   ru: `пол полу, один одна одно одну одного одной одному одним, полтора полторы полутора,
     два две двух двум двумя, три трех трем тремя, четыре четырех четырем, пять пяти, шесть шести,
     семь семи, восемь восьми, девять девяти, десять десяти, одиннадцать одиннадцати,
@@ -56,6 +56,7 @@ const DICTIONARIES = LANGUAGES.map(language => {
 });
 
 export interface NumberPrefix {
+  language: Language;
   value: number;
   /** What follows the number in the word: "monatig" in "dreimonatig". */
   remainder: string;
@@ -80,16 +81,19 @@ export function parseNumberPrefixes(
   foldedWord: string,
   languages: readonly Language[],
 ): NumberPrefix[] {
+  // Italian writes cento + ottanta with a single o.
+  const word = foldedWord.replace('centott', 'centoott');
   return DICTIONARIES.flatMap(({ language, valuesByWord, partPattern }) => {
-    const parts = languages.includes(language) ? foldedWord.match(partPattern) : null;
+    const parts = languages.includes(language) ? word.match(partPattern) : null;
     if (!parts) return [];
     const values = parts.map(
       part =>
         valuesByWord.get(part) ?? valuesByWord.get(part.slice(GERMAN_CONJUNCTION.length)) ?? NaN,
     );
     return {
+      language,
       value: combineNumberParts(values),
-      remainder: foldedWord.slice(parts.join('').length),
+      remainder: word.slice(parts.join('').length),
     };
   });
 }

@@ -10,7 +10,7 @@ const UNITS: readonly (Unit & { pattern: RegExp })[] = [
     dimension: 'hours',
     factor: 1,
     pattern:
-      /^((arbeits|wochen)?stunden?|hours?|heures?|or[ae]|час(а|ов|ам|ами|ах)?|sat[ai]?|cas(a|ova))$/,
+      /^((arbeits|wochen)?stunden?|uhr|hours?|heures?|or[ae]|час(а|ов|ам|ами|ах)?|sat[ai]?|casova)$/,
   },
   {
     dimension: 'days',
@@ -22,7 +22,7 @@ const UNITS: readonly (Unit & { pattern: RegExp })[] = [
     dimension: 'days',
     factor: 7,
     pattern:
-      /^((ferien)?wochen?|wochig.*|weeks?|semaines?|settiman[ae]|недел.*|nedelj[aeiu]|sedmic[aeu])$/,
+      /^((ferien)?woche(n|nlohne?)?|wochig.*|weeks?|semaines?|settiman[ae]|недел.*|nedelj[aeiu]|sedmic[aeu])$/,
   },
   {
     dimension: 'months',

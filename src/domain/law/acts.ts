@@ -60,8 +60,14 @@ export function findAct(actId: string | null): Act | undefined {
   return ACTS.find(act => act.id === actId);
 }
 
+/** Also finds a supplementary act by another abbreviation, since citations keep it as written. */
 export function findCitableAct(actId: string | null): CitableAct | undefined {
-  return findAct(actId) ?? SUPPLEMENTARY_ACTS.find(act => act.id === actId);
+  return (
+    findAct(actId) ??
+    SUPPLEMENTARY_ACTS.find(act =>
+      [act.id, ...Object.values(act.abbreviations)].some(name => name === actId),
+    )
+  );
 }
 
 /** Returns actId itself for an unknown act. */

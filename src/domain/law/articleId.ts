@@ -20,3 +20,16 @@ export function parseArticleId(articleId: string): ArticleReference {
     article: articleId.slice(spaceIndex + 1),
   };
 }
+
+/** Returns the id of reference. A missing act is that of the only candidate with its number. */
+export function resolveArticleId(
+  reference: ArticleReference,
+  candidateIds: readonly string[],
+): string {
+  const [matchingId, ...otherIds] = candidateIds.filter(
+    id => parseArticleId(id).article === reference.article,
+  );
+  return reference.act === null && matchingId && otherIds.length === 0
+    ? matchingId
+    : formatArticleId(reference);
+}

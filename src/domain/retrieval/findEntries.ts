@@ -1,30 +1,101 @@
 import type { Language } from '../language';
 import type { LawEntry } from '../law/LawEntry';
-import { scoreDocuments, type SearchIndex } from './searchIndex';
-import { tokenizeText } from './tokenizeText';
+import { findCitedEntries } from './findCitedEntries';
+import { type EntryCollection, type EntryScores, scoreEntries } from './scoreEntries';
+import { splitContentWords } from './tokenizeText';
 
 export interface EntryQuery {
   question: string;
   previousQuestion?: string;
+  /** The language of question and of the index. */
   language: Language;
   limit: number;
 }
+
 export interface EntryMatches {
+  /** Cited entries first, then the others by descending score. */
   entries: LawEntry[];
+  /** The ids of articles that the question cites and that have no entry. */
+  missingArticleIds: string[];
   isWeakMatch: boolean;
 }
 
-export function findEntries(
-  { index, entries }: { index: SearchIndex; entries: LawEntry[] },
-  query: EntryQuery,
-): EntryMatches {
-  const scores = scoreDocuments(index, tokenizeText(query.question.slice(0, 1000), query.language));
-  const matches = entries
-    .map((entry, entryIndex) => ({ entry, score: scores[entryIndex] ?? 0 }))
-    .filter(match => match.score > 0)
-    .sort((first, second) => second.score - first.score);
+const MAX_QUERY_LENGTH = 2000;
+const MAX_FOLLOW_UP_WORD_COUNT = 2;
+const MAX_LOOKUP_WORD_COUNT = 6;
+/** The weight of the previous question for one that can stand alone, and may change the subject. */
+const CONTEXT_WEIGHT = 0.3;
+/** The share of the top score that an entry gains when a cited entry lists it as related. */
+const RELATED_ENTRY_BONUS = 0.5;
+
+const FOLLOW_UP_PATTERNS: Record<Language, RegExp> = {
+  de: /^(und|aber|oder|auch|gilt das|was,? wenn) /i,
+  en: /^(and|but|or|also|does (that|this)|(what|how) (if|about)) /i,
+  fr: /^(et|mais|ou|aussi|même) /i,
+  it: /^(ed?|ma|o|anche|vale anche) /i,
+  ru: /^(а|и|но|или|даже) /i,
+  'sr-Latn': /^(a|i|ali|ili|šta ako|а|и) /i,
+};
+
+export function findEntries(collection: EntryCollection, query: EntryQuery): EntryMatches {
+  const { entries } = collection;
+  const question = truncateQuery(query.question);
+  const previousQuestion = truncateQuery(query.previousQuestion ?? '');
+  const words = splitContentWords(question, query.language);
+  const current = scoreEntries(collection, words);
+  const previous = scoreEntries(collection, splitContentWords(previousQuestion, query.language));
+
+  const { citedEntries, missingArticleIds } = findCitedEntries(entries, question);
+  const isFollowUp =
+    words.length <= MAX_FOLLOW_UP_WORD_COUNT || FOLLOW_UP_PATTERNS[query.language].test(question);
+  if (isFollowUp) citedEntries.push(...findCitedEntries(entries, previousQuestion).citedEntries);
+
+  const previousWeight = getPreviousWeight(current, previous, isFollowUp);
+  const relatedIds = new Set(citedEntries.flatMap(entry => entry.relatedEntryIds));
+  const relatedBonus = RELATED_ENTRY_BONUS * Math.max(current.topScore, 1);
+  const rankedEntries = entries
+    .map((entry, entryIndex) => ({
+      entry,
+      score:
+        (current.scores[entryIndex] ?? 0) +
+        previousWeight * (previous.scores[entryIndex] ?? 0) +
+        (relatedIds.has(entry.id) ? relatedBonus : 0),
+    }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ entry }) => entry);
+
+  // Beside a citation, words that match nothing well ("What does … say?") would only add noise.
+  const hasCitation = citedEntries.length + missingArticleIds.length > 0;
+  const isLookup =
+    hasCitation &&
+    words.length <= MAX_LOOKUP_WORD_COUNT &&
+    current.isWeakMatch &&
+    previous.isWeakMatch;
+  const otherEntries = isLookup
+    ? rankedEntries.filter(({ id }) => relatedIds.has(id))
+    : rankedEntries;
+  const hasContext = citedEntries.length > 0 || (isFollowUp && !previous.isWeakMatch);
   return {
-    entries: matches.slice(0, query.limit).map(match => match.entry),
-    isWeakMatch: matches.length === 0,
+    entries: [...new Set([...citedEntries, ...otherEntries])].slice(0, query.limit),
+    missingArticleIds,
+    isWeakMatch: current.isWeakMatch && !hasContext,
   };
+}
+
+/** Keeps both ends of a long text, because the question stands before or after a pasted letter. */
+function truncateQuery(text: string): string {
+  if (text.length <= MAX_QUERY_LENGTH) return text.trim();
+  return `${text.slice(0, MAX_QUERY_LENGTH / 2)}\n${text.slice(-MAX_QUERY_LENGTH / 2)}`;
+}
+
+/** Scales the previous question's scores so that they never exceed those of the current one. */
+function getPreviousWeight(
+  current: EntryScores,
+  previous: EntryScores,
+  isFollowUp: boolean,
+): number {
+  if (current.topScore === 0 || (isFollowUp && current.isWeakMatch)) return 1;
+  const scale = Math.min(1, current.topScore / previous.topScore);
+  return isFollowUp || current.isWeakMatch ? scale : scale * CONTEXT_WEIGHT;
 }

@@ -1,50 +1,106 @@
-/** A document's terms, each with its weighted frequency. */
-export type TermFrequencies = Map<string, number>;
+/** A document's terms with their frequencies, which can be weighted and therefore fractional. */
+export type TermFrequencies = ReadonlyMap<string, number>;
 
-/** An inverted index as JSON. The three arrays are parallel. */
+/**
+ * An inverted index that is searched as it is stored, so loading it builds nothing. The arrays are
+ * parallel. A posting list is two strings with one character per document that has the term.
+ */
 export interface SearchIndex {
   documentCount: number;
+  /** Sorted by UTF-16 code unit. */
   terms: string[];
-  documentIndexes: string[];
-  weights: string[];
+  documentFrequencies: number[];
+  /** The distance of each document's index from the previous one in the list. */
+  postingGaps: string[];
+  /** Each document's saturated term frequency, from 0 to MAX_WEIGHT. */
+  postingWeights: string[];
 }
 
+export interface DocumentScores {
+  /** One score per document, in index order. */
+  scores: Float64Array;
+  /** The score of a document that would match every query term fully. */
+  maxPossibleScore: number;
+}
+
+/** Keeps small values within printable ASCII, which takes one byte in JSON and in Hermes. */
 const CHARACTER_OFFSET = 35;
 const MAX_WEIGHT = 90;
+const FREQUENCY_EXPONENT = 0.7;
+/** BM25's k1. */
+const SATURATION = 3;
 
-export function buildSearchIndex(documents: readonly TermFrequencies[]): SearchIndex {
-  const postings = new Map<string, { documentIndexes: string; weights: string }>();
+/**
+ * Indexes at most 55,000 documents. It does not normalize their lengths: scale the frequencies if
+ * lengths differ much. documentFrequencies defaults to the number of documents that have each term.
+ */
+export function buildSearchIndex(
+  documents: readonly TermFrequencies[],
+  documentFrequencies?: ReadonlyMap<string, number>,
+): SearchIndex {
+  const postingLists = new Map<string, { gaps: number[]; weights: number[]; lastIndex: number }>();
   documents.forEach((frequencies, documentIndex) => {
     for (const [term, frequency] of frequencies) {
-      const list = postings.get(term) ?? { documentIndexes: '', weights: '' };
-      list.documentIndexes += String.fromCharCode(CHARACTER_OFFSET + documentIndex);
-      list.weights += String.fromCharCode(
-        CHARACTER_OFFSET + Math.round((MAX_WEIGHT * frequency) / (frequency + 2)),
+      const list = postingLists.get(term) ?? { gaps: [], weights: [], lastIndex: 0 };
+      if (list.gaps.length === 0) postingLists.set(term, list);
+      const dampedFrequency = frequency ** FREQUENCY_EXPONENT;
+      list.weights.push(
+        Math.round((MAX_WEIGHT * dampedFrequency) / (dampedFrequency + SATURATION)),
       );
-      postings.set(term, list);
+      list.gaps.push(documentIndex - list.lastIndex);
+      list.lastIndex = documentIndex;
     }
   });
-  const lists = [...postings.values()];
+  const sortedLists = [...postingLists].sort(([first], [second]) => (first < second ? -1 : 1));
   return {
     documentCount: documents.length,
-    terms: [...postings.keys()],
-    documentIndexes: lists.map(list => list.documentIndexes),
-    weights: lists.map(list => list.weights),
+    terms: sortedLists.map(([term]) => term),
+    documentFrequencies: sortedLists.map(
+      ([term, { gaps }]) => documentFrequencies?.get(term) ?? gaps.length,
+    ),
+    postingGaps: sortedLists.map(([, { gaps }]) => encodeIntegers(gaps)),
+    postingWeights: sortedLists.map(([, { weights }]) => encodeIntegers(weights)),
   };
 }
 
-export function scoreDocuments(index: SearchIndex, terms: string[]): Float64Array {
+function encodeIntegers(values: readonly number[]): string {
+  return String.fromCharCode(...values.map(value => value + CHARACTER_OFFSET));
+}
+
+/** Scores every document with BM25. */
+export function scoreDocuments(
+  index: SearchIndex,
+  queryWeightsByTerm: ReadonlyMap<string, number>,
+): DocumentScores {
   const scores = new Float64Array(index.documentCount);
-  for (const term of new Set(terms)) {
-    const termIndex = index.terms.indexOf(term);
-    const documentIndexes = index.documentIndexes[termIndex] ?? '';
-    const weights = index.weights[termIndex] ?? '';
-    const idf = Math.log(index.documentCount / (weights.length + 0.5));
-    for (let position = 0; position < weights.length; position++) {
-      const documentIndex = documentIndexes.charCodeAt(position) - CHARACTER_OFFSET;
-      scores[documentIndex] =
-        (scores[documentIndex] ?? 0) + idf * (weights.charCodeAt(position) - CHARACTER_OFFSET);
+  let maxPossibleScore = 0;
+  for (const [term, queryWeight] of queryWeightsByTerm) {
+    const termIndex = findTermIndex(index.terms, term);
+    const documentFrequency = index.documentFrequencies[termIndex] ?? 0;
+    const termWeight =
+      queryWeight * Math.log((index.documentCount + 1) / (documentFrequency + 0.5));
+    maxPossibleScore += termWeight;
+
+    const gaps = index.postingGaps[termIndex] ?? '';
+    const weights = index.postingWeights[termIndex] ?? '';
+    let documentIndex = 0;
+    for (let postingIndex = 0; postingIndex < gaps.length; postingIndex++) {
+      documentIndex += gaps.charCodeAt(postingIndex) - CHARACTER_OFFSET;
+      const weight = (weights.charCodeAt(postingIndex) - CHARACTER_OFFSET) / MAX_WEIGHT;
+      scores[documentIndex] = (scores[documentIndex] ?? 0) + termWeight * weight;
     }
   }
-  return scores;
+  return { scores, maxPossibleScore };
+}
+
+/** Binary search. Returns -1 if sortedTerms lacks term. */
+function findTermIndex(sortedTerms: readonly string[], term: string): number {
+  let startIndex = 0;
+  let endIndex = sortedTerms.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if ((sortedTerms[middleIndex] ?? '') < term) startIndex = middleIndex + 1;
+    else endIndex = middleIndex;
+  }
+  return sortedTerms[startIndex] === term ? startIndex : -1;
 }

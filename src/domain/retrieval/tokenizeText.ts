@@ -4,6 +4,9 @@ import { STOP_WORDS } from '../text/stopWords';
 import { transliterateSerbian } from '../text/transliterateSerbian';
 
 const GRAM_LENGTH = 4;
+const STEM_LENGTH = 5;
+/** The weights of a query word's last and second-to-last 4-gram, which hold its inflection. */
+const ENDING_WEIGHTS = [0.6, 0.8];
 
 const FOLDED_STOP_WORDS = new Map(
   LANGUAGES.map(language => [language, new Set(splitFoldedWords(STOP_WORDS[language]))]),
@@ -15,15 +18,33 @@ export function splitContentWords(text: string, language: Language): string[] {
   return words.filter(word => !FOLDED_STOP_WORDS.get(language)?.has(word));
 }
 
-/** Returns the character 4-grams of word, with "_" at its boundaries. */
+/** Stems by truncation, which works alike in all six languages. */
+export function getStem(word: string): string {
+  return word.slice(0, STEM_LENGTH);
+}
+
+/**
+ * Returns the index terms of word: "miete" gives "#miete", "_mie", "miet", "iete" and "ete_".
+ * Character 4-grams match compounds, inflected forms and typing errors.
+ */
 export function splitTerms(word: string): string[] {
   const paddedWord = `_${word}_`;
   const gramCount = Math.max(1, paddedWord.length - GRAM_LENGTH + 1);
-  return Array.from({ length: gramCount }, (_, index) =>
+  const grams = Array.from({ length: gramCount }, (_, index) =>
     paddedWord.slice(index, index + GRAM_LENGTH),
   );
+  return [`#${getStem(word)}`, ...grams];
 }
 
-export function tokenizeText(text: string, language: Language): string[] {
-  return splitContentWords(text, language).flatMap(splitTerms);
+/** Returns the terms of a query's words, weighted so that a long word does not outvote the others. */
+export function weighQueryTerms(words: readonly string[]): Map<string, number> {
+  const weightsByTerm = new Map<string, number>();
+  for (const word of new Set(words)) {
+    const terms = splitTerms(word);
+    terms.reverse().forEach((term, indexFromEnd) => {
+      const weight = (ENDING_WEIGHTS[indexFromEnd] ?? 1) / Math.sqrt(terms.length);
+      weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + weight);
+    });
+  }
+  return weightsByTerm;
 }

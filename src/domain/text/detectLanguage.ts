@@ -16,9 +16,9 @@ const SPELLING_PATTERNS: Record<Language, RegExp> = {
   de: /[äöüß]|sch|tz|cht|(ung|ungen|heit|keit|lich|frist)$/,
   en: /^(th|wh|sh)|(ing|ed|ly|ay|ght|th|ty|cy|ow)$/,
   fr: /[çéêâîôûœ]|è.|(eau|eur|aux|eux|aire|oire|que|ais|ait)$/,
-  it: /[ìò]|zz|cch|gli|(zion[ei]|ment[oi]|tà|tt[oi]|ato|enza|io)$/,
+  it: /[ìò]|zz|cch|gli|(zion[ei]|ment[oi]|tà|tt[oia]|at[oa]|uto|enza|io|[cdgr]o|[^aeiou]are)$/,
   ru: CYRILLIC_PATTERN,
-  'sr-Latn': /[čćšžđ]|[lnd]j|ij[aeu]|(ati|iti|ost|sk[aiou])$/,
+  'sr-Latn': /[čćšžđ]|[lnd]j|ij[aeu]|tk|zd|(ati|iti|ili|ao|og|ost|k[aiou]|[^aeiou]u)$/,
 };
 
 const LANGUAGES_BY_STOP_WORD = new Map<string, Set<Language>>();

@@ -1,5 +1,9 @@
 import type { LawRoute } from '../../navigation/routes/law';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const lawScreens: ScreenRegistry<LawRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const lawScreens = {} as ScreenRegistry<LawRoute>;
+export const lawScreens: ScreenRegistry<LawRoute> = {
+  lawBrowser: createLazyScreen(() => import('./LawBrowserScreen'), 'LawBrowserScreen'),
+  lawTopic: createLazyScreen(() => import('./EntryListScreens'), 'LawTopicScreen'),
+  lawAct: createLazyScreen(() => import('./EntryListScreens'), 'LawActScreen'),
+  lawEntry: createLazyScreen(() => import('./LawEntryScreen'), 'LawEntryScreen'),
+};
