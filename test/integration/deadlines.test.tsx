@@ -24,7 +24,7 @@ async function renderAppWithDeadline() {
 async function openDeadlineMenu() {
   await pressButton(/^Tax objection/);
   await screen.findByRole('heading', { name: 'My deadlines' });
-  await pressButtonInAct(/^Tax objection/);
+  await pressButtonInAct('Tax objection, Post by 18.01.2027');
 }
 
 async function fillNewDeadline() {

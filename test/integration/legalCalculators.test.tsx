@@ -4,6 +4,8 @@ import { createTestPorts } from '../support/createTestPorts';
 import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
 
+const HANDED_OVER = 'Handed to me or someone in my household';
+
 async function openCalculator(name: RegExp) {
   const services = await renderApp(createTestPorts());
   await openTab('Tools');
@@ -11,14 +13,14 @@ async function openCalculator(name: RegExp) {
   return services;
 }
 
-async function selectOption(label: RegExp, option: RegExp) {
+async function selectOption(label: RegExp, option: string) {
   await pressButton(label);
   await pressButtonInAct(option);
 }
 
-async function calculatePaymentOrder(receiptMethod: RegExp, dateLabel: string, date: string) {
+async function calculatePaymentOrder(receiptMethod: string, dateLabel: string, date: string) {
   const services = await openCalculator(/^Legal deadline/);
-  await selectOption(/^What do you need to do/, /payment order/);
+  await selectOption(/^What do you need to do/, 'Object to a payment order');
   await selectOption(/^How did the letter arrive/, receiptMethod);
   await fillField(dateLabel, date);
   await pressButtonInAct('Calculate');
@@ -26,12 +28,12 @@ async function calculatePaymentOrder(receiptMethod: RegExp, dateLabel: string, d
 }
 
 test('a result explains its steps', async () => {
-  await calculatePaymentOrder(/^Handed/, 'Day it arrived', '6.1.27');
+  await calculatePaymentOrder(HANDED_OVER, 'Day it arrived', '6.1.27');
   expect(await screen.findByText(/moves to the next working day, 18\.01\.2027/)).toBeOnTheScreen();
 });
 
 test('a calculated deadline can be saved', async () => {
-  const { database } = await calculatePaymentOrder(/^Handed/, 'Day it arrived', '6.1.27');
+  const { database } = await calculatePaymentOrder(HANDED_OVER, 'Day it arrived', '6.1.27');
   await pressButtonInAct('Save deadline');
   await screen.findByRole('button', { name: 'Add to calendar' });
   expect(await listDeadlines(database)).toMatchObject([
@@ -40,18 +42,18 @@ test('a calculated deadline can be saved', async () => {
 });
 
 test('a result opens the matching template with the day of service', async () => {
-  await calculatePaymentOrder(/^Handed/, 'Day it arrived', '6.1.27');
+  await calculatePaymentOrder(HANDED_OVER, 'Day it arrived', '6.1.27');
   await pressButton('Write the objection');
   expect(await screen.findByDisplayValue('06.01.2027')).toBeOnTheScreen();
 });
 
 test('a deadline from the letter date is labelled as the earliest', async () => {
-  await calculatePaymentOrder(/^I do not know/, 'Date printed on the letter', '4.1.27');
+  await calculatePaymentOrder('I do not know any more', 'Date printed on the letter', '4.1.27');
   expect(await screen.findByText('Last day, at the earliest')).toBeOnTheScreen();
 });
 
 test('a passed deadline points to restoration', async () => {
-  await calculatePaymentOrder(/^Handed/, 'Day it arrived', '2.11.26');
+  await calculatePaymentOrder(HANDED_OVER, 'Day it arrived', '2.11.26');
   expect(await screen.findByText(/deadline to be restored/)).toBeOnTheScreen();
 });
 
