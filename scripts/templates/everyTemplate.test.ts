@@ -100,6 +100,19 @@ describe.each(TEMPLATE_IDS)('%s', templateId => {
     }
   });
 
+  test('reports issues only at existing, visible fields', () => {
+    const variations = loadSamples(template).flatMap(({ inputs }) =>
+      listVariations(template.fields, inputs),
+    );
+    const invisibleIssues = variations.flatMap(inputs => {
+      const { issues, hiddenPaths } = parseSample(template, inputs);
+      return issues.filter(
+        ({ path }) => hiddenPaths.has(path) || !template.fields[path.split('.')[0] ?? ''],
+      );
+    });
+    expect(invisibleIssues).toEqual([]);
+  });
+
   test('prints the same values in every language', () => {
     const listPrintedKeys = (text: string) => {
       const keys = [...text.matchAll(/\{([\w.]+)(?::\w+)?\}/g)].map(([, key = '']) => key);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleInputs, SAMPLE_PROFILE } from '../../scripts/templates/loadSamples';
 import {
   getRecipients,
@@ -39,7 +39,7 @@ async function openDraft(templateId: string, changes?: FormInputs) {
       formData: { inputs, output: null },
     }),
   );
-  await openTab('Files');
+  await openTab('Templates');
   await pressButton(/^My draft/);
   await screen.findByRole('button', { name: 'Show preview' });
   return { ...services, ...ports };
@@ -53,7 +53,8 @@ async function editParagraph(oldText: RegExp, newText: string) {
 }
 
 async function chooseOption(label: string) {
-  fireEvent.press(await screen.findByText(label));
+  const option = await screen.findByText(label);
+  await act(async () => fireEvent.press(option));
 }
 
 test('the list filters by a keyword', async () => {

@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Section } from '../../ui/Section';
+import { RecentDocuments } from './RecentDocuments';
 
 export function TemplateListScreen() {
   const { t } = useTranslation(['templates', 'common']);
@@ -26,6 +27,7 @@ export function TemplateListScreen() {
       title={t('common:tabs.templates')}
       toolbar={<SearchField label={t('list.search')} value={query} onChangeText={setQuery} />}
     >
+      {query === '' && <RecentDocuments />}
       {sections.length === 0 && (
         <EmptyState icon="search" title={t('list.emptyTitle')} text={t('list.emptyText')} />
       )}
