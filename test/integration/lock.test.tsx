@@ -216,7 +216,8 @@ describe('lock settings', () => {
   }
 
   async function setSwitch(label: string, value: boolean) {
-    fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+    const control = await screen.findByLabelText(label);
+    await act(async () => void fireEvent(control, 'valueChange', value));
   }
 
   test('enabling asks for a new password', async () => {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
 import { useForm } from '../../common/forms/useForm';
 import { useInputDefaults } from '../../common/forms/useInputDefaults';
+import { useDiscardGuard } from '../../common/useDiscardGuard';
 import { saveSenderProfile } from '../../database/contacts';
 import { defineForm } from '../../domain/forms/FormDefinition';
 import { createInputs, type InputDefaults } from '../../domain/forms/formInputs';
 import { EMPTY_PARTY } from '../../domain/party';
-import { useLeaveGuard, useNavigation } from '../../navigation/useNavigation';
+import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { LoadingIndicator } from '../../ui/Progress';
@@ -36,12 +37,7 @@ function SenderProfileForm({ defaults }: { defaults: InputDefaults }) {
     },
   });
 
-  const confirmDiscard = () =>
-    dialogs.confirmAction({
-      title: t('common:unsaved.leaveTitle'),
-      confirmLabel: t('common:unsaved.discard'),
-    });
-  useLeaveGuard(form.formik.dirty ? confirmDiscard : null);
+  useDiscardGuard(form.formik.dirty);
 
   return (
     <DefinedFormScreen
