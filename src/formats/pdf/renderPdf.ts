@@ -5,6 +5,7 @@ import type { DocumentModel } from '../../domain/document/DocumentModel';
 import { FONT_SIZE_PT, NOTE_COLOR, PAGE_MM } from '../../domain/document/pageLayout';
 import { createPdfContent, toPoints } from './createPdfContent';
 import { loadFontBytes } from './loadFontBytes';
+import { removeShapingTables } from './removeShapingTables';
 
 /** The name under which drawArea finds the font; the bold face has the suffix "-Bold". */
 export const PDF_FONT_NAME = 'Liberation Sans';
@@ -37,6 +38,8 @@ export async function renderPdf(
   const output = pdfMake.createPdf({
     info: { title: model.title },
     language: model.language,
+    // Deflate in JavaScript nearly doubles the export time. A full page takes 60 KB without it.
+    compress: false,
     pageSize: 'A4',
     pageMargins: [
       toPoints(marginLeft),
@@ -55,7 +58,7 @@ export async function renderPdf(
 async function setUpPdfMake(): Promise<void> {
   for (const face of Object.values(FONT_FILES)) {
     // pdfmake accepts bytes as data, but @types/pdfmake 0.3.3 declares only strings.
-    const files = { [face]: { data: await loadFontBytes(face) } };
+    const files = { [face]: { data: removeShapingTables(await loadFontBytes(face)) } };
     pdfMake.addVirtualFileSystem(files as unknown as TVirtualFileSystem);
   }
   pdfMake.setFonts({ [PDF_FONT_NAME]: FONT_FILES });
