@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { completeSetup } from '../../dev/completeSetup';
 import { App } from '../../src/app/App';
 import type { Ports, Services } from '../../src/services/Services';
@@ -35,7 +35,7 @@ export function renderApp(ports: Ports, prepareServices?: PrepareServices): Prom
 
 /** Waits until the control is shown and enabled, then presses it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await waitFor(() => screen.getByRole(role, { name, disabled: false })));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -47,5 +47,5 @@ export function openTab(name: string): Promise<void> {
 }
 
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
