@@ -38,6 +38,9 @@ test.each([
   ['Art. 179ter StGB', 'StGB 179ter'],
   ['Art. 329gbis OR', 'OR 329gbis'],
   ['Art. 269ff. OR', 'OR 269'],
+  ['Art. 269f. OR', 'OR 269'],
+  ['Art. 40a-f OR', 'OR 40a, OR 40f'],
+  ['в статье 8-й ZGB', 'ZGB 8'],
   ['Art. 269 f. OR', 'OR 269'],
   ['art. 253ss CO', 'OR 253'],
   ['ст. 271а OR', 'OR 271a'],
@@ -48,6 +51,7 @@ test.each([
 
 test.each([
   ['Art. 41 I OR', 'OR 41/1'],
+  ['art. 6 § 1 CEDH', 'CEDH 6/1'],
   ['OR 97 II', 'OR 97/2'],
   ['art. 336c, al. 1, let. b, CO', 'OR 336c/1'],
   ['art. 8, 2e alinéa, Cst.', 'BV 8/2'],
@@ -75,6 +79,8 @@ test.each([
   ['Art. 41 OR, 28 ZGB', 'OR 41, ZGB 28'],
   ['art. 8 CC et 42 al. 2 CO', 'ZGB 8, OR 42/2'],
   ['OR Art. 335, ZGB Art. 8', 'OR 335, ZGB 8'],
+  ['art. 29 Cst. et 6 par. 1 CEDH', 'BV 29, CEDH 6/1'],
+  ['articoli da 457 a 460 CC', 'ZGB 457, ZGB 460'],
   ['OR 271 und ZGB 8', 'OR 271, ZGB 8'],
   ['Nach Art. 273 OR 30 Tage', 'OR 273'],
   ['- Art. 271 OR\n- Art. 8 ZGB\n3. Schritt', 'OR 271, ZGB 8'],
@@ -92,6 +98,7 @@ test.each([
   ['статья 8 Конституции Швейцарии', 'BV 8'],
   ['ст. 139 Уголовного кодекса', 'StGB 139'],
   ['član 335 Zakona o obligacionim odnosima', 'OR 335'],
+  ['Article 8 of the Federal Act on Health Insurance (KVG)', 'KVG 8'],
   ['Art. 60 ArGV1', 'ArGV 1 60'],
   ['Art. 10 of the VAT Act', 'MWSTG 10'],
 ])('recognizes the act in "%s"', (text, expected) => {
@@ -101,6 +108,8 @@ test.each([
 test.each([
   ['Art. 7 BVV 3', 'BVV 3 7'],
   ['Art. 26 ArGV 3', 'ArGV 3 26'],
+  ['Art. 1 SchlT ZGB', 'SchlT ZGB 1'],
+  ["art. 3 de la loi sur l'asile", "loi sur l'asile 3"],
   ['art. 354 CPP', 'CPP 354'],
   ['Art. 3 Mieterschutzgesetz', 'Mieterschutzgesetz 3'],
   ['Article 5 of the German Civil Code', 'German Civil Code 5'],

@@ -1,8 +1,8 @@
-import { findUnit } from '../figures/units';
 import { findAct } from '../law/acts';
 import type { ArticleReference } from '../law/articleId';
 import { readAbbreviation, readAct } from './readAct';
 import { type CitedArticle, readArticle, readNumberList, startsCitation } from './readArticle';
+import { readArticleChain } from './readArticleChain';
 import { createWordSet, getToken, type Parsed, skipWords, splitTokens, type Token } from './tokens';
 import {
   ARTICLE_MARKERS,
@@ -21,6 +21,8 @@ const MAX_ARTICLE_NUMBER = 1200;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 8;
 /** A text this short is a search for an article, such as "or 336c", and its case is ignored. */
 const MAX_LOOKUP_TOKEN_COUNT = 3;
+/** What can stand between a marker and its number: "Art.: 8", "articoli da 457 a 460". */
+const MARKER_FILLERS = createWordSet('. : da dal od с');
 const ACT_DELIMITERS = createWordSet(', : ( )');
 
 /**
@@ -28,15 +30,12 @@ const ACT_DELIMITERS = createWordSet(', : ( )');
  * 25 acts, any other act as written, or null. Whether an article exists is not checked.
  */
 export function extractCitations(text: string): Citation[] {
-  if (!/\d/.test(text)) return [];
   const tokens = splitTokens(text);
   const citations: Citation[] = [];
   let previousEndIndex = 0;
   let index = 0;
   while (index < tokens.length) {
-    const parsed = ARTICLE_MARKERS.has(getToken(tokens, index).folded)
-      ? readMarkedCitations(tokens, index, previousEndIndex)
-      : (readActThenNumber(tokens, index) ?? readNumberThenAct(tokens, index, previousEndIndex));
+    const parsed = readCitations(tokens, index, previousEndIndex);
     if (parsed) {
       citations.push(...parsed.value);
       previousEndIndex = parsed.endIndex;
@@ -46,13 +45,26 @@ export function extractCitations(text: string): Citation[] {
   return citations;
 }
 
+function readCitations(
+  tokens: readonly Token[],
+  index: number,
+  previousEndIndex: number,
+): Parsed<Citation[]> | null {
+  if (ARTICLE_MARKERS.has(getToken(tokens, index).folded)) {
+    return readMarkedCitations(tokens, index, previousEndIndex);
+  }
+  const followsCitation = index > 0 && index === previousEndIndex;
+  const continuation = followsCitation ? readListContinuation(tokens, index) : null;
+  return continuation ?? readActThenNumber(tokens, index) ?? readNumberThenAct(tokens, index);
+}
+
 /** Reads "Art. 271 und 271a OR", with an act or paragraph that stands before the marker. */
 function readMarkedCitations(
   tokens: readonly Token[],
   markerIndex: number,
   previousEndIndex: number,
 ): Parsed<Citation[]> | null {
-  const chain = readArticleChain(tokens, markerIndex + 1);
+  const chain = readArticleChain(tokens, skipWords(tokens, markerIndex + 1, MARKER_FILLERS));
   const [firstArticle] = chain.value;
   if (!firstArticle) return null;
   const precedingTokens = tokens.slice(
@@ -83,23 +95,31 @@ function readActThenNumber(tokens: readonly Token[], index: number): Parsed<Cita
   return { value: toCitations(articles, act.value), endIndex: chain.endIndex };
 }
 
-/** Reads "336c OR", or the second citation of "Art. 41 OR, 28 ZGB". */
-function readNumberThenAct(
-  tokens: readonly Token[],
-  index: number,
-  previousEndIndex: number,
-): Parsed<Citation[]> | null {
+/** Reads "336c OR". */
+function readNumberThenAct(tokens: readonly Token[], index: number): Parsed<Citation[]> | null {
   const article = readArticle(tokens, index);
   if (!article || !isPlausibleArticle(article.value)) return null;
   // In running text, a plain number can be anything: "SR 220 OR", "option 3 OR 4".
   const isPlainNumber = article.endIndex === index + 1 && /^\d+$/.test(article.value.article);
-  const continuesList =
-    previousEndIndex > 0 && skipWords(tokens, previousEndIndex, SEPARATORS) === index;
-  if (isPlainNumber && !continuesList && tokens.length > MAX_LOOKUP_TOKEN_COUNT) return null;
+  if (isPlainNumber && tokens.length > MAX_LOOKUP_TOKEN_COUNT) return null;
   if (getToken(tokens, article.endIndex - 1).hasDot) return null;
   const act = readUnmarkedAct(tokens, article.endIndex);
   if (!act || startsCitation(tokens, act.endIndex)) return null;
   return { value: toCitations([article.value], act.value), endIndex: act.endIndex };
+}
+
+/** Reads "et 9 Cst." after "art. 8 CC", whose marker it shares. */
+function readListContinuation(tokens: readonly Token[], index: number): Parsed<Citation[]> | null {
+  const numberIndex = skipWords(tokens, index, SEPARATORS);
+  if (numberIndex === index) return null;
+  const chain = readArticleChain(tokens, numberIndex, { allowsMarkers: false });
+  const act = chain.value.length > 0 ? readTrailingAct(tokens, chain.endIndex) : null;
+  return (
+    act && {
+      value: toCitations(chain.value.filter(isPlausibleArticle), act.value),
+      endIndex: act.endIndex,
+    }
+  );
 }
 
 /** Without an article marker, only capital letters tell "OR" and "LEI" from "or" and "Lei". */
@@ -110,45 +130,8 @@ function readUnmarkedAct(tokens: readonly Token[], index: number): Parsed<string
     : null;
 }
 
-/** Reads articles that share an act: "29 Abs. 1 und 2, Art. 30". */
-function readArticleChain(
-  tokens: readonly Token[],
-  startIndex: number,
-  { allowsMarkers } = { allowsMarkers: true },
-): Parsed<CitedArticle[]> {
-  const articles: CitedArticle[] = [];
-  let endIndex = startIndex;
-  let article = readArticle(tokens, startIndex);
-  while (article && !isQuantity(tokens, article)) {
-    articles.push(article.value);
-    endIndex = article.endIndex;
-    const nextIndex = skipWords(tokens, endIndex, SEPARATORS);
-    const separators = tokens.slice(endIndex, nextIndex);
-    if (separators.length === 0 || containsAct(separators)) break;
-    const markerIndex = skipWords(tokens, nextIndex, LINKING_WORDS);
-    const hasMarker = allowsMarkers && ARTICLE_MARKERS.has(getToken(tokens, markerIndex).folded);
-    article = readArticle(tokens, hasMarker ? markerIndex + 1 : nextIndex);
-  }
-  return { value: articles, endIndex };
-}
-
-/** "or" is the Code of Obligations when it is in capitals or when another separator follows it. */
-function containsAct(separators: readonly Token[]): boolean {
-  return separators.some(
-    ({ text }, index) => text === 'OR' || (text === 'or' && index < separators.length - 1),
-  );
-}
-
-/** Returns whether a plain number has a unit, as in "Art. 273, 30 Tage". */
-function isQuantity(tokens: readonly Token[], { value, endIndex }: Parsed<CitedArticle>): boolean {
-  const lastToken = getToken(tokens, endIndex - 1);
-  if (!/^\d+$/.test(value.article) || lastToken.text !== value.article || lastToken.hasDot)
-    return false;
-  return findUnit(getToken(tokens, endIndex).folded) !== undefined;
-}
-
 function readTrailingAct(tokens: readonly Token[], index: number): Parsed<string> | null {
-  const isDelimited = /^[,(]$/.test(getToken(tokens, index).text);
+  const isDelimited = /^[,(«"„“–]$/.test(getToken(tokens, index).text);
   // A dot ends the sentence, or marks a Serbian ordinal: "član 8. ZGB".
   const isAfterDot =
     getToken(tokens, index - 1).hasDot && /^\d/.test(getToken(tokens, index - 1).text);

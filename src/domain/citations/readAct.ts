@@ -1,23 +1,25 @@
 import { ACTS } from '../law/acts';
 import { foldText } from '../text/foldText';
 import { transliterateSerbian } from '../text/transliterateSerbian';
-import { createWordSet, getToken, type Parsed, splitTokens, type Token } from './tokens';
+import { readOtherAct, readOtherActName } from './readOtherAct';
+import {
+  createWordSet,
+  getToken,
+  joinTokens,
+  type Parsed,
+  splitTokens,
+  type Token,
+} from './tokens';
 import { ARTICLE_MARKERS } from './vocabulary';
 
 const MAX_NAME_TOKEN_COUNT = 24;
-const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
 
 /** Words that a name can have or lack: "Swiss Civil Code" is the "Civil Code". */
 const OPTIONAL_WORD_PATTERN =
   /^(schweizer.*|swiss|suisse|svizzer.|svajcarsk.*|швеицар.*|швајцарск.*|federal.?|федеральн.*|savezn.*|[-'’])$/;
 const FOREIGN_COUNTRY_PATTERN =
-  /^(francaise?|belge|allemande?|italian[oa]|italien(ne)?|tedesc[oa]|francese|рф|росси.*|украин.*|германии|srbije|republike|bih|hrvatske)$/;
+  /^(german|french|italian|austrian|francaise?|belge|allemande?|italian[oa]|italien(ne)?|tedesc[oa]|francese|рф|росси.*|украин.*|германии|srbije|republike|bih|hrvatske)$/;
 const INFLECTION_PATTERN = /(og|om|em|im|ih|oj|es|ого|ому|ом|ем|ым|им|ых|s|[aeiouаеиоуыюя]+)$/;
-const GERMAN_ACT_NAME_PATTERN =
-  /^\p{Lu}.+(gesetz(es|buch|buchs|buches)?|verordnung|prozessordnung)$/u;
-const UNKNOWN_ABBREVIATION_PATTERN = /^(?!(V?I+|I[VX])$)\p{Ll}{0,3}\p{Lu}\p{L}*\p{Lu}\p{L}*$/u;
-/** Ordinances that come in a numbered series, such as "BVV 2" and "OPP 3". */
-const NUMBERED_ORDINANCE_PATTERN = /^(\p{L}+V|O\p{L}{2,}) [1-5]$/u;
 /** After a lower-case "or", these show that it is the English conjunction. */
 const ENGLISH_CONTINUATIONS = createWordSet('a an any by in its not other the to under your');
 
@@ -44,15 +46,6 @@ function getNameStem({ folded }: Token): string {
   return foldText(transliterateSerbian(stem))
     .replace(/og$/, '')
     .replace(/^zakonik$/, 'zakon');
-}
-
-function joinTokens(
-  tokens: readonly Token[],
-  startIndex: number,
-  endIndex: number,
-): Parsed<string> {
-  const words = tokens.slice(startIndex, endIndex).map(token => token.text);
-  return { value: words.join(' '), endIndex };
 }
 
 /** Reads an abbreviation of one of the 25 acts, in any letter case, and returns the act's id. */
@@ -88,39 +81,36 @@ function readName(tokens: readonly Token[], startIndex: number): Parsed<string> 
   return longestName;
 }
 
-function readUnknownAct(tokens: readonly Token[], index: number): Parsed<string> | null {
-  const { text, folded, hasDot } = getToken(tokens, index);
-  if (ARTICLE_MARKERS.has(folded)) return null;
-  if (GERMAN_ACT_NAME_PATTERN.test(text)) return { value: text, endIndex: index + 1 };
-  if (!UNKNOWN_ABBREVIATION_PATTERN.test(text)) return readUnknownEnglishName(tokens, index);
-  const ordinance = joinTokens(tokens, index, index + 2);
-  if (!hasDot && NUMBERED_ORDINANCE_PATTERN.test(ordinance.value)) return ordinance;
-  return { value: text, endIndex: index + 1 };
-}
-
-/** Reads capitalized words up to "Act", "Code" or "Ordinance". */
-function readUnknownEnglishName(
-  tokens: readonly Token[],
-  startIndex: number,
-): Parsed<string> | null {
-  for (let index = startIndex; index < startIndex + MAX_UNKNOWN_NAME_WORD_COUNT; index++) {
-    const { text } = getToken(tokens, index);
-    if (!/^[A-Z]/.test(text)) break;
-    if (index > startIndex && /^(Act|Code|Ordinance)$/.test(text)) {
-      return joinTokens(tokens, startIndex, index + 1);
-    }
-  }
-  return null;
-}
-
 /** Reads an act. Returns its id if it is one of the 25, and otherwise its name as written. */
 export function readAct(tokens: readonly Token[], index: number): Parsed<string> | null {
   const act =
-    readAbbreviation(tokens, index) ?? readName(tokens, index) ?? readUnknownAct(tokens, index);
+    readAbbreviation(tokens, index) ??
+    readName(tokens, index) ??
+    readGlossedName(tokens, index) ??
+    readOtherAct(tokens, index);
   if (!act) return null;
   // "Code civil français" and "ГК РФ" are not the Swiss Civil Code.
-  const isForeign =
-    !getToken(tokens, act.endIndex - 1).hasDot &&
-    FOREIGN_COUNTRY_PATTERN.test(getToken(tokens, act.endIndex).folded);
-  return isForeign ? joinTokens(tokens, index, act.endIndex + 1) : act;
+  let { endIndex } = act;
+  while (
+    !getToken(tokens, endIndex - 1).hasDot &&
+    FOREIGN_COUNTRY_PATTERN.test(getToken(tokens, endIndex).folded)
+  ) {
+    endIndex++;
+  }
+  return endIndex > act.endIndex ? joinTokens(tokens, index, endIndex) : act;
+}
+
+/** Reads a freely worded name that a known abbreviation follows: "Act on Health Insurance (KVG)". */
+function readGlossedName(tokens: readonly Token[], startIndex: number): Parsed<string> | null {
+  if (!readOtherActName(tokens, startIndex)) return null;
+  for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index++) {
+    const { text, folded, hasDot } = getToken(tokens, index);
+    if (text === '(') {
+      const act = readAbbreviation(tokens, index + 1);
+      return act && /^[),;]$/.test(getToken(tokens, act.endIndex).text) ? act : null;
+    }
+    const endsSentence = hasDot && !/^\d/.test(text);
+    if (endsSentence || ARTICLE_MARKERS.has(folded) || FOREIGN_COUNTRY_PATTERN.test(folded)) break;
+  }
+  return null;
 }

@@ -145,7 +145,10 @@ function readContinuation(tokens: readonly Token[], index: number): Parsed<strin
 /** Reads one addition to an article number and returns the paragraphs that it names. */
 function readQualifier(tokens: readonly Token[], index: number): Parsed<string[]> | null {
   const indexAfterSeparators = skipWords(tokens, index, SEPARATORS);
-  if (getToken(tokens, index).text === 'OR') return null;
+  const { text } = getToken(tokens, index);
+  if (text === 'OR') return null;
+  // Directly after an article, "§" numbers a paragraph: "art. 6 § 1 CEDH".
+  if (text === '§') return readNumberList(tokens, index + 1);
   return (
     readContinuation(tokens, index) ??
     readBracketedQualifier(tokens, index) ??

@@ -24,6 +24,10 @@ export function splitTokens(text: string): Token[] {
     .normalize('NFKC')
     .replace(/\(?https?:\/\/[^\s)]*\)?/g, ' ')
     .replace(/<\/?su[pb]>|[*_`[\]\\]/g, '')
+    .replace(/(\d)-(й|я|ой|го|ом|ей)(?![а-я])/g, '$1')
+    .replace(/(article) premier\b/gi, '$1 1')
+    // Before an act, the "f." of "269f. OR" means "and the following".
+    .replace(/(\d)f\.(?= [A-Z]\w*[A-Z])/g, '$1')
     // Restores the missing spaces of "336cOR" and "336cAbs.1".
     .replace(/(\d[a-z]{0,10})(?=[A-Z][A-Za-z])(?!BIS|TER)/g, '$1 ');
   return [...plainText.matchAll(TOKEN_PATTERN)].map(([, tokenText = '', dot]) => ({
@@ -52,4 +56,14 @@ export function skipWords(
 /** Returns the folded forms of words, which are separated by white space. */
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(foldText(words).split(/\s+/));
+}
+
+/** Returns the tokens from startIndex up to endIndex as written. */
+export function joinTokens(
+  tokens: readonly Token[],
+  startIndex: number,
+  endIndex: number,
+): Parsed<string> {
+  const words = tokens.slice(startIndex, endIndex).map(token => token.text);
+  return { value: words.join(' ').replace(/ (['’]) /g, '$1'), endIndex };
 }

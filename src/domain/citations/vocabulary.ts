@@ -48,7 +48,7 @@ export const CONTINUATION_PHRASES = [
 ];
 
 /** Words that join two numbers of a list or range, or two articles of a chain ("i.V.m."). */
-export const SEPARATORS = createWordSet(`, & + / - ‐ – — und oder sowie bzw bis i v m ivm in
+export const SEPARATORS = createWordSet(`, ; & + / - ‐ – — und oder sowie bzw bis i v m ivm in
   verbindung mit and or to through conjunction with et ou à ainsi que e ed o od all nonché и или по до
   ili do te`);
 

@@ -2,7 +2,7 @@ import type { Language } from '../language';
 import type { LawEntry } from '../law/LawEntry';
 import { findCitedEntries } from './findCitedEntries';
 import { type EntryCollection, type EntryScores, scoreEntries } from './scoreEntries';
-import { splitContentWords } from './tokenizeText';
+import { splitQueryWords } from './tokenizeText';
 
 export interface EntryQuery {
   question: string;
@@ -41,9 +41,9 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
   const { entries } = collection;
   const question = truncateQuery(query.question);
   const previousQuestion = truncateQuery(query.previousQuestion ?? '');
-  const words = splitContentWords(question, query.language);
+  const words = splitQueryWords(question, query.language);
   const current = scoreEntries(collection, words);
-  const previous = scoreEntries(collection, splitContentWords(previousQuestion, query.language));
+  const previous = scoreEntries(collection, splitQueryWords(previousQuestion, query.language));
 
   const { citedEntries, missingArticleIds } = findCitedEntries(entries, question);
   const isFollowUp =

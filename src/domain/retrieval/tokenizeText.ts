@@ -2,6 +2,7 @@ import { type Language, LANGUAGES } from '../language';
 import { splitFoldedWords } from '../text/foldText';
 import { STOP_WORDS } from '../text/stopWords';
 import { transliterateSerbian } from '../text/transliterateSerbian';
+import { isSwissGerman, standardizeSwissGerman } from './standardizeSwissGerman';
 
 const GRAM_LENGTH = 4;
 const STEM_LENGTH = 5;
@@ -16,6 +17,13 @@ const FOLDED_STOP_WORDS = new Map(
 export function splitContentWords(text: string, language: Language): string[] {
   const words = splitFoldedWords(language === 'sr-Latn' ? transliterateSerbian(text) : text);
   return words.filter(word => !FOLDED_STOP_WORDS.get(language)?.has(word));
+}
+
+/** Returns the content words of a question, which unlike an indexed text can be in dialect. */
+export function splitQueryWords(question: string, language: Language): string[] {
+  const words = splitContentWords(question, language);
+  const isDialect = language === 'de' && isSwissGerman(splitFoldedWords(question));
+  return isDialect ? words.map(standardizeSwissGerman) : words;
 }
 
 /** Stems by truncation, which works alike in all six languages. */
