@@ -52,3 +52,15 @@ export const GENDER_FIELD = {
     masculine: ['Masculine', 'Männlich', 'Masculin', 'Maschile', 'Мужской', 'Muški'],
   },
 } as const satisfies Field;
+
+export const BIRTH_DATE_FIELD = {
+  kind: 'date',
+  label: [
+    'Date of birth',
+    'Geburtsdatum',
+    'Date de naissance',
+    'Data di nascita',
+    'Дата рождения',
+    'Datum rođenja',
+  ],
+} as const satisfies Field;

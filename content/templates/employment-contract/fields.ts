@@ -1,6 +1,6 @@
 import type { Fields, FormValues } from '../../../src/domain/forms/FormDefinition';
 import type { ContentNode } from '../../../src/domain/templates/Template';
-import { GENDER_FIELD, PLACE_AND_DATE_FIELDS } from '../common/fields';
+import { BIRTH_DATE_FIELD, GENDER_FIELD, PLACE_AND_DATE_FIELDS } from '../common/fields';
 
 export type Clauses = readonly ContentNode<FormValues<typeof fields>>[];
 
@@ -29,17 +29,7 @@ export const fields = {
       'Zaposleni',
     ],
   },
-  birthDate: {
-    kind: 'date',
-    label: [
-      'Date of birth',
-      'Geburtsdatum',
-      'Date de naissance',
-      'Data di nascita',
-      'Дата рождения',
-      'Datum rođenja',
-    ],
-  },
+  birthDate: BIRTH_DATE_FIELD,
   gender: GENDER_FIELD,
 
   jobTitle: {

@@ -1,4 +1,5 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
+import { fields } from './fields';
 
 /** Short, because the testator copies it by hand. It has no signature line (ZGB 505). */
 export const content: readonly ContentNode[] = [
@@ -99,14 +100,7 @@ export const content: readonly ContentNode[] = [
   },
   {
     when: { executor: true },
-    clause: [
-      'Executor',
-      'Willensvollstreckung',
-      'Exécution testamentaire',
-      'Esecuzione testamentaria',
-      'Исполнитель завещания',
-      'Izvršilac testamenta',
-    ],
+    clause: fields.executor.section,
     content: [
       [
         'I appoint as executor: {executor}.',

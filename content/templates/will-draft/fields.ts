@@ -1,17 +1,5 @@
 import type { Fields } from '../../../src/domain/forms/FormDefinition';
-import { GENDER_FIELD, SENDER_FIELD } from '../common/fields';
-
-const BIRTH_DATE_FIELD = {
-  kind: 'date',
-  label: [
-    'Date of birth',
-    'Geburtsdatum',
-    'Date de naissance',
-    'Data di nascita',
-    'Дата рождения',
-    'Datum rođenja',
-  ],
-} as const;
+import { BIRTH_DATE_FIELD, GENDER_FIELD, SENDER_FIELD } from '../common/fields';
 
 const NAME_FIELD = {
   kind: 'text',
