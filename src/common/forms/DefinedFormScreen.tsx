@@ -33,7 +33,7 @@ export function DefinedFormScreen(props: DefinedFormScreenProps) {
           footer={
             <>
               {footer}
-              <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+              <Button label={submitLabel} isBusy={isSubmitting} onPress={() => void submitForm()} />
             </>
           }
         >

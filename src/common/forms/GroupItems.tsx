@@ -56,7 +56,7 @@ export function GroupItems({ field, path, children: renderItem }: GroupItemsProp
               <IconButton
                 icon="trash-2"
                 label={t('group.remove', { name: getItemName(index) })}
-                onPress={() => removeItem(index)}
+                onPress={() => void removeItem(index)}
               />
             )}
           </Row>

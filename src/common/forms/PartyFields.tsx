@@ -95,7 +95,11 @@ function RecipientSources({ onSelect }: { onSelect: (party: Party) => void }) {
   return (
     <Row isWrapping style={{ rowGap: 0 }}>
       {recipients.length > 0 && (
-        <Chip icon="history" label={t('party.earlierRecipients')} onPress={chooseRecipient} />
+        <Chip
+          icon="history"
+          label={t('party.earlierRecipients')}
+          onPress={() => void chooseRecipient()}
+        />
       )}
       <Chip
         icon="building-2"

@@ -69,7 +69,12 @@ export function FieldDrafter({ template, path, instruction }: FieldDrafterProps)
   if (denial === 'low-memory') return null;
   if (!isRunning && suggestion === '') {
     return (
-      <Button variant="link" icon="sparkles" label={t('drafting.start')} onPress={draftText} />
+      <Button
+        variant="link"
+        icon="sparkles"
+        label={t('drafting.start')}
+        onPress={() => void draftText()}
+      />
     );
   }
   return (

@@ -88,7 +88,7 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
         <IconButton
           icon="ellipsis"
           label={t('common:more')}
-          onPress={() => showDocumentMenu(summary, { onDeleted: navigation.goHome })}
+          onPress={() => void showDocumentMenu(summary, { onDeleted: navigation.goHome })}
         />
       }
       footer={
@@ -103,7 +103,7 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
             icon="share"
             label={template.isHandwrittenDraft ? t('preview.exportPdf') : t('common:export')}
             isBusy={isExporting}
-            onPress={exportOutput}
+            onPress={() => void exportOutput()}
           />
         )
       }
@@ -116,7 +116,7 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
             <Chip
               icon="globe"
               label={LANGUAGE_NAMES[output.language]}
-              onPress={() => runTask(() => changeLanguage(values))}
+              onPress={() => void runTask(() => changeLanguage(values))}
             />
           )}
           {canTranslate && (
