@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import type { Language } from '../../domain/language';
+import { selectVoice } from '../../domain/speech/locales';
+import { useServices } from '../../services/useServices';
+import { useTask } from '../useTask';
+import { StreamingSpeaker } from './StreamingSpeaker';
+import { useStopWhenHidden } from './useStopWhenHidden';
+import { useVoiceAlerts } from './useVoiceAlerts';
+
+/** Passes text to speaker.updateText as it arrives, and ends by awaiting speaker.finishText. */
+type TextProducer = (speaker: StreamingSpeaker, signal: AbortSignal) => Promise<void>;
+
+export interface ReadAloud {
+  isReading: boolean;
+  /** The textId of the text that is being read, or null. */
+  readingTextId: string | null;
+  /** Reads Markdown. Resolves to false if it was interrupted, or after explaining a failure. */
+  readText: (text: string, language: Language, textId?: string) => Promise<boolean>;
+  /** Like readText, for a text that is being generated. Without a voice, produceText is not called. */
+  readStream: (language: Language, produceText: TextProducer, textId?: string) => Promise<boolean>;
+  stopReading: () => void;
+}
+
+/** Reads one text at a time with an on-device voice. Use it once for each screen. */
+export function useReadAloud(): ReadAloud {
+  const { speechSynthesizer } = useServices();
+  const { explainMissingVoice } = useVoiceAlerts();
+  const { isRunning, runTask, cancelTask } = useTask();
+  const [lastTextId, setLastTextId] = useState<string | null>(null);
+  useStopWhenHidden(isRunning, cancelTask);
+
+  async function readStream(language: Language, produceText: TextProducer, textId?: string) {
+    setLastTextId(textId ?? null);
+    const isComplete = await runTask(async signal => {
+      const voice = selectVoice(await speechSynthesizer.listVoices(), language);
+      if (signal.aborted) return false;
+      if (voice === null) {
+        await explainMissingVoice(language);
+        return false;
+      }
+      await produceText(
+        new StreamingSpeaker({ speechSynthesizer, voice, language, signal }),
+        signal,
+      );
+      return !signal.aborted;
+    });
+    return isComplete ?? false;
+  }
+
+  return {
+    isReading: isRunning,
+    readingTextId: isRunning ? lastTextId : null,
+    readText: (text, language, textId) =>
+      readStream(language, speaker => speaker.finishText(text), textId),
+    readStream,
+    stopReading: cancelTask,
+  };
+}
