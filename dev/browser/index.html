@@ -20,6 +20,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores thumbColor while a switch is on. */
       div:has(+ input[role='switch']) {
         background-color: #fff !important;

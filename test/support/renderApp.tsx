@@ -1,4 +1,4 @@
-import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { completeSetup } from '../../dev/completeSetup';
 import { App } from '../../src/app/App';
 import type { Ports, Services } from '../../src/services/Services';
@@ -35,7 +35,9 @@ export function renderApp(ports: Ports, prepareServices?: PrepareServices): Prom
 
 /** Waits until the control is shown and enabled, then presses it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // The handler's promise is not awaited: it may be waiting for a dialog's answer.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -47,5 +49,6 @@ export function openTab(name: string): Promise<void> {
 }
 
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
 }
