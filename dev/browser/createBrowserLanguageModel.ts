@@ -15,7 +15,7 @@ import {
 const PREVIEW_WORD_DELAY_MS = 20;
 
 /** Returns the dev server's model if it was started with MODEL_PATH, otherwise the fake. */
-export async function createBrowserLanguageModel(_ports?: object): Promise<LanguageModel> {
+export async function createBrowserLanguageModel(): Promise<LanguageModel> {
   const status: InferenceStatus = await (await fetch(INFERENCE_PATH)).json();
   return status.hasModel ? serverLanguageModel : new FakeLanguageModel(PREVIEW_WORD_DELAY_MS);
 }

@@ -3,6 +3,7 @@ import { createMessage, messagesTable, saveMessages } from '../../src/database/c
 import type { Services } from '../../src/services/Services';
 import { askQuestion, sendQuestion, waitForAnswer } from '../support/chatActions';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
+import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
 const QUESTION = 'Can my landlord raise the rent?';
@@ -97,7 +98,7 @@ test('says that the built-in law may not cover a weak match', async () => {
 test('a copied answer carries its warning', async () => {
   await openNewConversation('See Art. 999 OR.');
   await askQuestion(QUESTION);
-  await pressButton('Copy');
+  await pressButtonInAct('Copy');
   await screen.findByText('Copied');
   expect(ports.systemActions.copiedTexts).toEqual([
     'See Art. 999 OR.\n\nArticles that could not be verified: Art. 999 OR',
@@ -159,9 +160,9 @@ test('asks before discarding an unsent question', async () => {
 test('a renamed conversation is listed under its new title', async () => {
   await renderApp(ports, storeLongThread);
   await pressButton('Actions for Long');
-  await pressButton('Rename');
+  await pressButtonInAct('Rename');
   await fillField('Title', 'Flat');
-  await pressButton('Save');
+  await pressButtonInAct('Save');
   expect(await screen.findByRole('button', { name: /^Flat, Law/ })).toBeOnTheScreen();
 });
 
@@ -170,9 +171,9 @@ test('deleting the open conversation returns to the list and clears the KV cache
   await openNewConversation('Yes');
   await askQuestion(QUESTION);
   await pressButton('More actions');
-  await pressButton('Delete');
+  await pressButtonInAct('Delete');
   await screen.findByText('This cannot be undone.');
-  await pressButton('Delete');
+  await pressButtonInAct('Delete');
   await screen.findByRole('button', { name: 'Ask a question' });
   await waitFor(() => expect(clearCache).toHaveBeenCalled());
 });

@@ -215,6 +215,11 @@ describe('lifecycle', () => {
     expect(binding.loads).toEqual([]);
   });
 
+  test('loads with the options that prevent a silent loss of prompt content', async () => {
+    await model.getContextTokenCount();
+    expect(binding.loads).toMatchObject([{ ctx_shift: false, swa_full: true }]);
+  });
+
   test('stops and releases the model in the background', async () => {
     const onText = () => ports.appLifecycle.setState('background');
     const result = await model.generateText(

@@ -25,13 +25,10 @@ beforeEach(async () => {
   session = await openChatSession(services);
 });
 
-function waitUntilIdle(): Promise<void> {
-  return new Promise(resolve => session.store.subscribe(state => state.isAnswering || resolve()));
-}
-
 async function askQuestion(question: string, answer = 'Yes.') {
   languageModel.scriptedAnswers.push(answer);
-  await Promise.all([session.sendQuestion(question), waitUntilIdle()]);
+  await session.sendQuestion(question);
+  await session.waitForAnswer();
   return getStoredAnswer();
 }
 
@@ -168,7 +165,7 @@ describe('answer', () => {
     const fullDisk = jest
       .spyOn(services.database, 'applyChanges')
       .mockRejectedValue(new Error('ENOSPC'));
-    await waitUntilIdle();
+    await session.waitForAnswer();
     expect(session.store.getState().hasUnsavedAnswer).toBe(true);
 
     fullDisk.mockRestore();

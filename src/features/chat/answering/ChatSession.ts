@@ -37,6 +37,7 @@ export class ChatSession {
   answerStartMs = 0;
   private readonly generator: AnswerGenerator;
   private controller = new AbortController();
+  private answerCompletion = Promise.resolve();
 
   constructor(
     private readonly services: ChatServices,
@@ -103,11 +104,16 @@ export class ChatSession {
         messages: [...earlierMessages, question, answer],
         hasUnsavedAnswer: false,
       });
-      void this.writeAnswer(question, answer);
+      this.answerCompletion = this.writeAnswer(question, answer);
     } catch (error) {
       this.store.setState({ isAnswering: false });
       throw error;
     }
+  }
+
+  /** Resolves when the answer that sendQuestion started has ended, whatever its status. */
+  waitForAnswer(): Promise<void> {
+    return this.answerCompletion;
   }
 
   stopAnswer(): void {

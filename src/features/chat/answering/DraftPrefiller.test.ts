@@ -41,6 +41,17 @@ test('evaluates nothing after stopPrefill', async () => {
   expect(prefills).toEqual([]);
 });
 
+test('does not retry after a failure', async () => {
+  const prefillPassages = jest.fn().mockRejectedValue(new Error('Failed to load model'));
+  const prefiller = new DraftPrefiller({
+    findPassages: async () => createPassages('12'),
+    prefillPassages,
+  });
+  await Promise.allSettled([prefiller.updateDraft(PREFIX)]);
+  await prefiller.updateDraft(`${PREFIX}rent`);
+  expect(prefillPassages).toHaveBeenCalledTimes(1);
+});
+
 test('bounds the work for a draft that keeps changing', async () => {
   const { prefiller, prefills } = createPrefiller();
   for (let index = 0; index < 100; index += 1)

@@ -1,7 +1,9 @@
 import { includesPassage, type Passage } from './buildPrompt';
 
-const MIN_DRAFT_LENGTH = 12;
-const MAX_PREFILL_COUNT = 12;
+/** A shorter draft rarely retrieves the final passages. */
+const MIN_DRAFT_LENGTH = 16;
+/** Bounds the battery use of a question that is edited for a long time. */
+const MAX_PREFILL_COUNT = 18;
 
 export interface PrefillActions {
   /** Returns the passages that draft would add to the prompt, best first. */
@@ -23,11 +25,15 @@ export class DraftPrefiller {
 
   async updateDraft(draft: string): Promise<void> {
     this.draft = draft;
-    if (this.isRunning) return;
+    if (this.isRunning || this.signal.aborted) return;
     this.isRunning = true;
     try {
       let hasWork = true;
       while (hasWork) hasWork = await this.prefillNextPassage();
+    } catch (error) {
+      // Otherwise each keystroke would retry a model load that fails.
+      this.stopPrefill();
+      throw error;
     } finally {
       this.isRunning = false;
     }
@@ -54,16 +60,16 @@ export class DraftPrefiller {
 
   /** Resolves to false when nothing is left to do for the current draft. */
   private async prefillNextPassage(): Promise<boolean> {
-    const { draft, controller } = this;
+    const { draft, signal } = this;
     if (draft.length < MIN_DRAFT_LENGTH || this.prefillCount >= MAX_PREFILL_COUNT) return false;
     const passages = await this.actions.findPassages(draft);
-    if (controller.signal.aborted) return false;
+    if (signal.aborted) return false;
     const reusableCount = this.getReusablePassages(passages).length;
     if (reusableCount === passages.length) return draft !== this.draft;
 
     this.prefilledPassages = this.orderPassages(passages).slice(0, reusableCount + 1);
     this.prefillCount += 1;
-    await this.actions.prefillPassages(this.prefilledPassages, controller.signal);
+    await this.actions.prefillPassages(this.prefilledPassages, signal);
     return true;
   }
 }

@@ -5,9 +5,7 @@ import type { LawLibrary, LawQuery } from '../../../law/createLawLibrary';
 import type { Passage } from './buildPrompt';
 
 export const WEAK_MATCH_NOTE =
-  'The built-in law may not cover this question. If no source answers it, say so and cite nothing.';
-const NO_LAW_NOTE =
-  'No law was found. If this is a legal question, say that it may not be covered.';
+  'The built-in law may not cover this question. If it is a legal one and no source answers it, say so and cite nothing.';
 const OUTDATED_NOTE = '(This article has changed since this summary. Tell the user.)';
 
 /** Written in the language itself, which a small model follows more reliably than a name. */
@@ -40,13 +38,12 @@ export async function findSources(
   const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
   const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
   const lawPassages = isLegalQuestion ? passages : [];
-  const matchNote = lawPassages.length > 0 ? WEAK_MATCH_NOTE : NO_LAW_NOTE;
   return {
     passages: lawPassages.map(({ id, text, mayBeOutdated }) => ({
       label: formatCitation(id, language),
       text: mayBeOutdated ? `${text} ${OUTDATED_NOTE}` : text,
     })),
-    notes: [...(isWeakMatch ? [matchNote] : []), LANGUAGE_NOTES[language]],
+    notes: [...(isWeakMatch ? [WEAK_MATCH_NOTE] : []), LANGUAGE_NOTES[language]],
     articleIds: lawPassages.map(passage => passage.id),
     isWeakMatch,
     isLegalQuestion,
