@@ -14,7 +14,7 @@ import {
   type ResearchResult,
 } from './ResearchResult';
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+export const RESEARCH_TIMEOUT_MS = 10_000;
 
 const ALLOWED_HOSTS = [
   'fedlex.data.admin.ch',
@@ -94,7 +94,7 @@ export function createResearchClient(dependencies: Dependencies): ResearchClient
 
     async sendRequest({
       terms,
-      timeoutMs = DEFAULT_TIMEOUT_MS,
+      timeoutMs = RESEARCH_TIMEOUT_MS,
       acceptedStatuses = [200],
       ...request
     }) {

@@ -1,5 +1,15 @@
 import type { ResearchRoute } from '../../navigation/routes/research';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const researchScreens: ScreenRegistry<ResearchRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const researchScreens = {} as ScreenRegistry<ResearchRoute>;
+export const researchScreens: ScreenRegistry<ResearchRoute> = {
+  researchSettings: createLazyScreen(
+    () => import('./ResearchSettingsScreen'),
+    'ResearchSettingsScreen',
+  ),
+  companyLookup: createLazyScreen(() => import('./CompanyLookupScreen'), 'CompanyLookupScreen'),
+  company: createLazyScreen(() => import('./CompanyScreen'), 'CompanyScreen'),
+  currencyConverter: createLazyScreen(
+    () => import('./CurrencyConverterScreen'),
+    'CurrencyConverterScreen',
+  ),
+};
