@@ -1,5 +1,8 @@
 import type { SpreadsheetRoute } from '../../navigation/routes/spreadsheet';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const spreadsheetScreens: ScreenRegistry<SpreadsheetRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const spreadsheetScreens = {} as ScreenRegistry<SpreadsheetRoute>;
+export const spreadsheetScreens: ScreenRegistry<SpreadsheetRoute> = {
+  spreadsheets: createLazyScreen(() => import('./SpreadsheetListScreen'), 'SpreadsheetListScreen'),
+  spreadsheet: createLazyScreen(() => import('./SpreadsheetScreen'), 'SpreadsheetScreen'),
+  spreadsheetDraft: createLazyScreen(() => import('./TableDraftScreen'), 'TableDraftScreen'),
+};

@@ -1,2 +1,4 @@
 export type SpreadsheetRoute =
-  { name: 'spreadsheets' } | { name: 'spreadsheet'; documentId: string };
+  | { name: 'spreadsheets' }
+  | { name: 'spreadsheet'; documentId: string }
+  | { name: 'spreadsheetDraft' };

@@ -1,0 +1,33 @@
+/** English names with their German, French and Italian ones, for the most common functions. */
+const LOCAL_NAMES: Record<string, string[]> = {
+  SUM: ['SUMME', 'SOMME', 'SOMMA'],
+  AVERAGE: ['MITTELWERT', 'MOYENNE', 'MEDIA'],
+  COUNT: ['ANZAHL', 'NB', 'CONTA.NUMERI'],
+  COUNTA: ['ANZAHL2', 'NBVAL', 'CONTA.VALORI'],
+  COUNTIF: ['ZÄHLENWENN', 'NB.SI', 'CONTA.SE'],
+  SUMIF: ['SUMMEWENN', 'SOMME.SI', 'SOMMA.SE'],
+  IF: ['WENN', 'SI', 'SE'],
+  IFERROR: ['WENNFEHLER', 'SIERREUR', 'SE.ERRORE'],
+  AND: ['UND', 'ET', 'E'],
+  OR: ['ODER', 'OU', 'O'],
+  ROUND: ['RUNDEN', 'ARRONDI', 'ARROTONDA'],
+  MROUND: ['VRUNDEN', 'ARRONDI.AU.MULTIPLE', 'ARROTONDA.MULTIPLO'],
+  VLOOKUP: ['SVERWEIS', 'RECHERCHEV', 'CERCA.VERT'],
+  TODAY: ['HEUTE', 'AUJOURDHUI', 'OGGI'],
+  DATE: ['DATUM', 'DATA'],
+};
+
+/** Supported functions that Excel reads from a file only with a prefix ([MS-XLSX] 2.2.2). */
+const PREFIXED_NAME =
+  /^(CONCAT|IFNA|IFS|ISFORMULA|ISOWEEKNUM|LET|MAXIFS|MINIFS|NUMBERVALUE|PDURATION|RRI|SEQUENCE|SORTBY|SWITCH|TEXTAFTER|TEXTBEFORE|TEXTJOIN|UNICHAR|UNICODE|UNIQUE|XLOOKUP|XMATCH|.+\.(AVG|DIST|EQ|EXC|INC|INV|LINEAR|MATH|P|PRECISE|S|SNGL))$/;
+
+/** Returns the name under which XLSX stores a typed function name. */
+export function getStoredFunctionName(typedName: string): string {
+  if (typedName.startsWith('_')) return typedName;
+  const name = typedName.toUpperCase();
+  if (name === 'FILTER' || name === 'SORT') return `_xlfn._xlws.${name}`;
+  if (PREFIXED_NAME.test(name)) return `_xlfn.${name}`;
+  return (
+    Object.entries(LOCAL_NAMES).find(([, localNames]) => localNames.includes(name))?.[0] ?? name
+  );
+}
