@@ -11,8 +11,8 @@ import { CITATION_WORDS } from './citationWords';
 const MARKER_PATTERN = /(\p{L}+)\. ?(?=(\d)|[a-z](?![\p{L}’']))/gu;
 const FOLLOWING_PATTERN =
   /(\d[a-z]*) (?:ff\.|(?:et |e )?ss\b\.?|(?:e )?segg\.|et seqq?\.|и сл\.|i sl\.)/g;
-/** A capitalised word, with the opening bracket or space before it and a possible series number. */
-const ACT_PATTERN = /(^|[ (])([A-ZА-Я]\p{L}+(?: ?1\b(?!\d))?)/gu;
+/** A capitalised word, "ArGV 1" or "VAT Act", with the bracket or space before it. */
+const ACT_PATTERN = /(^|[ (])([A-ZА-Я]\p{L}+(?: ?1\b| Act\b)?)/gu;
 const ENDS_WITH_NUMBER_PATTERN = /(\d[a-z]*| [a-z])\)?\.?$/;
 
 /** Writes out citations: "Art. 336c Abs. 1 OR" becomes "Artikel 336 C Absatz 1 Obligationenrecht". */

@@ -1,5 +1,11 @@
 import type { RecorderRoute } from '../../navigation/routes/recorder';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const recorderScreens: ScreenRegistry<RecorderRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const recorderScreens = {} as ScreenRegistry<RecorderRoute>;
+export const recorderScreens: ScreenRegistry<RecorderRoute> = {
+  recorder: createLazyScreen(() => import('./RecorderScreen'), 'RecorderScreen'),
+  recordingSession: createLazyScreen(
+    () => import('./session/RecordingSessionScreen'),
+    'RecordingSessionScreen',
+  ),
+  recording: createLazyScreen(() => import('./editor/RecordingScreen'), 'RecordingScreen'),
+};

@@ -1,1 +1,4 @@
-export type RecorderRoute = { name: 'recorder' } | { name: 'recording'; documentId: string };
+export type RecorderRoute =
+  | { name: 'recorder' }
+  | { name: 'recordingSession'; documentId: string; continuesInBackground: boolean }
+  | { name: 'recording'; documentId: string; startsTranscription?: boolean };

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { useDocumentExport } from '../../../common/documents/useDocumentExport';
+import { type MenuAction, useDocumentMenu } from '../../../common/documents/useDocumentMenu';
+import { useFileExport } from '../../../common/useFileExport';
+import type { DocumentSummary } from '../../../database/documents';
+import { formatDateTime } from '../../../domain/calendarDate';
+import { createRecordingBlocks } from '../../../domain/recording/formatRecording';
+import type { AudioIndex } from '../../../formats/audio/audioIndex';
+import { useNavigation } from '../../../navigation/useNavigation';
+import { useDialogs } from '../../../ui/dialogs/useDialogs';
+import { LANGUAGE_OPTIONS } from '../languageOptions';
+import { useRecordingLabels } from '../useRecordingLabels';
+import type { RecordingEditor } from './useRecordingEditor';
+
+export interface RecordingActions {
+  isExporting: boolean;
+  exportText: () => Promise<boolean>;
+  showMenu: () => Promise<void>;
+}
+
+export function useRecordingActions(
+  document: DocumentSummary,
+  audio: AudioIndex | null,
+  editor: RecordingEditor,
+): RecordingActions {
+  const { t } = useTranslation('recorder');
+  const dialogs = useDialogs();
+  const navigation = useNavigation();
+  const labels = useRecordingLabels();
+  const showDocumentMenu = useDocumentMenu();
+  const { isExporting, exportDocument } = useDocumentExport();
+  const { exportFile } = useFileExport();
+  const { title } = document;
+
+  function exportText() {
+    return exportDocument({
+      title,
+      language: editor.content.language,
+      blocks: [
+        { type: 'heading', level: 1, text: title },
+        {
+          type: 'paragraph',
+          isNote: true,
+          text: `${formatDateTime(document.createdAt)}\n${t('notes.notice')}`,
+        },
+        ...createRecordingBlocks(editor.content, labels),
+      ],
+    });
+  }
+
+  async function openSlideDraft() {
+    if (await editor.saveChanges())
+      navigation.openRoute({ name: 'presentations', sourceDocumentId: document.id });
+  }
+
+  async function confirmNewTranscript() {
+    const language = await dialogs.chooseOption({
+      title: t('transcript.recreate'),
+      message: t('transcript.recreateMessage'),
+      options: LANGUAGE_OPTIONS,
+      selectedValue: editor.content.language,
+    });
+    if (language !== null) editor.transcribeSegments('all', language);
+  }
+
+  async function confirmNewNotes() {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('notes.recreate'),
+      message: t('notes.recreateMessage'),
+      confirmLabel: t('notes.create'),
+    });
+    if (isConfirmed) editor.generateNotes();
+  }
+
+  function showMenu() {
+    const actions: MenuAction[] = [];
+    if (editor.hasTranscript || editor.hasNotes) {
+      actions.push(
+        { label: t('exportText'), icon: 'file-text', value: exportText },
+        { label: t('makeSlides'), icon: 'presentation', value: openSlideDraft },
+      );
+    }
+    if (audio) {
+      const shareAudio = () =>
+        exportFile(async () => ({ title, extension: 'aac', sourcePath: audio.path }));
+      actions.push({ label: t('shareAudio'), icon: 'share', value: shareAudio });
+    }
+    if (editor.canTranscribe)
+      actions.push({
+        label: t('transcript.recreate'),
+        icon: 'refresh-cw',
+        value: confirmNewTranscript,
+      });
+    if (editor.hasTranscript && editor.hasNotes)
+      actions.push({ label: t('notes.recreate'), icon: 'sparkles', value: confirmNewNotes });
+    return showDocumentMenu(document, { actions, onDeleted: navigation.goBack });
+  }
+
+  return { isExporting, exportText, showMenu };
+}
