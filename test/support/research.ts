@@ -1,5 +1,6 @@
+import { openServices } from '../../src/services/openServices';
 import type { Services } from '../../src/services/Services';
-import type { TestPorts } from './createTestPorts';
+import { createTestPorts, type TestPorts } from './createTestPorts';
 import { FakeResearchServer } from './FakeResearchServer';
 
 const runningServers: FakeResearchServer[] = [];
@@ -22,4 +23,13 @@ export function enableResearch({
   clock,
 }: Pick<Services, 'settings' | 'clock'>): Promise<void> {
   return settings.updateSettings({ researchEnabled: true, researchConsentAt: clock.getTimeMs() });
+}
+
+/** Returns services with research on and the fake sources running. */
+export async function openResearchServices() {
+  const ports = createTestPorts();
+  const server = await startResearchServer(ports);
+  const services = await openServices(ports);
+  await enableResearch(services);
+  return { ...services, ...ports, server };
 }

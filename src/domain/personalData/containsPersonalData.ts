@@ -1,9 +1,8 @@
 import { countrySpecs } from 'ibantools';
 import { containsPersonalNumber } from './containsPersonalNumber';
-import { normalizeNotation } from './normalizeNotation';
+import { DOT_WORDS, normalizeNotation } from './normalizeNotation';
 
 const AT_WORDS = 'at|ät|et|arobase|chiocciola|собака|собачка|majmunče|majmun';
-const DOT_WORDS = 'dot|punkt|point|punto|точка|tačka|tacka';
 const DOT = `(?:\\.| \\. | ?[([{](?:${DOT_WORDS}|\\.)[)\\]}] ?| (?:${DOT_WORDS}) )`;
 const LABEL = '[\\p{L}\\d-]{1,63}';
 const COMMON_DOMAINS = '(?:ch|li|com|net|org|info|de|fr|it|ru|rs|eu|uk|me|io|ру|ком)(?!\\p{L})';
@@ -17,6 +16,11 @@ const EMAIL_PATTERNS = [
   `(?:[._]${LABEL}|\\p{L}\\d{1,4}|mail\\S{0,9} (?:\\S{1,3} )?${LABEL}) (?:${AT_WORDS}) (?:${LABEL}\\.){1,5}${COMMON_DOMAINS}`,
 ].map(source => new RegExp(source, 'u'));
 
+const UID = 'che[ -]?\\d{3}[. ]?\\d{3}[. ]?\\d{3}';
+const QR_REFERENCE = '\\d{2}(?: \\d{5}){5}';
+const TREATY_NUMBER = '0\\.\\d{3}(?:\\.\\d{1,3})+';
+const IP_ADDRESS = '[12]\\d\\d\\.[12]\\d\\d\\.\\d{1,3}\\.\\d{1,3}';
+const AMOUNT = '[1-9]\\d{2,5}\\.[05]0';
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
@@ -25,8 +29,11 @@ const TIME = '[012]?\\d[.:][0-5][05]';
 /** Numbers that would otherwise join their neighbours into something like a phone number. */
 const IMPERSONAL_NUMBER_PATTERN = new RegExp(
   `(?<!\\d[./]?)(?:${[
-    'che[ -]?\\d{3}[. ]?\\d{3}[. ]?\\d{3}',
-    '\\d{2}(?: \\d{5}){5}',
+    UID,
+    QR_REFERENCE,
+    TREATY_NUMBER,
+    IP_ADDRESS,
+    AMOUNT,
     `${DAY}[./-] ?${MONTH}[./-] ?${YEAR}`,
     `${DAY}[./]${MONTH}[./]\\d\\d`,
     `${YEAR}-${MONTH}-${DAY}`,

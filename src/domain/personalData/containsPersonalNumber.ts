@@ -14,6 +14,7 @@ const MAX_DIGIT_COUNT = 19;
 
 const INTERNATIONAL_PHONE_PATTERN = /^(?:\+|00)[1-9]\d{8,14}$/;
 const NATIONAL_PHONE_PATTERN = /^(?:0[1-9]\d{7,10}|417[5-9]\d{7}|[78]9\d{9}|3816\d{7,8})$/;
+const ITALIAN_MOBILE_PATTERN = /^3[2-9]\d[ ./-]?\d{7}$/;
 /** Digits per group of Swiss, Italian, Russian and US numbers without a leading 0 or +. */
 const PHONE_GROUPINGS = ['2 3 2 2', '2 2 3 2 2', '3 3 4', '1 3 3 4', '3 3 2 2', '1 3 3 2 2'];
 
@@ -92,14 +93,22 @@ function isPhoneNumber(candidate: string): boolean {
   return (
     INTERNATIONAL_PHONE_PATTERN.test(dialString) ||
     NATIONAL_PHONE_PATTERN.test(dialString) ||
+    ITALIAN_MOBILE_PATTERN.test(candidate) ||
     (PHONE_GROUPINGS.includes(getGrouping(candidate)) && !isListOfRoundNumbers(candidate))
   );
 }
 
 function isCardNumber(candidate: string): boolean {
-  return (
-    CARD_PATTERN.test(splitDigitGroups(candidate).join('')) &&
-    CARD_GROUPING_PATTERN.test(getGrouping(candidate)) &&
-    !isListOfRoundNumbers(candidate)
-  );
+  const digits = splitDigitGroups(candidate).join('');
+  // Old Visa numbers have the length of a barcode, so only their check digit identifies them.
+  if (/^4\d{12}$/.test(digits)) return hasLuhnCheckDigit(digits);
+  const grouping = getGrouping(candidate);
+  const hasCardFormat =
+    grouping === '4 4 4 4' || (CARD_PATTERN.test(digits) && CARD_GROUPING_PATTERN.test(grouping));
+  return hasCardFormat && !isListOfRoundNumbers(candidate);
+}
+
+function hasLuhnCheckDigit(digits: string): boolean {
+  const products = [...digits].reverse().map((digit, index) => Number(digit) * (1 + (index % 2)));
+  return products.reduce((sum, product) => sum + (product > 9 ? product - 9 : product)) % 10 === 0;
 }

@@ -16,6 +16,9 @@ const DIGIT_BY_WORD = new Map(
   DIGIT_WORDS.flatMap((words, digit) => words.split(' ').map(word => [word, String(digit)])),
 );
 
+export const DOT_WORDS = 'dot|punkt|point|punto|точка|tačka|tacka';
+const SPOKEN_DOT_PATTERN = new RegExp(`(?<=\\d) (?:${DOT_WORDS}) (?=\\d)`, 'g');
+
 const CYRILLIC_HOMOGLYPHS = 'авекмнорстх';
 const LATIN_HOMOGLYPHS = 'abekmhopctx';
 
@@ -35,6 +38,7 @@ export function normalizeNotation(text: string): string {
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/[\s·•]+/g, ' ')
     .replace(/\p{L}+/gu, word => DIGIT_BY_WORD.get(word) ?? word)
+    .replace(SPOKEN_DOT_PATTERN, '.')
     .replace(/(?<!\p{L})(?:plus|più|плюс) (?=\d)/gu, '+')
     .replace(/(?<!\p{L})[а-я]{2}(?= ?\d)/gu, replaceHomoglyphs);
 }

@@ -37,6 +37,8 @@ const LEGAL_FORM_PATTERN =
   /^(?:AG|ag|SA|S\.A|[Gg]mb[Hh]|GMBH|[Ss][àa]rl|SARL|[Ss]agl|Ltd|LLC|KlG|АГ)$/;
 const NAME_WORD_PATTERN = /^(?:[&+]|\d?\p{L}[\p{L}&+.-]*\d{0,3})$/u;
 const MAX_NAME_WORD_COUNT = 4;
+/** A question this short has no other subject than the company that it names. */
+const MAX_BARE_TOKEN_COUNT = 10;
 
 /** Returns the company that question asks about. One that is only mentioned is not looked up. */
 export function selectCompanyQuery(question: string, language: Language): CompanyQuery | null {
@@ -44,8 +46,9 @@ export function selectCompanyQuery(question: string, language: Language): Compan
   const uidQuery = findUidQuery(question.replace(/\bche (?=\d)/g, ''));
   if (uidQuery) return uidQuery;
   const isLookup = asksForLookup(question);
-  if (!isLookup && isPersonalStatement(question)) return null;
   const tokens = question.match(TOKEN_PATTERN) ?? [];
+  const describesCase = isPersonalStatement(question) || tokens.length > MAX_BARE_TOKEN_COUNT;
+  if (describesCase && !isLookup) return null;
   const hasRegisterWord = mentionsRegister(question);
   const name =
     findQuotedName(question) ??

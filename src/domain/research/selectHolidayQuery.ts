@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
+import { splitFoldedWords } from '../text/foldText';
 import { findCantonCode } from './cantons';
 import { createKeywordMatcher, isPersonalStatement } from './keywords';
 
@@ -10,7 +11,8 @@ export interface HolidayQuery {
 
 const mentionsPublicHoliday = createKeywordMatcher(`
   public holiday*, bank holiday*, cantonal holiday*, national holiday*, official holiday*,
-  feiertag*, fiirtig*, férié*, festiv*, праздни*, нерабоч* дн*, нерабоч* день, prazni*, neradn* dan*`);
+  feiertag*, fiirtig*, jour* férié*, fériés, est férié, il férié,
+  festiv*, праздни*, нерабоч* дн*, нерабоч* день, prazni*, neradn* dan*`);
 /** In English this can also mean paid leave. */
 const mentionsHoliday = createKeywordMatcher('holiday*');
 const mentionsOtherTopic = createKeywordMatcher('school, weeks, entitle*, home*, festival*');
@@ -20,12 +22,16 @@ const asksForDates = createKeywordMatcher(`
 const mentionsNextYear = createKeywordMatcher(`
   next year, nächste* jahr*, an* prochain*, prossimo anno, anno prossimo, следующ* год*, sledeć* godin*`);
 
+/** A longer question without a canton is about a legal rule, not about dates. */
+const MAX_NATIONWIDE_WORD_COUNT = 12;
+
 export function selectHolidayQuery(question: string, today: CalendarDate): HolidayQuery | null {
   const isExplicit = mentionsPublicHoliday(question);
   if ((!isExplicit && !mentionsHoliday(question)) || mentionsOtherTopic(question)) return null;
   const cantonCode = findCantonCode(question);
+  const isShort = splitFoldedWords(question).length <= MAX_NATIONWIDE_WORD_COUNT;
   const isRequested = isExplicit
-    ? cantonCode !== null || asksForDates(question)
+    ? cantonCode !== null || (isShort && asksForDates(question))
     : cantonCode !== null && !isPersonalStatement(question);
   if (!isRequested) return null;
   const namedYear = /\b20[23]\d\b/.exec(question)?.[0];
