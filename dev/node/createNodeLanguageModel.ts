@@ -1,4 +1,3 @@
-import { loadModel } from '@fugood/llama.node';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +7,7 @@ import { LlamaLanguageModel } from '../../src/inference/llama/LlamaLanguageModel
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { createNodeFileSystem } from './createNodeFileSystem';
+import { loadLlamaNodeContext } from './loadLlamaNodeContext';
 
 /** Returns the app's inference module for a script or the dev server. */
 export function createNodeLanguageModel(loadContext: LoadContext): LanguageModel {
@@ -24,5 +24,5 @@ export function createNodeLanguageModel(loadContext: LoadContext): LanguageModel
 /** Returns a loader that runs the GGUF file at modelPath on llama.node. */
 export function createGgufLoader(modelPath: string): LoadContext {
   if (!existsSync(modelPath)) throw new Error(`No GGUF file exists at modelPath=${modelPath}`);
-  return options => loadModel({ ...options, model: modelPath });
+  return options => loadLlamaNodeContext({ ...options, model: modelPath });
 }

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { messagesTable } from '../../src/database/conversations';
 import { LlamaLanguageModel } from '../../src/inference/llama/LlamaLanguageModel';
 import { askQuestion } from '../support/chatActions';
@@ -16,8 +16,8 @@ async function askOffline(answerText: string) {
   const { database } = await renderApp({ ...ports, languageModel });
   await pressButton('Ask a question');
   await askQuestion('Can my landlord raise rent?');
-  await languageModel.releaseModel();
-  const messages = await database.findRows(messagesTable);
+  await act(() => languageModel.releaseModel());
+  const messages = await act(() => database.findRows(messagesTable));
   return { ports, answer: messages.find(message => message.role === 'assistant') };
 }
 

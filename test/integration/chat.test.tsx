@@ -118,7 +118,8 @@ test('an edited question replaces the original and its answer', async () => {
   await askQuestion(QUESTION);
   await pressButton('Edit question');
   await askQuestion('Can I sublet?');
-  const texts = (await database.findRows(messagesTable)).map(message => message.text);
+  const messages = await act(() => database.findRows(messagesTable));
+  const texts = messages.map(message => message.text);
   expect(texts.sort()).toEqual(['Can I sublet?', 'Second answer']);
 });
 

@@ -1,22 +1,29 @@
-import { loadModel } from '@fugood/llama.node';
 import { join } from 'node:path';
 import { generateModel, MODEL_SHAPES } from '../../dev/gguf/generateModel';
+import { loadLlamaNodeContext } from '../../dev/node/loadLlamaNodeContext';
 import type {
   CompletionOptions,
   ContextOptions,
+  LlamaContext,
   LoadContext,
 } from '../../src/inference/llama/LlamaBinding';
 import { createTestDirectory } from './createTestDirectory';
 
 /** Shared by a test file, because each load prints 200 log lines that cannot be turned off. */
-let sharedContext: ReturnType<typeof loadModel> | undefined;
+let sharedContext: Promise<LlamaContext> | undefined;
 
 afterAll(async () => (await sharedContext)?.release());
 
 function loadGeneratedModel(options: ContextOptions) {
   const model = join(createTestDirectory(), 'generated.gguf');
   generateModel(model, MODEL_SHAPES.small);
-  return loadModel({ ...options, model, n_threads: 1, n_gpu_layers: 0, flash_attn_type: 'off' });
+  return loadLlamaNodeContext({
+    ...options,
+    model,
+    n_threads: 1,
+    n_gpu_layers: 0,
+    flash_attn_type: 'off',
+  });
 }
 
 /** Real llama.cpp on a generated model, with greedy sampling and a record of its calls. */
@@ -54,7 +61,7 @@ export class TestLlamaBinding {
         return result;
       },
       release: async () => {
-        context.clearCache(true);
+        await context.clearCache(true);
         this.releaseCount += 1;
       },
     };
