@@ -1,9 +1,12 @@
 import { countrySpecs } from 'ibantools';
-import { containsPersonalNumber } from './containsPersonalNumber';
+import { containsDistinctiveNumber, containsPersonalNumber } from './containsPersonalNumber';
 import { DOT_WORDS, normalizeNotation } from './normalizeNotation';
 
-const AT_WORDS = 'at|ät|et|arobase|chiocciola|собака|собачка|majmunče|majmun';
+const AT_WORDS = 'at|ät|arobase|chiocciola|собака|собачка|majmunče|majmun';
 const DOT = `(?:\\.| \\. | ?[([{](?:${DOT_WORDS}|\\.)[)\\]}] ?| (?:${DOT_WORDS}) )`;
+/** Before "at", these words introduce a website, as in "look at admin.ch". */
+const WEBSITE_LEADS =
+  'look|looking|online|available|found|bought|buy|ordered|shop|work|works|it|is|more|account';
 const LABEL = '[\\p{L}\\d-]{1,63}';
 const COMMON_DOMAINS = '(?:ch|li|com|net|org|info|de|fr|it|ru|rs|eu|uk|me|io|ру|ком)(?!\\p{L})';
 
@@ -12,15 +15,15 @@ const EMAIL_PATTERNS = [
   `[\\p{L}\\d_]@(?:(?:${LABEL}\\.){1,5}\\p{L}{2}|\\p{L}{4})`,
   `[\\p{L}\\d_] ?(?:@|[([{] ?(?:${AT_WORDS}|@) ?[)\\]}]) ?(?:${LABEL}${DOT}){1,5}\\p{L}{2}`,
   `[\\p{L}\\d] (?:${AT_WORDS}) (?:${LABEL} (?:${DOT_WORDS}) ){1,5}${COMMON_DOMAINS}`,
-  // "Look at admin.ch" names a website, so this form needs a local part such as "anna.muster".
-  `(?:[._]${LABEL}|\\p{L}\\d{1,4}|mail\\S{0,9} (?:\\S{1,3} )?${LABEL}) (?:${AT_WORDS}) (?:${LABEL}\\.){1,5}${COMMON_DOMAINS}`,
+  `[\\p{L}\\d] (?<!\\b(?:${WEBSITE_LEADS}) )(?:${AT_WORDS}) (?:${LABEL}\\.){1,5}${COMMON_DOMAINS}`,
 ].map(source => new RegExp(source, 'u'));
 
 const UID = 'che[ -]?\\d{3}[. ]?\\d{3}[. ]?\\d{3}';
+const REGISTER_NUMBER = 'ch-?\\d{3}\\.\\d\\.\\d{3}\\.\\d{3}-\\d';
 const QR_REFERENCE = '\\d{2}(?: \\d{5}){5}';
 const TREATY_NUMBER = '0\\.\\d{3}(?:\\.\\d{1,3})+';
 const IP_ADDRESS = '[12]\\d\\d\\.[12]\\d\\d\\.\\d{1,3}\\.\\d{1,3}';
-const AMOUNT = '[1-9]\\d{2,5}\\.[05]0';
+const AMOUNT = '[1-9]\\d{2,5}\\.[05]0|\\d\\.\\d\\d';
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
@@ -30,11 +33,12 @@ const TIME = '[012]?\\d[.:][0-5][05]';
 const IMPERSONAL_NUMBER_PATTERN = new RegExp(
   `(?<!\\d[./]?)(?:${[
     UID,
+    REGISTER_NUMBER,
     QR_REFERENCE,
     TREATY_NUMBER,
     IP_ADDRESS,
     AMOUNT,
-    `${DAY}[./-] ?${MONTH}[./-] ?${YEAR}`,
+    `${DAY}[ ./-] ?${MONTH}[ ./-] ?${YEAR}`,
     `${DAY}[./]${MONTH}[./]\\d\\d`,
     `${YEAR}-${MONTH}-${DAY}`,
     `${MONTH}[./]${YEAR}`,
@@ -56,6 +60,7 @@ const MIN_IBAN_LENGTH = 15;
 export function containsPersonalData(text: string): boolean {
   const normalizedText = normalizeNotation(text);
   if (EMAIL_PATTERNS.some(pattern => pattern.test(normalizedText))) return true;
+  if (containsDistinctiveNumber(normalizedText)) return true;
   const maskedText = normalizedText.replace(IMPERSONAL_NUMBER_PATTERN, '#');
   return containsIban(maskedText) || containsPersonalNumber(maskedText);
 }

@@ -1,11 +1,14 @@
 /** Notations that identify a number wherever it stands. */
 const DISTINCTIVE_PATTERNS = [
-  // AHV number: any grouping; the usual grouping with a missing or extra digit; before 2008.
+  // AHV number: any grouping; the usual grouping with an incomplete end; before 2008.
   /(?<!\d)7[ .-]?5[ .-]?6(?:[ ./_-]{0,3}\d){10}(?!\d)/,
-  /(?<!\d)756[^\da-z]{1,3}\d{4}[^\da-z]{1,3}\d{3,5}[^\da-z]{1,3}[\dx*]/,
+  /(?<!\d)756[^\da-z]{1,3}\d{4}[^\da-z]{1,3}\d{4}/,
   /(?<![\d.])\d{3}\.\d{2}\.[1-8]\d{2}\.\d{3}(?!\.?\d)/,
-  // Swiss phone number.
-  /(?<!\d)0[2-9]\d[ ./_,-]{1,3}\d{3}[ ./_,'’-]{1,3}\d{2}[ ./_,'’-]{0,3}\d{2}(?!\d)/,
+  // Partly hidden card number.
+  /\d{4,6}(?:[ -]?[x*]){6,8}[ -]?\d{4}/,
+  // International and Swiss phone numbers.
+  /(?<!\d)\+[1-9](?:[ ./()-]{0,3}\d){9}/,
+  /(?<!\d['’.,]?)0[2-9]\d[ ./_,'’-]{1,3}\d{3}[ ./_,'’-]{1,3}\d{2}[ ./_,'’-]{0,3}\d{2}(?!\d)/,
 ];
 
 /** Digit groups that are separated by single spaces or by punctuation. */
@@ -43,9 +46,13 @@ const LABELS = [
 }));
 const LABEL_WINDOW_LENGTH = 48;
 
-/** Returns whether text, in the form of normalizeNotation, has an AHV, phone or card number. */
+/** Finds AHV, phone and card numbers by notation. text is a result of normalizeNotation. */
+export function containsDistinctiveNumber(text: string): boolean {
+  return DISTINCTIVE_PATTERNS.some(pattern => pattern.test(text));
+}
+
+/** Finds such numbers by label, prefix and length. Dates and amounts in text must be masked. */
 export function containsPersonalNumber(text: string): boolean {
-  if (DISTINCTIVE_PATTERNS.some(pattern => pattern.test(text))) return true;
   return [...text.matchAll(NUMBER_RUN_PATTERN)].some(({ 0: run, index }) => {
     const precedingText = text.slice(Math.max(0, index - LABEL_WINDOW_LENGTH), index);
     return (

@@ -36,6 +36,8 @@ const QUOTED_NAME_PATTERN = /(\S+) ["«“„] ?([^"«»“”]{3,60}?) ?["»”
 const LEGAL_FORM_PATTERN =
   /^(?:AG|ag|SA|S\.A|[Gg]mb[Hh]|GMBH|[Ss][àa]rl|SARL|[Ss]agl|Ltd|LLC|KlG|АГ)$/;
 const NAME_WORD_PATTERN = /^(?:[&+]|\d?\p{L}[\p{L}&+.-]*\d{0,3})$/u;
+const REGISTERED_SUBJECT_PATTERN =
+  /^(?:Is |Ist (?:die )?|Da li je )?(.{3,60}?) (?:(?:a )?registered (?:company|for VAT|in the)|im Handelsregister eingetragen|est-\S+ inscrite? au registre du commerce|è iscritt[ao] \S+ registro di commercio|зарегистрирована? в торговом|(?:upisana|registrovana) u privredn)/;
 const MAX_NAME_WORD_COUNT = 4;
 /** A question this short has no other subject than the company that it names. */
 const MAX_BARE_TOKEN_COUNT = 10;
@@ -53,6 +55,7 @@ export function selectCompanyQuery(question: string, language: Language): Compan
   const name =
     findQuotedName(question) ??
     findNameWithLegalForm(tokens, hasRegisterWord && !/\p{Lu}/u.test(question.slice(1))) ??
+    findRegisteredSubject(question) ??
     (isLookup ? findIntroducedName(tokens, hasRegisterWord, language) : null);
   return name === null ? null : parseCompanyInput(name);
 }
@@ -83,6 +86,12 @@ function findNameWithLegalForm(tokens: string[], allowsLowerCase: boolean): stri
     if (words.length > 0 && !isIndefiniteLead(precedingWord)) return [...words, token].join(' ');
   }
   return null;
+}
+
+/** Finds the name in "Is Muster a registered company?". */
+function findRegisteredSubject(question: string): string | null {
+  const words = REGISTERED_SUBJECT_PATTERN.exec(question)?.[1]?.split(' ');
+  return words && takeNameWords(words, false).length === words.length ? words.join(' ') : null;
 }
 
 /** Finds the name in "the company Muster" and "the UID of Muster". */

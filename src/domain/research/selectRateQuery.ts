@@ -18,7 +18,7 @@ const mentionsExchangeRate = createKeywordMatcher(`
   taux de change, cours de change, tass* di cambio, курс* валют*, обменн* курс*, kursn* list*, devizn* kurs*`);
 /** These words have other meanings, so they count only beside a currency. */
 const mentionsConversion = createKeywordMatcher(`
-  rate, convert*, conversion*, worth, kurs*, tageskurs, umrechn*, umgerechnet, rechne, cours, taux,
+  rate, convert*, conversion*, worth, kurs*, tageskurs, umrechn*, umgerechnet, wie steht, rechne, cours, taux,
   cambio, курс*, конверт*, пересчита*, pretvori*, preračuna*`);
 
 const DATE_PATTERN = /\b(?:\d{1,2}[./]\d{1,2}[./](?:\d{4}|\d{2})|\d{4}-\d\d-\d\d)\b/;
