@@ -42,7 +42,7 @@ export async function createBrowserPorts(totalMemoryBytes: number): Promise<Port
     ...createBrowserVoicePorts(corePorts),
     entitlementService: new FakeEntitlementService(corePorts),
     fileDownloader: browserFileDownloader,
-    languageModel: await createBrowserLanguageModel(corePorts),
+    languageModel: await createBrowserLanguageModel(),
     weatherSource: new FakeWeatherSource(),
   };
 }
