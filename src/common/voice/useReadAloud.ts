@@ -38,10 +38,16 @@ export function useReadAloud(): ReadAloud {
         await explainMissingVoice(language);
         return false;
       }
-      await produceText(
-        new StreamingSpeaker({ speechSynthesizer, voice, language, signal }),
-        signal,
-      );
+      const speech = new AbortController();
+      signal.addEventListener('abort', () => speech.abort());
+      const speaker = new StreamingSpeaker({
+        speechSynthesizer,
+        voice,
+        language,
+        signal: speech.signal,
+      });
+      // If produceText throws, its queued sentences must not continue after the task has ended.
+      await produceText(speaker, signal).finally(() => speech.abort());
       return !signal.aborted;
     });
     return isComplete ?? false;
