@@ -26,9 +26,13 @@ export async function importPdfDocument(
   const pdf = await readPickedPdf(services.fileSystem, file, options);
   if ('error' in pdf) return pdf;
 
-  const pageTexts = pdf.pages.map(page => joinLines(page.lines));
-  const imagePages = pdf.pages.flatMap(({ size, lines }, pageIndex) =>
-    lines.length === 0 ? { size, pageIndex } : [],
+  const pageTexts: string[] = [];
+  for (const [pageIndex, page] of pdf.pages.entries()) {
+    await options.reportProgress?.(pageIndex, pdf.pages.length);
+    pageTexts.push(joinLines(page.readLines()));
+  }
+  const imagePages = pdf.pages.flatMap(({ size }, pageIndex) =>
+    pageTexts[pageIndex] === '' ? { size, pageIndex } : [],
   );
   if (
     shouldRecognizeText &&

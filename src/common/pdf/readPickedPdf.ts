@@ -22,7 +22,7 @@ export interface PickedPdf extends PdfContent {
 export async function readPickedPdf(
   fileSystem: FileSystem,
   file: PickedFile,
-  { password = '', maxPageCount, reportProgress }: PickedPdfOptions,
+  { password = '', maxPageCount }: PickedPdfOptions,
 ): Promise<PickedPdf | PdfFailure> {
   if (file.byteCount > MAX_PDF_BYTE_COUNT) return { error: 'too-large' };
   const { parsePdf, savePdf } = await import('../../formats/pdfEditing/pdfFile');
@@ -31,6 +31,11 @@ export async function readPickedPdf(
   const pdf = await parsePdf(originalBytes, password, maxPageCount);
   if ('error' in pdf) return pdf;
   const wasEncrypted = pdf.context.isDecrypted;
-  const bytes = wasEncrypted ? await savePdf(pdf) : originalBytes;
-  return { bytes, wasEncrypted, ...(await readPdfContent(pdf, bytes, reportProgress)) };
+  try {
+    const bytes = wasEncrypted ? await savePdf(pdf) : originalBytes;
+    return { bytes, wasEncrypted, ...(await readPdfContent(pdf, bytes)) };
+  } catch {
+    // These steps work in memory, so only the file's structure makes them fail.
+    return { error: 'damaged' };
+  }
 }

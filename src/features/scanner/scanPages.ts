@@ -72,8 +72,9 @@ export function addPdfPages(
   reportProgress?: ReportProgress,
 ): Promise<void> {
   return runWithTemporaryPdf(services, pdf.flattenedBytes, async path => {
-    for (const [pageIndex, { size, lines }] of pdf.pages.entries()) {
+    for (const [pageIndex, { size, readLines }] of pdf.pages.entries()) {
       await reportProgress?.(pageIndex, pdf.pages.length);
+      const lines = readLines();
       const image = await services.pdfRenderer.renderPage({
         path,
         pageIndex,

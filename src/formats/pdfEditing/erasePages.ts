@@ -22,9 +22,13 @@ export function erasePages(pdf: PDFDocument, pages: readonly PDFPage[]): void {
   if (pages.length === 0) return;
   const remainingPages = pdf.getPages().filter(page => !pages.includes(page));
   removeFields(pdf, new Set(pages.flatMap(listAnnotations)));
-  for (const xObjects of new Set(pages.map(getXObjects))) {
-    const sharingPages = remainingPages.filter(page => getXObjects(page) === xObjects);
-    if (xObjects && sharingPages.length > 0) removeUnusedXObjects(xObjects, sharingPages);
+  const erasedXObjects = new Set(pages.flatMap(page => getXObjects(page)?.values() ?? []));
+  for (const xObjects of new Set(remainingPages.map(getXObjects))) {
+    if (!xObjects?.values().some(entry => erasedXObjects.has(entry))) continue;
+    removeUnusedXObjects(
+      xObjects,
+      remainingPages.filter(page => getXObjects(page) === xObjects),
+    );
   }
   // Tags repeat page text in their ActualText and Alt entries.
   pdf.catalog.delete(PDFName.of('StructTreeRoot'));

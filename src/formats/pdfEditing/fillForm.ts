@@ -13,7 +13,9 @@ import {
 } from '@cantoo/pdf-lib';
 import type { FormValue, FormValues } from '../../domain/pdf/formFields';
 import type { PdfFailure } from '../../domain/pdf/pdfLimits';
+import { normalizeRotation, rotateSize } from '../../domain/scanning/geometry';
 import { listFields, readChoiceOptions } from './readFormFields';
+import { orderCorners } from './readPageGeometry';
 import { checkCharacters, embedUnicodeFont } from './unicodeFont';
 
 const NEED_APPEARANCES = PDFName.of('NeedAppearances');
@@ -115,8 +117,14 @@ function setChoiceValues(
 function fitFontSize(field: PDFTextField, text: string, font: PDFFont): void {
   const unitWidths = text.split(/\r?\n/).map(line => font.widthOfTextAtSize(line, 1));
   for (const widget of field.acroField.getWidgets()) {
-    const width = Math.abs(widget.getRectangle().width) - WIDGET_INSET;
-    const height = Math.abs(widget.getRectangle().height);
+    const rotationDegrees = normalizeRotation(
+      widget.getAppearanceCharacteristics()?.getRotation() ?? 0,
+    );
+    const { width: outerWidth, height } = rotateSize(
+      orderCorners(widget.getRectangle()),
+      rotationDegrees,
+    );
+    const width = outerWidth - WIDGET_INSET;
     const isFitting = (size: number) => {
       if (!field.isMultiline())
         return unitWidths.reduce((sum, unitWidth) => sum + unitWidth * size, 0) <= width;

@@ -11,7 +11,7 @@ import {
   MAX_IMAGE_SIDE_LENGTH,
 } from '../../../ports/ScanningPorts';
 import type { PdfCopy } from './editPdf';
-import { readPdfLines } from './readPdfLines';
+import { readPdfPages } from './readPdfPages';
 
 /** Keeps JPEG's blur at the edge of a mask outside the area that the user marked. */
 const MASK_MARGIN_PIXELS = 2;
@@ -40,12 +40,12 @@ export async function createRedactedCopy(
     MIN_IMAGE_SIDE_LENGTH,
     MAX_IMAGE_SIDE_LENGTH,
   );
-  const linesByPage = await readPdfLines(fileSystem, source, reportProgress);
+  const pages = await readPdfPages(fileSystem, source);
   const supportedScripts = await textRecognizer.listScripts();
   const builder = await createImagePdfBuilder();
   const pageTexts: string[] = [];
 
-  for (const [pageIndex, pageSize] of source.pageSizes.entries()) {
+  for (const [pageIndex, { size: pageSize, readLines }] of pages.entries()) {
     await reportProgress?.(pageIndex, pageCount);
     const boxes = masks.filter(mask => mask.pageIndex === pageIndex).map(mask => mask.box);
     const size = getImageSize(pageSize, sideLength);
@@ -60,9 +60,7 @@ export async function createRedactedCopy(
       if (!(await areBoxesBlack(imageProcessor, image, boxes))) return { error: 'mask-not-black' };
       const script = guessScript(source.pageTexts[pageIndex] ?? '', supportedScripts);
       const lines =
-        boxes.length > 0
-          ? await recognizeImage(textRecognizer, image.path, script)
-          : (linesByPage[pageIndex] ?? []);
+        boxes.length > 0 ? await recognizeImage(textRecognizer, image.path, script) : readLines();
       await builder.addPage(await fileSystem.readBytes(image.path), pageSize, lines);
       pageTexts.push(joinLines(lines));
     } finally {

@@ -10,7 +10,10 @@ import {
 import { loadPdf, savePdf } from '../../../formats/pdfEditing/pdfFile';
 import { createTextLayerDrawer } from '../../../formats/pdfEditing/textLayer';
 import type { PdfCopy } from './editPdf';
-import { readPdfLines } from './readPdfLines';
+import { readPdfPages } from './readPdfPages';
+
+/** Shorter results are mostly logos, rules and check boxes. */
+const WORD_PATTERN = /[\p{L}\d]{3}/u;
 
 /** Adds invisible text to the scanned pages of source, with one page image at a time. */
 export async function createSearchableCopy(
@@ -19,17 +22,17 @@ export async function createSearchableCopy(
   script: RecognitionScript,
   reportProgress?: ReportProgress,
 ): Promise<PdfCopy> {
-  const linesByPage = await readPdfLines(services.fileSystem, source, reportProgress);
+  const pages = await readPdfPages(services.fileSystem, source);
   const pdf = await loadPdf(await services.fileSystem.readBytes(source.path));
   const drawTextLayer = await createTextLayerDrawer(pdf);
   const pageTexts = [...source.pageTexts];
   let hasNewText = false;
 
-  for (const [pageIndex, size] of source.pageSizes.entries()) {
-    const existingLines = linesByPage[pageIndex] ?? [];
+  for (const [pageIndex, { size, readLines }] of pages.entries()) {
+    await reportProgress?.(pageIndex, pages.length);
+    const existingLines = readLines();
     const existingWords = existingLines.flat();
     if (existingWords.length >= MIN_TEXT_PAGE_WORD_COUNT) continue;
-    await reportProgress?.(pageIndex, source.pageSizes.length);
     const newLines = (
       await recognizePdfPage(services, { path: source.renderPath, pageIndex, size }, script)
     )
@@ -37,7 +40,8 @@ export async function createSearchableCopy(
         words.filter(({ box }) => !existingWords.some(word => intersectRectangles(word.box, box))),
       )
       .filter(words => words.length > 0);
-    if (newLines.length === 0) continue;
+    const newWords = newLines.flat().filter(word => WORD_PATTERN.test(word.text));
+    if (newWords.length <= existingWords.length) continue;
     drawTextLayer(pdf.getPage(pageIndex), newLines);
     pageTexts[pageIndex] = joinLines([...newLines, ...existingLines]);
     hasNewText = true;

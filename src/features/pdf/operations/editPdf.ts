@@ -31,7 +31,7 @@ export async function createFilledCopy(
   return {
     bytes,
     pageTexts: source.pageTexts.map(
-      (text, pageIndex) => joinLines(pages[pageIndex]?.lines ?? []) || text,
+      (text, pageIndex) => joinLines(pages[pageIndex]?.readLines() ?? []) || text,
     ),
   };
 }

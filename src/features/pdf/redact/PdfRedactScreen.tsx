@@ -14,7 +14,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { FixedScreen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { createRedactedCopy } from '../operations/createRedactedCopy';
-import { readPdfLines } from '../operations/readPdfLines';
+import { readPdfLines } from '../operations/readPdfPages';
 import { useSaveCopy } from '../useSaveCopy';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 import { PdfViewer } from '../viewer/PdfViewer';
