@@ -16,6 +16,6 @@ export function isConditionMet(condition: Condition | undefined, values: Unknown
   });
 }
 
-function isFilledIn(value: unknown): boolean {
+export function isFilledIn(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }

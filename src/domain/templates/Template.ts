@@ -6,6 +6,7 @@ import type { Fields, FormValues, RuleIssue } from '../forms/FormDefinition';
 import type { FormText, LocalizedText } from '../forms/localizedText';
 import type { Language } from '../language';
 import type { Party } from '../party';
+import type { QrBill } from '../qrBill/QrBill';
 
 export interface Repeatable<Values = UnknownValues> {
   /** The key of a group or a computed list. Each item's values join those of the form. */
@@ -36,6 +37,8 @@ export type StructuredNode<Values = UnknownValues> = Repeatable<Values> & { isLo
     /** table is the key of a group or a computed list, which gives one row for each item. */
     | { table: string; columns: readonly ColumnNode[] }
     | { letterHead: LetterHeadNode }
+    /** qrBill is the key of a computed QrBill, which becomes the payment part. */
+    | { qrBill: string }
     | { signatures: readonly TextItem<Values>[] }
     /** With clause, a numbered heading precedes content. Numbers skip no omitted clause. */
     | { clause?: FormText; content: readonly ContentNode<Values>[] }
@@ -72,6 +75,7 @@ export interface NextStep<Values = UnknownValues> {
 
 export interface Template<Values = UnknownValues> {
   fields: Fields;
+  checkValues?: (values: UnknownValues) => RuleIssue[];
   computeValues?: (values: UnknownValues, today: CalendarDate) => UnknownValues;
   /** Recurring wording, used in texts as a placeholder. A term may contain placeholders. */
   terms?: Readonly<Record<string, LocalizedText>>;
@@ -91,13 +95,15 @@ export interface Template<Values = UnknownValues> {
 }
 
 type ComputedValue =
-  string | number | boolean | null | undefined | LocalizedText | Party | readonly object[];
+  string | number | boolean | null | undefined | LocalizedText | Party | QrBill | readonly object[];
 
 type TemplateDefinition<F extends Fields, Computed> = {
   fields: F;
+  /** Checks that rules cannot express, such as those of a group item or of a reused form. */
+  checkValues?: (values: FormValues<F>) => RuleIssue[];
   /** Derives further values. It runs before the rules, so it must accept any parsed values. */
   computeValues?: (values: FormValues<F>, today: CalendarDate) => Computed;
-} & Omit<Template<NoInfer<FormValues<F> & Computed>>, 'fields' | 'computeValues'>;
+} & Omit<Template<NoInfer<FormValues<F> & Computed>>, 'fields' | 'checkValues' | 'computeValues'>;
 
 /** Type-checks the predicates of a template against its fields and computed values. */
 export function defineTemplate<

@@ -22,6 +22,10 @@ test.each([
   expect(fillText('{count|неделя|недели|недель}', createTestScope({ count }, 'ru'))).toBe(expected);
 });
 
+test('treats a group without items as not set', () => {
+  expect(fillText('{coTenants|we|I}', createTestScope({ coTenants: [] }))).toBe('I');
+});
+
 test('throws for a placeholder without a value', () => {
   expect(() => fillText('{name}', createTestScope({}))).toThrow('{name}');
 });

@@ -1,6 +1,7 @@
 import { formatDate } from '../calendarDate';
 import type { RichText } from '../document/DocumentModel';
 import { formatAddress, getAddressLines } from '../document/formatAddress';
+import { isFilledIn } from '../forms/condition';
 import { isRecord, readParty } from '../forms/formInputs';
 import { type FormText, type LocalizedText, localizeText } from '../forms/localizedText';
 import { formatIban } from '../iban';
@@ -80,7 +81,7 @@ function selectAlternative(path: string, alternatives: string[], scope: Scope): 
   if (field?.kind === 'select')
     return alternatives[Object.keys(field.options).indexOf(String(value))];
   if (typeof value === 'number') return selectPluralForm(value, alternatives, scope.language);
-  return alternatives[value ? 0 : 1];
+  return alternatives[isFilledIn(value) ? 0 : 1];
 }
 
 function selectPluralForm(count: number, forms: string[], language: Language): string | undefined {

@@ -29,13 +29,14 @@ export function createTemplateForm(template: Template, context: TemplateContext)
     fields: template.fields,
     checkValues(values) {
       const scope = createScope(template, values, context);
-      return (template.rules ?? [])
+      const ruleIssues = (template.rules ?? [])
         .filter(rule => isConditionMet(rule.when, scope.values))
         .map(rule => ({
           path: rule.field,
           severity: rule.severity,
           message: fillText(rule.text, scope),
         }));
+      return [...(template.checkValues?.(values) ?? []), ...ruleIssues];
     },
   };
 }
