@@ -3,6 +3,7 @@ import type { CatalogEntry } from '../../../src/domain/templates/CatalogEntry';
 export const housingTemplates: readonly CatalogEntry[] = [
   {
     id: 'termination-notice',
+    importTemplate: () => import('../termination-notice/template'),
     articleIds: [
       'OR 266a',
       'OR 266c',
@@ -40,6 +41,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'rent-increase-challenge',
+    importTemplate: () => import('../rent-increase-challenge/template'),
     articleIds: ['OR 270b', 'OR 269d', 'OR 269', 'VMWG 19', 'VMWG 20'],
     title: [
       'Challenge to a rent increase',
@@ -68,6 +70,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'rent-reduction-request',
+    importTemplate: () => import('../rent-reduction-request/template'),
     articleIds: ['OR 270a', 'OR 269a', 'VMWG 12a', 'VMWG 13'],
     title: [
       'Rent reduction request',
@@ -96,6 +99,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'lease-termination-challenge',
+    importTemplate: () => import('../lease-termination-challenge/template'),
     articleIds: ['OR 273', 'OR 271', 'OR 271a', 'OR 272', 'OR 272b', 'OR 266o'],
     title: [
       'Challenge to a lease termination',
@@ -124,6 +128,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'rental-defect-notice',
+    importTemplate: () => import('../rental-defect-notice/template'),
     articleIds: ['OR 259a', 'OR 259b', 'OR 259d', 'OR 259g', 'OR 257g', 'OR 256'],
     title: [
       'Notice of defects to the landlord',
@@ -152,6 +157,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'lease-agreement',
+    importTemplate: () => import('../lease-agreement/template'),
     articleIds: ['OR 253', 'OR 257a', 'OR 262', 'OR 269b', 'OR 269c'],
     title: [
       'Lease agreement',
