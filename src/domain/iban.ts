@@ -14,6 +14,11 @@ export function parseIbanInput(input: string): string | null {
   return isValidIBAN(iban) ? iban : null;
 }
 
+/** A QR bill accepts only an account in Switzerland or Liechtenstein. iban is in electronic form. */
+export function isSwissIban(iban: string): boolean {
+  return /^(CH|LI)/.test(iban) && isValidIBAN(iban);
+}
+
 /** Formats iban in groups of four. */
 export function formatIban(iban: string): string {
   return friendlyFormatIBAN(iban) ?? iban;

@@ -32,6 +32,7 @@ export const debtsTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'debt-collector-dispute',
+    importTemplate: () => import('../debt-collector-dispute/template'),
     articleIds: ['OR 106', 'SchKG 27', 'OR 142'],
     title: [
       'Reply to a collection agency',
@@ -60,6 +61,7 @@ export const debtsTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'payment-reminder',
+    importTemplate: () => import('../payment-reminder/template'),
     articleIds: ['OR 102', 'OR 104', 'OR 105'],
     title: [
       'Payment reminder',
@@ -88,6 +90,7 @@ export const debtsTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'debt-enforcement-request',
+    importTemplate: () => import('../debt-enforcement-request/template'),
     articleIds: ['SchKG 67', 'SchKG 68', 'SchKG 46', 'SchKG 38'],
     title: [
       'Debt enforcement request',

@@ -1,23 +1,22 @@
-import { Image, Text as NativeText, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
 import type {
   Block,
   ImageBlock,
   LabelValuesBlock,
   LetterHeadBlock,
   ListBlock,
-  RichText,
-  TableBlock,
+  QrBillBlock,
 } from '../../domain/document/DocumentModel';
 import { getListMarker } from '../../domain/document/getPlainText';
-import { toBoldText, toTextRuns } from '../../domain/document/richText';
 import { Icon } from '../../ui/Icon';
 import { Column, Divider, Row } from '../../ui/Layout';
-import { Text, type TextProps } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { SPACING, useColors } from '../../ui/theme';
+import { RichTextView } from './RichTextView';
+import { TableView } from './TableView';
 
 const HEADING_VARIANTS = { 1: 'title', 2: 'heading', 3: 'label' } as const;
-/** A table whose columns would be narrower scrolls sideways. */
-const MIN_COLUMN_WIDTH = 72;
 const IMAGE_POINTS_PER_MM = 3;
 
 /** Shows one block of a document model. */
@@ -49,19 +48,9 @@ export function BlockView({ block }: { block: Block }) {
       ));
     case 'image':
       return <ImageView {...block} />;
+    case 'qrBill':
+      return <QrBillView {...block} />;
   }
-}
-
-function RichTextView({ text, ...textProps }: TextProps & { text: RichText }) {
-  return (
-    <Text selectable {...textProps}>
-      {toTextRuns(text).map((run, index) => (
-        <NativeText key={index} style={[run.isBold && styles.bold, run.isItalic && styles.italic]}>
-          {run.text}
-        </NativeText>
-      ))}
-    </Text>
-  );
 }
 
 function ListView({ list }: { list: ListBlock }) {
@@ -78,32 +67,6 @@ function ListView({ list }: { list: ListBlock }) {
         </Row>
       ))}
     </Column>
-  );
-}
-
-function TableView({ columns, rows }: TableBlock) {
-  const headerCells = columns.map(column => toBoldText(column.header));
-  const width = (MIN_COLUMN_WIDTH + SPACING.sm) * (columns.length + 1);
-  return (
-    <ScrollView horizontal contentContainerStyle={styles.growing}>
-      <View style={[styles.growing, { width }]}>
-        {[headerCells, ...rows].map((cells, rowIndex) => (
-          <View key={rowIndex}>
-            <Row style={[styles.topAligned, styles.tableRow]}>
-              {columns.map(({ weight = 1, alignment }, index) => (
-                <RichTextView
-                  key={index}
-                  variant="caption"
-                  text={cells[index] ?? ''}
-                  style={{ flexGrow: weight, width: MIN_COLUMN_WIDTH, textAlign: alignment }}
-                />
-              ))}
-            </Row>
-            <Divider />
-          </View>
-        ))}
-      </View>
-    </ScrollView>
   );
 }
 
@@ -140,6 +103,22 @@ function LetterHeadView({ senderLines, recipientLines, deliveryNote, dateLine }:
   );
 }
 
+function QrBillView({ rows }: QrBillBlock) {
+  const { t } = useTranslation('invoices');
+  return (
+    <Column>
+      <Divider />
+      <Row>
+        <Icon name="qr-code" />
+        <Text variant="label" style={styles.fill}>
+          {t('preview.paymentPart')}
+        </Text>
+      </Row>
+      <LabelValuesView rows={rows} />
+    </Column>
+  );
+}
+
 function SignatureLine({ caption }: { caption: string }) {
   const colors = useColors();
   return (
@@ -163,12 +142,8 @@ function ImageView({ jpegBase64, widthMm, heightMm, description, adjacentRows = 
 }
 
 const styles = StyleSheet.create({
-  bold: { fontWeight: '700' },
-  italic: { fontStyle: 'italic' },
   fill: { flex: 1 },
-  growing: { flexGrow: 1 },
   topAligned: { alignItems: 'flex-start' },
-  tableRow: { paddingVertical: SPACING.sm },
   recipient: { marginLeft: '30%' },
   signature: { width: '75%', marginTop: SPACING.xxl, paddingTop: SPACING.xs, borderTopWidth: 1 },
 });

@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import type { QrBill } from '../qrBill/QrBill';
 
 /** Text with one style. A line feed in text is a line break. */
 export interface TextRun {
@@ -93,6 +94,14 @@ export interface ImageBlock {
   adjacentRows?: readonly LabelValueRow[];
 }
 
+/** In a PDF, the payment part at the foot of the last page. bill must be valid. */
+export interface QrBillBlock {
+  type: 'qrBill';
+  bill: QrBill;
+  /** The payment details as text, for the preview, the DOCX and search. */
+  rows: readonly LabelValueRow[];
+}
+
 export type Block = (
   | HeadingBlock
   | ParagraphBlock
@@ -102,6 +111,7 @@ export type Block = (
   | LetterHeadBlock
   | SignaturesBlock
   | ImageBlock
+  | QrBillBlock
 ) & {
   /** The text editor cannot change or remove a locked block. */
   isLocked?: boolean;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { qrBillSchema } from '../qrBill/QrBill';
 import type { Block } from './DocumentModel';
 
 const flag = z.boolean().optional();
@@ -40,6 +41,7 @@ export const blockSchema: z.ZodType<Block> = z.discriminatedUnion('type', [
     deliveryNote: z.string().optional(),
     dateLine: z.string(),
   }),
+  base.extend({ type: z.literal('qrBill'), bill: qrBillSchema, rows: labelValueRows }),
   base.extend({ type: z.literal('signatures'), captions: lines }),
   base.extend({
     type: z.literal('image'),

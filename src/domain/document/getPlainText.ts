@@ -26,6 +26,7 @@ function getLines(block: Block): readonly string[] {
         cells.map(toPlainString).join('\t'),
       );
     case 'labelValues':
+    case 'qrBill':
       return block.rows.map(getRowText);
     case 'letterHead':
       return [...block.senderLines, '', ...block.recipientLines, '', block.dateLine];

@@ -2,6 +2,8 @@ import type { Block, LabelValueRow } from '../document/DocumentModel';
 import { getAddressLines } from '../document/formatAddress';
 import { readParty, readPhoto } from '../forms/formInputs';
 import type { FormText } from '../forms/localizedText';
+import { createQrBillBlock } from '../qrBill/createQrBillBlock';
+import { qrBillSchema } from '../qrBill/QrBill';
 import { fillRichText, fillText, isFormText } from './fillText';
 import { expandScope, type Scope } from './Scope';
 import type {
@@ -78,6 +80,8 @@ function convertLeafNode(node: LeafNode, scope: Scope): Block {
     );
   }
   if ('table' in node) return createTable(node.table, node.columns, scope);
+  if ('qrBill' in node)
+    return createQrBillBlock(qrBillSchema.parse(scope.values[node.qrBill]), scope.language);
   if ('letterHead' in node) return createLetterHead(node.letterHead, scope);
   return { type: 'signatures', captions: fillItems(node.signatures, scope, fillText) };
 }

@@ -1,5 +1,12 @@
 import type { InvoicesRoute } from '../../navigation/routes/invoices';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const invoicesScreens: ScreenRegistry<InvoicesRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const invoicesScreens = {} as ScreenRegistry<InvoicesRoute>;
+export const invoicesScreens: ScreenRegistry<InvoicesRoute> = {
+  invoiceList: createLazyScreen(() => import('./InvoiceListScreen'), 'InvoiceListScreen'),
+  newInvoice: createLazyScreen(() => import('./FormScreens'), 'NewInvoiceScreen'),
+  invoice: createLazyScreen(() => import('./InvoiceScreen'), 'InvoiceScreen'),
+  invoiceNextSteps: createLazyScreen(
+    () => import('./InvoiceNextStepsScreen'),
+    'InvoiceNextStepsScreen',
+  ),
+};

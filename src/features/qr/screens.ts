@@ -1,5 +1,7 @@
 import type { QrRoute } from '../../navigation/routes/qr';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const qrScreens: ScreenRegistry<QrRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const qrScreens = {} as ScreenRegistry<QrRoute>;
+export const qrScreens: ScreenRegistry<QrRoute> = {
+  qrScanner: createLazyScreen(() => import('./QrScannerScreen'), 'QrScannerScreen'),
+  qrResult: createLazyScreen(() => import('./QrResultScreen'), 'QrResultScreen'),
+};

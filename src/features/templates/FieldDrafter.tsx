@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
+import { getLanguageOptions } from '../../common/documents/getLanguageOptions';
 import { useFormField } from '../../common/forms/useFormField';
 import { useTask } from '../../common/useTask';
 import { readText } from '../../domain/forms/formInputs';
@@ -12,7 +13,6 @@ import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { Row } from '../../ui/Layout';
 import { createDraftingMessages } from './createDraftingMessages';
-import { getLanguageOptions } from './getLanguageOptions';
 
 const MAX_OUTPUT_TOKEN_COUNT = 500;
 

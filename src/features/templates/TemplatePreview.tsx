@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
 import { DocumentPreview } from '../../common/documents/DocumentPreview';
+import { getLanguageOptions } from '../../common/documents/getLanguageOptions';
 import { useDocumentExport } from '../../common/documents/useDocumentExport';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
 import { useTask } from '../../common/useTask';
@@ -26,7 +27,6 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import type { GeneratedDocument } from './DraftLoader';
 import { updateDraft } from './draftStorage';
-import { getLanguageOptions } from './getLanguageOptions';
 import { useRegenerationConfirmation } from './useRegenerationConfirmation';
 
 export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => void }) {

@@ -88,6 +88,9 @@ function createBlock(
     }
     case 'signatures':
       return block.captions.length === 0 ? [] : appendGap(createSignatureTable(block.captions));
+    case 'qrBill':
+      // A DOCX is editable, so a payment code could contradict its total.
+      return appendGap(createLabelValueTable(block.rows));
     case 'image':
       return appendGap(createImageTable(block));
   }

@@ -96,6 +96,9 @@ function createBlock(block: Block): Content {
       return createSignatures(block.captions);
     case 'image':
       return createImage(block);
+    case 'qrBill':
+      // renderPdf draws it outside the text flow.
+      return [];
   }
 }
 

@@ -1,12 +1,10 @@
 import { createCanvas } from '@napi-rs/canvas';
+import { VALID_QR_BILL } from '../../../test/support/qrBills';
 import { readPdfPageTexts, readPdfText } from '../../../test/support/readPdfText';
 import type { Block, DocumentModel } from '../../domain/document/DocumentModel';
-import { type BottomArea, PDF_FONT_NAME, renderPdf } from './renderPdf';
+import { renderPdf } from './renderPdf';
 
-const BOTTOM_AREA: BottomArea = {
-  heightMm: 105,
-  drawArea: (pdf, topPt) => pdf.font(PDF_FONT_NAME).text('Payment part', 20, topPt),
-};
+const QR_BILL_BLOCK: Block = { type: 'qrBill', bill: VALID_QR_BILL, rows: [] };
 
 function createModel(...blocks: Block[]): DocumentModel {
   return { title: 'Test', language: 'en', blocks };
@@ -47,14 +45,22 @@ test('loses no text of a short paragraph that is taller than a page', async () =
   expect(text.match(/x/g)).toHaveLength(120);
 });
 
-test('draws the bottom area on the last page if it fits', async () => {
-  const bytes = await renderPdf(createModel(createTable(5)), BOTTOM_AREA);
+test('draws the payment part on the last page if it fits', async () => {
+  const bytes = await renderPdf(createModel(createTable(5), QR_BILL_BLOCK));
   expect(await readPdfPageTexts(bytes)).toEqual([expect.stringContaining('Payment part')]);
 });
 
-test('gives the bottom area its own page if it would cover text', async () => {
-  const bytes = await renderPdf(createModel(createTable(28)), BOTTOM_AREA);
-  expect((await readPdfPageTexts(bytes))[1]).toBe('2 / 2 Payment part');
+test('gives the payment part its own page if it would cover text', async () => {
+  const bytes = await renderPdf(createModel(createTable(28), QR_BILL_BLOCK));
+  expect((await readPdfPageTexts(bytes))[1]).toMatch(/^2 \/ 2 Receipt/);
+});
+
+test('keeps a payment part with the longest addresses on one page', async () => {
+  const longText = 'Musterweg '.repeat(7);
+  const party = { ...VALID_QR_BILL.creditor, name: longText, street: longText };
+  const bill = { ...VALID_QR_BILL, creditor: party, debtor: party };
+  const bytes = await renderPdf(createModel({ type: 'qrBill', bill, rows: [] }));
+  expect(await readPdfPageTexts(bytes)).toHaveLength(1);
 });
 
 test('embeds a JPEG unchanged', async () => {

@@ -4,11 +4,11 @@ import type { Content, TVirtualFileSystem } from 'pdfmake/interfaces';
 import type { DocumentModel } from '../../domain/document/DocumentModel';
 import { FONT_SIZE_PT, NOTE_COLOR, PAGE_MM } from '../../domain/document/pageLayout';
 import { createPdfContent, toPoints } from './createPdfContent';
+import { drawPaymentPart, PAYMENT_PART_HEIGHT_MM } from './drawPaymentPart';
 import { loadFontBytes } from './loadFontBytes';
 import { removeShapingTables } from './removeShapingTables';
 
-/** The name under which drawArea finds the font; the bold face has the suffix "-Bold". */
-export const PDF_FONT_NAME = 'Liberation Sans';
+const PDF_FONT_NAME = 'Liberation Sans';
 
 const FONT_FILES = {
   normal: 'regular',
@@ -17,24 +17,15 @@ const FONT_FILES = {
   bolditalics: 'boldItalic',
 } as const;
 
-/** A full-width area at the foot of the last page, such as the payment part of a QR bill. */
-export interface BottomArea {
-  /** The text leaves this height free; if it cannot, the area gets a page of its own. */
-  heightMm: number;
-  /** topPt is the area's distance from the top of the current page of pdf. */
-  drawArea: (pdf: PDFKit.PDFDocument, topPt: number) => void;
-}
-
 let pdfMakeSetup: Promise<void> | undefined;
 
-export async function renderPdf(
-  model: DocumentModel,
-  bottomArea?: BottomArea,
-): Promise<Uint8Array> {
+export async function renderPdf(model: DocumentModel): Promise<Uint8Array> {
   await (pdfMakeSetup ??= setUpPdfMake());
   const { marginLeft, marginTop, marginRight, marginBottom } = PAGE_MM;
   const content = createPdfContent(model.blocks);
-  if (bottomArea) content.push(createSpacer(bottomArea.heightMm - marginBottom));
+  const qrBill = model.blocks.find(block => block.type === 'qrBill')?.bill;
+  // If the text leaves no room for the spacer, the payment part gets a page of its own.
+  if (qrBill) content.push(createSpacer(PAYMENT_PART_HEIGHT_MM - marginBottom));
   const output = pdfMake.createPdf({
     info: { title: model.title },
     language: model.language,
@@ -51,7 +42,7 @@ export async function renderPdf(
     header: (pageNumber, pageCount) => createHeader(model, pageNumber, pageCount),
     content,
   });
-  if (bottomArea) await drawBottomArea(await output.getStream(), bottomArea);
+  if (qrBill) await drawPaymentPart(await output.getStream(), qrBill, model.language);
   return new Uint8Array(await output.getBuffer());
 }
 
@@ -67,7 +58,7 @@ async function setUpPdfMake(): Promise<void> {
   Object.assign(pdfMake, { localAccessPolicy: () => false });
 }
 
-/** The page number is at the top, because a bottom area may cover the foot of the page. */
+/** The page number is at the top, because a payment part may cover the foot of the page. */
 function createHeader(model: DocumentModel, pageNumber: number, pageCount: number): Content {
   return {
     columns: [
@@ -91,13 +82,4 @@ function createHeader(model: DocumentModel, pageNumber: number, pageCount: numbe
 function createSpacer(heightMm: number): Content {
   const line = { x1: 0, y1: 0, x2: 0, y2: toPoints(heightMm) };
   return { canvas: [{ type: 'line', ...line, lineColor: 'white' }] };
-}
-
-async function drawBottomArea(pdf: PDFKit.PDFDocument, area: BottomArea): Promise<void> {
-  pdf.registerFont(PDF_FONT_NAME, await loadFontBytes('regular'));
-  pdf.registerFont(`${PDF_FONT_NAME}-Bold`, await loadFontBytes('bold'));
-  // swissqrbill infers the free space from the cursor, which pdfmake leaves at its last text.
-  pdf.x = 0;
-  pdf.y = 0;
-  area.drawArea(pdf, pdf.page.height - toPoints(area.heightMm));
 }

@@ -1,1 +1,1 @@
-export type QrRoute = { name: 'qrScanner' };
+export type QrRoute = { name: 'qrScanner' } | { name: 'qrResult'; text: string };

@@ -1,0 +1,197 @@
+import type { Fields } from '../../../src/domain/forms/FormDefinition';
+import { LABELS } from '../../invoices/labels';
+import { PLACE_AND_DATE_FIELDS, SENDER_FIELD } from '../common/fields';
+
+export const fields = {
+  explanation: {
+    kind: 'notice',
+    tone: 'info',
+    label: [
+      'A letter from a collection agency is not a payment order and starts no statutory deadline. Only the debt enforcement office sends payment orders.',
+      'Der Brief eines Inkassobüros ist kein Zahlungsbefehl und löst keine gesetzliche Frist aus. Zahlungsbefehle kommen nur vom Betreibungsamt.',
+      'La lettre d’une société de recouvrement n’est pas un commandement de payer et ne fait courir aucun délai légal. Seul l’office des poursuites en notifie.',
+      'La lettera di una società d’incasso non è un precetto esecutivo e non fa decorrere termini legali. I precetti arrivano solo dall’ufficio d’esecuzione.',
+      'Письмо коллекторов — не платёжный приказ, и законных сроков оно не запускает. Платёжные приказы направляет только ведомство по взысканию долгов.',
+      'Pismo agencije za naplatu nije platni nalog i ne pokreće zakonski rok. Platne naloge šalje samo ured za prinudnu naplatu.',
+    ],
+  },
+  letterDate: {
+    kind: 'date',
+    label: [
+      'Date of the agency’s letter',
+      'Datum des Inkassobriefs',
+      'Date de la lettre reçue',
+      'Data della lettera ricevuta',
+      'Дата письма агентства',
+      'Datum pisma agencije',
+    ],
+  },
+  caseNumber: {
+    kind: 'text',
+    keyboard: 'code',
+    label: [
+      'File number',
+      'Dossiernummer',
+      'Numéro de dossier',
+      'Numero della pratica',
+      'Номер дела',
+      'Broj predmeta',
+    ],
+  },
+  creditor: {
+    kind: 'text',
+    keyboard: 'name',
+    label: [
+      'Original creditor',
+      'Ursprünglicher Gläubiger',
+      'Créancier initial',
+      'Creditore originario',
+      'Первоначальный кредитор',
+      'Prvobitni poverilac',
+    ],
+  },
+  scope: {
+    kind: 'select',
+    label: [
+      'What do you dispute?',
+      'Was bestreiten Sie?',
+      'Que contestez-vous ?',
+      'Che cosa contesta?',
+      'Что вы оспариваете?',
+      'Šta osporavate?',
+    ],
+    options: {
+      whole: ['Everything', 'Alles', 'Tout', 'Tutto', 'Всё', 'Sve'],
+      part: [
+        'Single items, such as added fees',
+        'Einzelne Posten, etwa Zusatzgebühren',
+        'Certains postes, p. ex. des frais ajoutés',
+        'Singole voci, p. es. spese aggiunte',
+        'Отдельные суммы, например сборы',
+        'Pojedine stavke, npr. dodatne troškove',
+      ],
+    },
+  },
+  isTimeBarred: {
+    kind: 'boolean',
+    when: { scope: 'whole' },
+    label: [
+      'The claim may be time-barred',
+      'Die Forderung könnte verjährt sein',
+      'La créance est peut-être prescrite',
+      'Il credito potrebbe essere prescritto',
+      'Срок давности, возможно, истёк',
+      'Potraživanje je možda zastarelo',
+    ],
+    hint: [
+      'Limitation counts only if you invoke it.',
+      'Die Verjährung gilt nur, wenn Sie sich darauf berufen.',
+      'La prescription ne compte que si vous l’invoquez.',
+      'La prescrizione vale solo se Lei la invoca.',
+      'Давность учитывается, только если вы на неё сошлётесь.',
+      'Zastarelost važi samo ako se na nju pozovete.',
+    ],
+  },
+  reasons: {
+    kind: 'multiline',
+    isOptional: true,
+    draftInstruction:
+      'The reasons why the sender disputes a collection agency’s claim. Admit no debt and offer no payment.',
+    label: [
+      'Your reasons',
+      'Ihre Gründe',
+      'Vos motifs',
+      'I Suoi motivi',
+      'Ваши доводы',
+      'Vaši razlozi',
+    ],
+  },
+  items: {
+    kind: 'group',
+    label: [
+      'Amounts claimed',
+      'Verlangte Beträge',
+      'Montants réclamés',
+      'Importi richiesti',
+      'Требуемые суммы',
+      'Traženi iznosi',
+    ],
+    itemLabel: ['Item', 'Posten', 'Poste', 'Voce', 'Позиция', 'Stavka'],
+    addLabel: [
+      'Add an item',
+      'Posten hinzufügen',
+      'Ajouter un poste',
+      'Aggiungi una voce',
+      'Добавить позицию',
+      'Dodaj stavku',
+    ],
+    fields: {
+      itemType: {
+        kind: 'select',
+        label: ['For what?', 'Wofür?', 'À quel titre ?', 'Per che cosa?', 'За что?', 'Za šta?'],
+        options: {
+          principal: [
+            'Main claim',
+            'Hauptforderung',
+            'Créance principale',
+            'Credito principale',
+            'Основной долг',
+            'Glavno potraživanje',
+          ],
+          interest: ['Interest', 'Zins', 'Intérêts', 'Interessi', 'Проценты', 'Kamata'],
+          damage: [
+            'Late-payment damage',
+            'Verzugsschaden',
+            'Dommage de retard',
+            'Danno di mora',
+            'Ущерб от просрочки',
+            'Šteta zbog docnje',
+          ],
+          reminderFee: [
+            'Reminder fees',
+            'Mahngebühren',
+            'Frais de rappel',
+            'Spese di sollecito',
+            'Сборы за напоминания',
+            'Troškovi opomena',
+          ],
+          otherFee: [
+            'Other fees',
+            'Weitere Gebühren',
+            'Autres frais',
+            'Altre spese',
+            'Прочие сборы',
+            'Ostali troškovi',
+          ],
+        },
+      },
+      amount: { kind: 'money', label: LABELS.amount },
+      isDisputed: {
+        kind: 'boolean',
+        when: { scope: 'part' },
+        label: [
+          'I dispute this item',
+          'Ich bestreite diesen Posten',
+          'Je conteste ce poste',
+          'Contesto questa voce',
+          'Я оспариваю эту сумму',
+          'Osporavam ovu stavku',
+        ],
+      },
+    },
+  },
+  recipient: {
+    kind: 'party',
+    role: 'recipient',
+    label: [
+      'Collection agency',
+      'Inkassobüro',
+      'Société de recouvrement',
+      'Società d’incasso',
+      'Коллекторское агентство',
+      'Agencija za naplatu',
+    ],
+  },
+  sender: SENDER_FIELD,
+  ...PLACE_AND_DATE_FIELDS,
+} as const satisfies Fields;
