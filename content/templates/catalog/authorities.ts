@@ -3,6 +3,7 @@ import type { CatalogEntry } from '../../../src/domain/templates/CatalogEntry';
 export const authoritiesTemplates: readonly CatalogEntry[] = [
   {
     id: 'health-insurance-cancellation',
+    importTemplate: () => import('../health-insurance-cancellation/template'),
     articleIds: ['KVG 7', 'KVG 4'],
     title: [
       'Health insurance cancellation',
@@ -31,6 +32,7 @@ export const authoritiesTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'administrative-objection',
+    importTemplate: () => import('../administrative-objection/template'),
     articleIds: ['DBG 132', 'DBG 133', 'DBG 130', 'ATSG 52'],
     title: [
       'Objection to a decision',
@@ -59,6 +61,7 @@ export const authoritiesTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'penalty-order-objection',
+    importTemplate: () => import('../penalty-order-objection/template'),
     articleIds: ['StPO 354', 'StPO 355', 'StPO 352', 'StPO 356'],
     title: [
       'Objection to a penalty order',

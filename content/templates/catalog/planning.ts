@@ -32,6 +32,7 @@ export const planningTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'incapacity-mandate-draft',
+    importTemplate: () => import('../incapacity-mandate-draft/template'),
     articleIds: ['ZGB 360', 'ZGB 361', 'ZGB 363', 'ZGB 374'],
     title: [
       'Incapacity mandate (draft)',
@@ -60,6 +61,7 @@ export const planningTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'advance-directive',
+    importTemplate: () => import('../advance-directive/template'),
     articleIds: ['ZGB 370', 'ZGB 371', 'ZGB 378'],
     title: [
       'Advance directive',
@@ -88,6 +90,7 @@ export const planningTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'power-of-attorney',
+    importTemplate: () => import('../power-of-attorney/template'),
     articleIds: ['OR 32', 'OR 34', 'OR 35', 'OR 396'],
     title: [
       'Power of attorney',
