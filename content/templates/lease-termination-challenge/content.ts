@@ -1,13 +1,12 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
 import {
   GROUNDS,
-  LEASE_COPY,
   PARTY_ROWS,
   REQUESTS_INTRODUCTION,
   STATED_REASONS,
 } from '../common/housing/conciliation';
 import { TENANT_CLOSING, TENANT_SIGNATURES } from '../common/housing/tenancy';
-import { ENCLOSURES, REGISTERED_LETTER_HEAD, SALUTATION } from '../common/letter';
+import { REGISTERED_LETTER_HEAD, SALUTATION } from '../common/letter';
 import { ALLOWS_EXTENSION } from './fields';
 
 export const content: readonly ContentNode[] = [
@@ -232,18 +231,14 @@ export const content: readonly ContentNode[] = [
   },
   TENANT_CLOSING,
   { signatures: TENANT_SIGNATURES },
-  { subheading: ENCLOSURES },
   {
-    list: [
-      LEASE_COPY,
-      [
-        'Notice, with its envelope and any collection slip',
-        'Kündigung samt Briefumschlag und allfälliger Abholungseinladung',
-        'Congé, avec son enveloppe et l’éventuel avis de retrait',
-        'Disdetta con la busta e l’eventuale invito di ritiro',
-        'Уведомление с конвертом и почтовым извещением, если оно было',
-        'Otkaz sa kovertom i eventualnim pozivom za preuzimanje',
-      ],
+    note: [
+      'Enclosures: lease; notice with its envelope and any collection slip',
+      'Beilagen: Mietvertrag; Kündigung samt Umschlag und allfälliger Abholungseinladung',
+      'Annexes : bail ; congé, avec son enveloppe et l’éventuel avis de retrait',
+      'Allegati: contratto di locazione; disdetta con la busta e l’eventuale invito di ritiro',
+      'Приложения: договор найма; уведомление с конвертом и почтовым извещением, если оно было',
+      'Prilozi: ugovor o zakupu; otkaz sa kovertom i eventualnim pozivom za preuzimanje',
     ],
   },
 ];

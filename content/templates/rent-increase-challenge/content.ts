@@ -1,14 +1,13 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
 import {
   GROUNDS,
-  LEASE_COPY,
   PARTY_ROWS,
   REQUESTS_INTRODUCTION,
   STATED_REASONS,
 } from '../common/housing/conciliation';
 import { RENT_CALCULATION_ROWS } from '../common/housing/rentCalculation';
 import { TENANT_CLOSING, TENANT_SIGNATURES } from '../common/housing/tenancy';
-import { ENCLOSURES, REGISTERED_LETTER_HEAD, SALUTATION } from '../common/letter';
+import { REGISTERED_LETTER_HEAD, SALUTATION } from '../common/letter';
 
 export const content: readonly ContentNode[] = [
   { letterHead: REGISTERED_LETTER_HEAD },
@@ -173,26 +172,14 @@ export const content: readonly ContentNode[] = [
   { when: { objections: true }, text: '{objections}' },
   TENANT_CLOSING,
   { signatures: TENANT_SIGNATURES },
-  { subheading: ENCLOSURES },
   {
-    list: [
-      LEASE_COPY,
-      [
-        'Notice of increase, with its envelope',
-        'Mitteilung der Erhöhung samt Briefumschlag',
-        'Avis de majoration et son enveloppe',
-        'Notifica dell’aumento con la busta',
-        'Уведомление о повышении с конвертом',
-        'Obaveštenje o povećanju sa kovertom',
-      ],
-      [
-        'Earlier rent adjustments, if any',
-        'Allfällige frühere Mietzinsanpassungen',
-        'Éventuelles adaptations antérieures du loyer',
-        'Eventuali adeguamenti precedenti della pigione',
-        'Прежние изменения платы, если были',
-        'Ranije izmene zakupnine, ako ih je bilo',
-      ],
+    note: [
+      'Enclosures: lease; notice of increase with its envelope; earlier rent adjustments, if any',
+      'Beilagen: Mietvertrag; Mitteilung der Erhöhung samt Umschlag; allfällige frühere Mietzinsanpassungen',
+      'Annexes : bail ; avis de majoration et son enveloppe ; éventuelles adaptations antérieures du loyer',
+      'Allegati: contratto di locazione; notifica dell’aumento con la busta; eventuali adeguamenti precedenti',
+      'Приложения: договор найма; уведомление о повышении с конвертом; прежние изменения платы, если были',
+      'Prilozi: ugovor o zakupu; obaveštenje o povećanju sa kovertom; ranije izmene zakupnine, ako ih je bilo',
     ],
   },
 ];

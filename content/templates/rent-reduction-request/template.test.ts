@@ -11,7 +11,7 @@ test('dates the arrival and the conciliation after silence', async () => {
   const { nextSteps } = await generateSample(TEMPLATE_ID);
   expect(nextSteps.flatMap(step => step.deadline?.dueDate ?? [])).toEqual([
     '2027-06-30',
-    '2027-03-16',
+    '2027-03-09',
   ]);
 });
 

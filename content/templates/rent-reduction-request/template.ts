@@ -1,5 +1,6 @@
 import { calculateLeaseNotice } from '../../../src/domain/calculators/calculateLeaseNotice';
 import { checkDateOrder } from '../../../src/domain/calculators/checkDateOrder';
+import { getLaterDate } from '../../../src/domain/calculators/periods';
 import { selectDueDate } from '../../../src/domain/calculators/selectDueDate';
 import { addDays } from '../../../src/domain/calendarDate';
 import { defineTemplate } from '../../../src/domain/templates/Template';
@@ -26,6 +27,8 @@ import { KEEP_COPY_AND_RECEIPT } from '../common/nextSteps';
 /** The two periods of OR 270a II. */
 const REPLY_DAY_COUNT = 30;
 const CONCILIATION_DAY_COUNT = 30;
+
+const MAIL_MARGIN_DAY_COUNT = 7;
 
 export const template = defineTemplate({
   fields: {
@@ -68,7 +71,11 @@ export const template = defineTemplate({
       noticeReceiptDate: values.receiptDate,
     });
     const isValid = notice.status === 'valid';
-    const replyDate = addDays(values.receiptDate, REPLY_DAY_COUNT);
+    // receiptDate includes a margin for the mail. Counting without it gives the safe deadline.
+    const earliestReceiptDate = getLaterDate(
+      values.signingDate,
+      addDays(values.receiptDate, -MAIL_MARGIN_DAY_COUNT),
+    );
     return {
       ...calculation,
       effectiveDate: isValid ? addDays(notice.endDate, 1) : null,
@@ -81,8 +88,8 @@ export const template = defineTemplate({
             today,
           )
         : null,
-      replyDate,
-      conciliationDate: addDays(replyDate, CONCILIATION_DAY_COUNT),
+      replyDate: addDays(values.receiptDate, REPLY_DAY_COUNT),
+      conciliationDate: addDays(earliestReceiptDate, REPLY_DAY_COUNT + CONCILIATION_DAY_COUNT),
     };
   },
   rules: [
@@ -214,12 +221,12 @@ export const template = defineTemplate({
     },
     {
       text: [
-        'Without a reply by {replyDate:date}, you have 30 days to go to the conciliation authority. If your letter arrives earlier, both dates move up. After a full or partial refusal, count the 30 days from that reply.',
-        'Ohne Antwort bis {replyDate:date} haben Sie 30 Tage, um die Schlichtungsbehörde anzurufen. Trifft Ihr Brief früher ein, rücken beide Daten vor. Nach einer ganzen oder teilweisen Ablehnung laufen die 30 Tage ab dieser Antwort.',
-        'Sans réponse au {replyDate:date}, vous avez 30 jours pour saisir l’autorité de conciliation. Si votre lettre arrive plus tôt, les deux dates avancent. Après un refus total ou partiel, les 30 jours courent dès cette réponse.',
-        'Senza risposta entro il {replyDate:date} ha 30 giorni per adire l’autorità di conciliazione. Se la lettera arriva prima, entrambe le date si anticipano. Dopo un rifiuto totale o parziale i 30 giorni decorrono da tale risposta.',
-        'Если до {replyDate:date} ответа нет, у вас 30 дней на обращение в примирительный орган. Если письмо придёт раньше, обе даты наступят раньше. При полном или частичном отказе 30 дней идут с этого ответа.',
-        'Ako do {replyDate:date} nema odgovora, imate 30 dana da se obratite organu za mirenje. Ako pismo stigne ranije, oba datuma su ranija. Posle potpunog ili delimičnog odbijanja 30 dana teče od tog odgovora.',
+        'Without a reply by {replyDate:date}, you have 30 days to go to the conciliation authority. The deadline shown allows for your letter arriving up to a week early. After a full or partial refusal, count the 30 days from that reply.',
+        'Ohne Antwort bis {replyDate:date} haben Sie 30 Tage, um die Schlichtungsbehörde anzurufen. Die angezeigte Frist gilt auch, wenn Ihr Brief bis zu einer Woche früher eintrifft. Nach einer ganzen oder teilweisen Ablehnung laufen die 30 Tage ab dieser Antwort.',
+        'Sans réponse au {replyDate:date}, vous avez 30 jours pour saisir l’autorité de conciliation. Le délai affiché vaut même si votre lettre arrive jusqu’à une semaine plus tôt. Après un refus total ou partiel, les 30 jours courent dès cette réponse.',
+        'Senza risposta entro il {replyDate:date} ha 30 giorni per adire l’autorità di conciliazione. Il termine indicato vale anche se la lettera arriva fino a una settimana prima. Dopo un rifiuto totale o parziale i 30 giorni decorrono da tale risposta.',
+        'Если до {replyDate:date} ответа нет, у вас 30 дней на обращение в примирительный орган. Показанный срок верен, даже если письмо придёт на неделю раньше. При полном или частичном отказе 30 дней идут с этого ответа.',
+        'Ako do {replyDate:date} nema odgovora, imate 30 dana da se obratite organu za mirenje. Prikazani rok važi i ako pismo stigne do nedelju dana ranije. Posle potpunog ili delimičnog odbijanja 30 dana teče od tog odgovora.',
       ],
       articleIds: ['OR 270a'],
       deadline: {

@@ -20,22 +20,30 @@ const POLICY_NOTICE_MONTHS = 3;
 type Values = FormValues<typeof fields>;
 
 /** A value is undefined where it does not apply to the variant or the calculator refuses the case. */
-const EMPTY_NOTICE = {
-  noticeEndDate: undefined as CalendarDate | undefined,
+interface Notice {
+  noticeEndDate: CalendarDate | undefined;
   /** The day by which the notice should arrive for noticeEndDate to hold. */
-  arrivalDate: undefined as CalendarDate | undefined,
+  arrivalDate: CalendarDate | undefined;
   /** The end of employment after a suspension of the notice period. */
-  extendedEndDate: undefined as CalendarDate | undefined,
+  extendedEndDate: CalendarDate | undefined;
   /** The first safe day of receipt, if noticeReceiptDate is blocked. */
-  unblockedDate: undefined as CalendarDate | undefined,
+  unblockedDate: CalendarDate | undefined;
+  isInProbation: boolean;
+  isUncertain: boolean;
+  isLate: boolean;
+}
+
+const EMPTY_NOTICE: Notice = {
+  noticeEndDate: undefined,
+  arrivalDate: undefined,
+  extendedEndDate: undefined,
+  unblockedDate: undefined,
   isInProbation: false,
   isUncertain: false,
   isLate: false,
 };
 
-type Notice = typeof EMPTY_NOTICE;
-
-export function computeValues(values: Values): Notice & { hasSeparateSpouseSignature: boolean } {
+export function computeValues(values: Values) {
   const { spouseName, coTenants } = values;
   return {
     ...EMPTY_NOTICE,

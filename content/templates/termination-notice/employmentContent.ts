@@ -51,10 +51,10 @@ export const employerLetter: readonly ContentNode[] = [
   [
     'Dear {recipient.name},',
     'Guten Tag {recipient.name}',
-    'Madame, Monsieur,',
+    'Bonjour {recipient.name},',
     'Gentile {recipient.name},',
     'Здравствуйте, {recipient.name}!',
-    'Poštovani,',
+    'Dobar dan, {recipient.name},',
   ],
   {
     isLocked: true,

@@ -25,6 +25,19 @@ import {
 } from './fields';
 import { landlordChecklist, NEEDS_OFFICIAL_FORM, tenantLetter } from './leaseContent';
 
+const ARRIVAL_DEADLINE = {
+  dateKey: 'arrivalDate',
+  delivery: 'arrive',
+  title: [
+    'Termination notice',
+    'Kündigung',
+    'Résiliation',
+    'Disdetta',
+    'Уведомление о расторжении',
+    'Otkaz',
+  ],
+} as const;
+
 export const template = defineTemplate({
   validUntilDate: BLOCKING_PERIODS_VALID_UNTIL_DATE,
   fields,
@@ -216,19 +229,23 @@ export const template = defineTemplate({
       articleIds: ['OR 266m', 'OR 266o'],
     },
     {
+      when: values => values.noticeGivenBy !== 'employer',
       text: SEND_TO_ARRIVE,
-      deadline: {
-        dateKey: 'arrivalDate',
-        delivery: 'arrive',
-        title: [
-          'Termination notice',
-          'Kündigung',
-          'Résiliation',
-          'Disdetta',
-          'Уведомление о расторжении',
-          'Otkaz',
-        ],
-      },
+      deadline: ARRIVAL_DEADLINE,
+    },
+    // Unlike the other notices, a dismissal that arrives early can fall into a blocking period.
+    {
+      when: IS_EMPLOYER,
+      text: [
+        'Hand it over on {noticeReceiptDate}, against a signature or before a witness. Registered mail counts from the day it arrives or can first be collected. For any other day, check the end date and the blocking periods again.',
+        'Übergeben Sie den Brief am {noticeReceiptDate} gegen Unterschrift oder vor Zeugen. Ein Einschreiben gilt ab dem Empfang oder dem ersten möglichen Abholtag. Prüfen Sie für jeden anderen Tag Endtermin und Sperrfristen neu.',
+        'Remettez la lettre le {noticeReceiptDate} contre signature ou devant témoin. Un recommandé vaut dès sa réception ou le premier jour de retrait possible. Pour tout autre jour, revérifiez le terme et les périodes de protection.',
+        'Consegni la lettera il {noticeReceiptDate} contro firma o davanti a testimoni. Una raccomandata vale dalla ricezione o dal primo giorno utile per il ritiro. Per ogni altro giorno riverifichi scadenza e periodi di protezione.',
+        'Вручите письмо {noticeReceiptDate} под подпись или при свидетеле. Заказное действует со дня получения или первого дня, когда его можно забрать. Для любой другой даты заново проверьте окончание и защитные периоды.',
+        'Predajte pismo {noticeReceiptDate} uz potpis ili pred svedokom. Preporučeno pismo važi od prijema ili prvog dana kada se može preuzeti. Za svaki drugi dan ponovo proverite datum prestanka i zaštitne periode.',
+      ],
+      articleIds: ['OR 335c', 'OR 336c'],
+      deadline: ARRIVAL_DEADLINE,
     },
     { text: KEEP_COPY_AND_RECEIPT },
     {

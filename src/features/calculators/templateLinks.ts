@@ -1,7 +1,7 @@
 import type { DeadlineResult } from '../../domain/calculators/calculateDeadline';
 import type { DeadlineType } from '../../domain/calculators/deadlineRules';
 import { findInheritingLine, type Relatives } from '../../domain/calculators/findInheritingLine';
-import { formatDate } from '../../domain/calendarDate';
+import { type CalendarDate, formatDate } from '../../domain/calendarDate';
 import type { UnknownValues } from '../../domain/forms/condition';
 import type { Fields, FormInputs } from '../../domain/forms/FormDefinition';
 import type { Route } from '../../navigation/routes';
@@ -45,22 +45,33 @@ export function findDeadlineTemplate(
   if (!templateId || result.status !== 'valid') return undefined;
   // The letter's date is only a lower bound, so a reply must not state it as the day of service.
   if (result.isEarliest || !result.triggerDate) return { templateId };
-  const date = formatDate(result.triggerDate);
-  return deadlineType === 'abusiveDismissalObjection'
-    ? { templateId, extraInputs: { statedEndDate: date } }
-    : {
-        templateId,
-        extraInputs: { deliveryDate: date, receiptDate: date, noticeReceiptDate: date },
-      };
+  const dateKey = deadlineType === 'abusiveDismissalObjection' ? 'statedEndDate' : 'deliveryDate';
+  return { templateId, extraInputs: { [dateKey]: formatDate(result.triggerDate) } };
 }
 
-export function createTerminationTemplate(contractType: 'lease' | 'employment'): TemplateLink {
-  return { templateId: 'termination-notice', extraInputs: { contractType } };
+/** For a calculator that asks only for the day of receipt, not how the letter arrived. */
+export function createChallengeTemplate(
+  templateId: 'lease-termination-challenge' | 'rent-increase-challenge',
+  receiptDate: CalendarDate,
+  extraInputs?: FormInputs,
+): TemplateLink {
+  return {
+    templateId,
+    extraInputs: {
+      receiptMethod: 'handedOver',
+      deliveryDate: formatDate(receiptDate),
+      ...extraInputs,
+    },
+  };
 }
 
 export function createRentTemplate(totalPercent: number, oldReferenceRate: number): TemplateLink {
-  const templateId = totalPercent < 0 ? 'rent-reduction-request' : 'rent-increase-challenge';
-  return { templateId, extraInputs: { oldReferenceRate } };
+  return totalPercent < 0
+    ? { templateId: 'rent-reduction-request', extraInputs: { oldReferenceRate } }
+    : {
+        templateId: 'rent-increase-challenge',
+        extraInputs: { oldReferenceRate, includesCalculation: true },
+      };
 }
 
 export function createWillTemplate(relatives: Relatives): TemplateLink {

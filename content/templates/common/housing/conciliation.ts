@@ -95,15 +95,6 @@ export const GROUNDS: LocalizedText = [
   'Obrazloženje',
 ];
 
-export const LEASE_COPY: LocalizedText = [
-  'Lease',
-  'Mietvertrag',
-  'Contrat de bail',
-  'Contratto di locazione',
-  'Договор найма',
-  'Ugovor o zakupu',
-];
-
 export const STATED_REASONS_FIELD = {
   kind: 'text',
   label: [

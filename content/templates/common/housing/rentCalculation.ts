@@ -5,6 +5,7 @@ import {
   createRentChangeInput,
   type RentChangeValues,
 } from '../../../calculators/createRentChangeInput';
+import { rentChangeForm } from '../../../calculators/rentChangeForm';
 import referenceRates from '../../../rates/referenceRates.json';
 
 /** Returns the values of RENT_CALCULATION_ROWS and RENT_CALCULATION_RULES. Rents are in cents. */
@@ -32,64 +33,84 @@ function convertToCents(francs: number | null): number | undefined {
 }
 
 export const RENT_CALCULATION_ROWS: ContentNode = {
-  isTotals: true,
   rows: [
     {
       label: [
-        'Net rent, fixed on {lastFixingDate}',
-        'Nettomietzins, festgelegt am {lastFixingDate}',
-        'Loyer net, fixé le {lastFixingDate}',
-        'Pigione netta, fissata il {lastFixingDate}',
-        'Чистая плата на {lastFixingDate}',
-        'Neto zakupnina, utvrđena {lastFixingDate}',
+        'Present net rent',
+        'Nettomietzins bisher',
+        'Loyer net actuel',
+        'Pigione netta attuale',
+        'Текущая плата',
+        'Sadašnja zakupnina',
       ],
-      value: '{netRent}',
+      value: [
+        '{netRent} (fixed on {lastFixingDate})',
+        '{netRent} (festgelegt am {lastFixingDate})',
+        '{netRent} (fixé le {lastFixingDate})',
+        '{netRent} (fissata il {lastFixingDate})',
+        '{netRent} (установлена {lastFixingDate})',
+        '{netRent} (utvrđena {lastFixingDate})',
+      ],
     },
     {
-      label: [
-        'Reference rate from {baseReferenceRate} % to {newReferenceRate} %',
-        'Referenzzinssatz von {baseReferenceRate} % auf {newReferenceRate} %',
-        'Taux de référence de {baseReferenceRate} % à {newReferenceRate} %',
-        'Tasso di riferimento da {baseReferenceRate} % a {newReferenceRate} %',
-        'Базовая ставка с {baseReferenceRate} % до {newReferenceRate} %',
-        'Referentna stopa sa {baseReferenceRate} % na {newReferenceRate} %',
+      label: rentChangeForm.fields.oldReferenceRate.section,
+      value: [
+        '{rateChange} (from {baseReferenceRate} % to {newReferenceRate} %)',
+        '{rateChange} (von {baseReferenceRate} % auf {newReferenceRate} %)',
+        '{rateChange} (de {baseReferenceRate} % à {newReferenceRate} %)',
+        '{rateChange} (da {baseReferenceRate} % a {newReferenceRate} %)',
+        '{rateChange} (с {baseReferenceRate} % до {newReferenceRate} %)',
+        '{rateChange} (sa {baseReferenceRate} % na {newReferenceRate} %)',
       ],
-      value: '{rateChange}',
     },
     {
       when: { oldPriceIndex: true },
       label: [
-        '40 % of inflation (index {oldPriceIndex} to {newPriceIndex})',
-        '40 % der Teuerung (Index {oldPriceIndex} auf {newPriceIndex})',
-        '40 % du renchérissement (indice {oldPriceIndex} à {newPriceIndex})',
-        '40 % del rincaro (indice da {oldPriceIndex} a {newPriceIndex})',
-        '40 % инфляции (индекс с {oldPriceIndex} до {newPriceIndex})',
-        '40 % inflacije (indeks sa {oldPriceIndex} na {newPriceIndex})',
+        '40 % of inflation',
+        '40 % der Teuerung',
+        '40 % du renchérissement',
+        '40 % del rincaro',
+        '40 % инфляции',
+        '40 % inflacije',
       ],
-      value: '{inflationChange}',
+      value: [
+        '{inflationChange} (index from {oldPriceIndex} to {newPriceIndex}{hasChangedIndexBase|, converted from base 2025 to base 2020|})',
+        '{inflationChange} (Index von {oldPriceIndex} auf {newPriceIndex}{hasChangedIndexBase|, von Basis 2025 auf Basis 2020 umgerechnet|})',
+        '{inflationChange} (indice de {oldPriceIndex} à {newPriceIndex}{hasChangedIndexBase|, converti de la base 2025 à la base 2020|})',
+        '{inflationChange} (indice da {oldPriceIndex} a {newPriceIndex}{hasChangedIndexBase|, convertito dalla base 2025 alla base 2020|})',
+        '{inflationChange} (индекс с {oldPriceIndex} до {newPriceIndex}{hasChangedIndexBase|, с пересчётом с базы 2025 на базу 2020|})',
+        '{inflationChange} (indeks sa {oldPriceIndex} na {newPriceIndex}{hasChangedIndexBase|, preračunato sa baze 2025 na bazu 2020|})',
+      ],
     },
     {
       when: { costPercentPerYear: true },
       label: [
-        'Cost increase ({costPercentPerYear} % a year)',
-        'Kostensteigerung ({costPercentPerYear} % pro Jahr)',
-        'Hausse des coûts ({costPercentPerYear} % par an)',
-        'Aumento dei costi ({costPercentPerYear} % all’anno)',
-        'Рост расходов ({costPercentPerYear} % в год)',
-        'Rast troškova ({costPercentPerYear} % godišnje)',
+        'Cost increase',
+        'Kostensteigerung',
+        'Hausse des coûts',
+        'Aumento dei costi',
+        'Рост расходов',
+        'Rast troškova',
       ],
-      value: '{costChange}',
+      value: [
+        '{costChange} ({costPercentPerYear} % a year)',
+        '{costChange} ({costPercentPerYear} % pro Jahr)',
+        '{costChange} ({costPercentPerYear} % par an)',
+        '{costChange} ({costPercentPerYear} % all’anno)',
+        '{costChange} ({costPercentPerYear} % в год)',
+        '{costChange} ({costPercentPerYear} % godišnje)',
+      ],
     },
     {
       label: [
-        'Resulting net rent ({totalChange})',
-        'Berechneter Nettomietzins ({totalChange})',
-        'Loyer net calculé ({totalChange})',
-        'Pigione netta calcolata ({totalChange})',
-        'Плата по расчёту ({totalChange})',
-        'Obračunata zakupnina ({totalChange})',
+        'Resulting net rent',
+        'Nettomietzins berechnet',
+        'Loyer net calculé',
+        'Pigione netta calcolata',
+        'Плата по расчёту',
+        'Obračunata zakupnina',
       ],
-      value: '{calculatedRent:money}',
+      value: '**{calculatedRent:money}** ({totalChange})',
     },
   ],
 };

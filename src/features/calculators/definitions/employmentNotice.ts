@@ -3,7 +3,6 @@ import { employmentNoticeForm } from '../../../../content/calculators/employment
 import { calculateEmploymentNotice } from '../../../domain/calculators/calculateEmploymentNotice';
 import { formatDate } from '../../../domain/calendarDate';
 import { defineCalculator, type Summary } from '../Calculator';
-import { createTerminationTemplate } from '../templateLinks';
 import { findFollowUpDeadline } from './findFollowUpDeadline';
 
 export const employmentNotice = defineCalculator({
@@ -26,7 +25,7 @@ export const employmentNotice = defineCalculator({
           };
     const summary: Summary = { status: 'summary', ...figures, explanation: result };
     if (values.noticeGivenBy === 'employee')
-      return { ...summary, template: createTerminationTemplate('employment') };
+      return { ...summary, template: { templateId: 'termination-notice' } };
     return {
       ...summary,
       deadline: findFollowUpDeadline({
@@ -35,7 +34,7 @@ export const employmentNotice = defineCalculator({
       }),
       template: { templateId: 'dismissal-objection' },
       alternativeTemplate:
-        result.status === 'valid' ? createTerminationTemplate('employment') : undefined,
+        result.status === 'valid' ? { templateId: 'termination-notice' } : undefined,
     };
   },
 });

@@ -3,7 +3,7 @@ import { createLeaseTerms } from '../../../../content/calculators/leaseTermsFiel
 import { calculateLeaseNotice } from '../../../domain/calculators/calculateLeaseNotice';
 import { formatDate } from '../../../domain/calendarDate';
 import { defineCalculator, type Summary } from '../Calculator';
-import { createTerminationTemplate } from '../templateLinks';
+import { createChallengeTemplate } from '../templateLinks';
 import { findFollowUpDeadline } from './findFollowUpDeadline';
 
 export const leaseNotice = defineCalculator({
@@ -26,7 +26,8 @@ export const leaseNotice = defineCalculator({
           deadlineType: 'leaseTerminationChallenge',
           deliveryDate: values.noticeReceiptDate,
         }),
-        template: { templateId: 'lease-termination-challenge' },
+        template: createChallengeTemplate('lease-termination-challenge', values.noticeReceiptDate),
+        alternativeTemplate: { templateId: 'termination-notice' },
       };
     }
     return {
@@ -39,7 +40,7 @@ export const leaseNotice = defineCalculator({
             delivery: 'arrive',
           }
         : undefined,
-      template: createTerminationTemplate('lease'),
+      template: { templateId: 'termination-notice' },
     };
   },
 });

@@ -3,6 +3,7 @@ import { rentIncreaseTimingForm } from '../../../../content/calculators/rentIncr
 import { calculateRentIncreaseTiming } from '../../../domain/calculators/calculateRentIncreaseTiming';
 import { formatDate } from '../../../domain/calendarDate';
 import { defineCalculator } from '../Calculator';
+import { createChallengeTemplate } from '../templateLinks';
 import { findFollowUpDeadline } from './findFollowUpDeadline';
 
 export const rentIncreaseTiming = defineCalculator({
@@ -21,7 +22,9 @@ export const rentIncreaseTiming = defineCalculator({
         deadlineType: 'rentIncreaseChallenge',
         deliveryDate: values.receiptDate,
       }),
-      template: { templateId: 'rent-increase-challenge' },
+      template: createChallengeTemplate('rent-increase-challenge', values.receiptDate, {
+        includesTiming: true,
+      }),
     };
   },
 });
