@@ -32,6 +32,7 @@ export const workTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'dismissal-objection',
+    importTemplate: () => import('../dismissal-objection/template'),
     articleIds: ['OR 336b', 'OR 336', 'OR 336a', 'OR 336c'],
     title: [
       'Objection to a dismissal',
