@@ -7,8 +7,8 @@ import type {
 import { createSchemaSample } from './createSchemaSample';
 
 const PREVIEW_NOTICE = '**Preview answer.** No language model is running.';
-/** A source line of a chat prompt: "[Art. 269d OR] The landlord …". */
-const SOURCE_PATTERN = /^\[(.+?)\] (.+)$/gm;
+/** The first line of a source in a chat prompt: "[Art. 269d OR] The landlord …". */
+const SOURCE_PATTERN = /^\[(.+?)\] (?:"""\n)?(.+)$/gm;
 const QUOTED_SOURCE_COUNT = 3;
 
 /** Streams a scripted answer, a sample of the JSON schema, or the sources that the prompt holds. */

@@ -1,5 +1,10 @@
 import type { AppDatabase } from '../database/AppDatabase';
-import { conversationsTable, type Message, queryMessages } from '../database/conversations';
+import {
+  conversationsTable,
+  listSourceLines,
+  type Message,
+  queryMessages,
+} from '../database/conversations';
 import { documentContentsTable, documentsTable, getDocumentDirectory } from '../database/documents';
 import { formatDateTime, toCalendarDate } from '../domain/calendarDate';
 import { createFileName } from '../domain/fileTypes';
@@ -11,6 +16,8 @@ export interface TranscriptLabels {
   user: string;
   assistant: string;
   unverifiedCitations: string;
+  /** Returns all notices of a message. Without it, only unverified citations are listed. */
+  listNotices?: (message: Message) => string[];
 }
 
 export interface ReadableTextOptions {
@@ -69,10 +76,12 @@ function createEntryNamer(): (directory: string, item: TitledItem) => string {
 }
 
 function formatMessage(message: Message, labels: TranscriptLabels): string {
-  const { role, createdAt, text, unverifiedCitations, sources } = message;
+  const { role, createdAt, text, unverifiedCitations } = message;
   const lines = [`${labels[role]}, ${formatDateTime(createdAt)}`, text];
-  if (unverifiedCitations.length > 0) {
+  if (labels.listNotices) {
+    lines.push(...labels.listNotices(message));
+  } else if (unverifiedCitations.length > 0) {
     lines.push(`${labels.unverifiedCitations} ${unverifiedCitations.join(', ')}`);
   }
-  return [...lines, ...sources.map(source => `${source.title}: ${source.url}`)].join('\n');
+  return [...lines, ...listSourceLines(message)].join('\n');
 }

@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import { z } from 'zod';
+import { researchNoteSchema } from '../domain/research/researchNote';
 import { foldText, splitFoldedWords } from '../domain/text/foldText';
 import type { AppDatabase } from './AppDatabase';
 import { deleteRows, saveRows, updateRow } from './changes';
@@ -35,6 +36,11 @@ const messageSchema = z.object({
   unverifiedCitations: z.array(z.string()),
   unsupportedFigures: z.array(z.string()),
   sources: z.array(z.object({ title: z.string(), url: z.string() })),
+  researchNotes: z.array(researchNoteSchema),
+  /** The document that was attached when the message was sent. */
+  attachedDocumentId: z.string().nullable(),
+  /** Set if the model received only a part of that document. */
+  documentExcerpts: z.object({ title: z.string(), pageNumbers: z.array(z.number()) }).nullable(),
   status: z.enum(['pending', 'streaming', 'done', 'stopped', 'error']),
   /** Why the answer is incomplete or missing, unless it was stopped. */
   failureCode: z
@@ -73,10 +79,18 @@ export function createMessage(
     unverifiedCitations: [],
     unsupportedFigures: [],
     sources: [],
+    researchNotes: [],
+    attachedDocumentId: null,
+    documentExcerpts: null,
     status: 'done',
     failureCode: null,
     ...fields,
   };
+}
+
+/** Returns the online sources of an answer as plain text. */
+export function listSourceLines({ sources }: Message): string[] {
+  return sources.map(({ title, url }) => `${title}: ${url}`);
 }
 
 /**

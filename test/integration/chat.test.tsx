@@ -3,7 +3,7 @@ import { createMessage, messagesTable, saveMessages } from '../../src/database/c
 import type { Services } from '../../src/services/Services';
 import { askQuestion, sendQuestion, waitForAnswer } from '../support/chatActions';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
-import { pressButtonInAct } from '../support/pressButtonInAct';
+import { PASSWORD, renderUnlockedApp, submitPassword, suspendApp } from '../support/lock';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
 
 const QUESTION = 'Can my landlord raise the rent?';
@@ -98,7 +98,8 @@ test('says that the built-in law may not cover a weak match', async () => {
 test('a copied answer carries its warning', async () => {
   await openNewConversation('See Art. 999 OR.');
   await askQuestion(QUESTION);
-  await pressButtonInAct('Copy');
+  await pressButton('Actions for this answer');
+  await pressButton('Copy');
   await screen.findByText('Copied');
   expect(ports.systemActions.copiedTexts).toEqual([
     'See Art. 999 OR.\n\nArticles that could not be verified: Art. 999 OR',
@@ -158,12 +159,27 @@ test('asks before discarding an unsent question', async () => {
   expect(await screen.findByText('Discard the unsent question?')).toBeOnTheScreen();
 });
 
+test('locking the app keeps an unsent question', async () => {
+  await renderUnlockedApp(ports);
+  await pressButton('Ask a question');
+  await fillField('Your question', QUESTION);
+  await suspendApp(ports, 6);
+  await submitPassword(PASSWORD);
+  expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
+});
+
+test('the first screen opens the letter assistant', async () => {
+  await renderApp(ports);
+  await pressButton(/^Understand a letter/);
+  expect(await screen.findAllByRole('heading', { name: /letter/i })).not.toEqual([]);
+});
+
 test('a renamed conversation is listed under its new title', async () => {
   await renderApp(ports, storeLongThread);
   await pressButton('Actions for Long');
-  await pressButtonInAct('Rename');
+  await pressButton('Rename');
   await fillField('Title', 'Flat');
-  await pressButtonInAct('Save');
+  await pressButton('Save');
   expect(await screen.findByRole('button', { name: /^Flat, Law/ })).toBeOnTheScreen();
 });
 
@@ -172,9 +188,9 @@ test('deleting the open conversation returns to the list and clears the KV cache
   await openNewConversation('Yes');
   await askQuestion(QUESTION);
   await pressButton('More actions');
-  await pressButtonInAct('Delete');
+  await pressButton('Delete');
   await screen.findByText('This cannot be undone.');
-  await pressButtonInAct('Delete');
+  await pressButton('Delete');
   await screen.findByRole('button', { name: 'Ask a question' });
   await waitFor(() => expect(clearCache).toHaveBeenCalled());
 });

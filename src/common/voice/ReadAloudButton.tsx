@@ -12,19 +12,26 @@ interface ReadAloudButtonProps {
 }
 
 export function ReadAloudButton({ readAloud, textId, text, language }: ReadAloudButtonProps) {
+  return (
+    <ReadAloudToggle
+      isReading={readAloud.readingTextId === textId}
+      onStart={() => void readAloud.readText(text, language, textId)}
+      onStop={readAloud.stopReading}
+    />
+  );
+}
+
+interface ReadAloudToggleProps {
+  isReading: boolean;
+  onStart: () => void;
+  onStop: () => void;
+}
+
+export function ReadAloudToggle({ isReading, onStart, onStop }: ReadAloudToggleProps) {
   const { t } = useTranslation('voice');
-  return readAloud.readingTextId === textId ? (
-    <IconButton
-      icon="circle-stop"
-      label={t('stopReading')}
-      isSelected
-      onPress={readAloud.stopReading}
-    />
+  return isReading ? (
+    <IconButton icon="circle-stop" label={t('stopReading')} isSelected onPress={onStop} />
   ) : (
-    <IconButton
-      icon="volume-2"
-      label={t('readAloud')}
-      onPress={() => void readAloud.readText(text, language, textId)}
-    />
+    <IconButton icon="volume-2" label={t('readAloud')} onPress={onStart} />
   );
 }

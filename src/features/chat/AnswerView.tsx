@@ -1,27 +1,28 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
+import { formatExcerptNotice, listAnswerWarnings } from '../../common/chat/listAnswerNotices';
 import { ArticleChips } from '../../common/law/ArticleChips';
-import { useCopyText } from '../../common/useCopyText';
+import { ResearchNotes } from '../../common/research/ResearchNotes';
+import { SourceLinks } from '../../common/research/SourceLinks';
 import type { Message } from '../../database/conversations';
 import { useSetting } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
-import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
 import { Markdown } from '../../ui/Markdown';
 import { Text } from '../../ui/Text';
-import { SCREEN_MARGIN, SPACING, useColors } from '../../ui/theme';
-import { formatCitationAsWritten } from './formatCitationAsWritten';
+import { SCREEN_MARGIN, useColors } from '../../ui/theme';
+import { AnswerActions, type AnswerActionsProps } from './AnswerActions';
+import { RelatedTools } from './RelatedTools';
 
-interface AnswerViewProps {
-  answer: Message;
+interface AnswerViewProps extends AnswerActionsProps {
   /** Set on the last answer of a session that is answering. */
   isAnswering?: boolean;
-  onRetry?: () => void;
 }
 
 export const AnswerView = memo(function AnswerView({
   answer,
+  questionText,
   isAnswering,
   onRetry,
 }: AnswerViewProps) {
@@ -35,7 +36,11 @@ export const AnswerView = memo(function AnswerView({
       {isAnswering && isUnfinished ? (
         <AnswerProgress answer={answer} />
       ) : (
-        <AnswerFindings answer={answer} onRetry={onRetry} />
+        <>
+          <AnswerFindings answer={answer} />
+          <RelatedTools answer={answer} />
+          <AnswerActions answer={answer} questionText={questionText} onRetry={onRetry} />
+        </>
       )}
     </Column>
   );
@@ -54,26 +59,19 @@ function AnswerProgress({ answer }: { answer: Message }) {
   );
 }
 
-function AnswerFindings({ answer, onRetry }: AnswerViewProps) {
-  const { t } = useTranslation(['chat', 'common']);
+function AnswerFindings({ answer }: { answer: Message }) {
+  const { t, i18n } = useTranslation('chat');
   const uiLanguage = useSetting('uiLanguage');
-  const copyText = useCopyText();
-  const { text, citations, unverifiedCitations, unsupportedFigures } = answer;
-  const citationList = unverifiedCitations
-    .map(id => formatCitationAsWritten(id, text, uiLanguage))
-    .join(', ');
-  const figureList = unsupportedFigures.join('; ');
-  const warning = [
-    citationList && t('warning.citations', { list: citationList }),
-    figureList && t('warning.figures', { list: figureList }),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  const { citations, researchNotes, sources } = answer;
+  const warning = listAnswerWarnings(answer, i18n, uiLanguage).join('\n');
+  const excerptNotice = formatExcerptNotice(answer, i18n, uiLanguage);
 
   return (
     <>
       <AnswerOutcome answer={answer} />
       {warning !== '' && <Banner tone="warning" title={t('warning.title')} text={warning} />}
+      {excerptNotice !== '' && <Banner text={excerptNotice} />}
+      <ResearchNotes notes={researchNotes} />
       {citations.length > 0 && (
         <Column gap="xs">
           <Text variant="caption" color="secondaryText">
@@ -82,16 +80,7 @@ function AnswerFindings({ answer, onRetry }: AnswerViewProps) {
           <ArticleChips articleIds={citations} />
         </Column>
       )}
-      <Row gap="xs" style={{ marginLeft: -SPACING.md }}>
-        {text !== '' && (
-          <IconButton
-            icon="copy"
-            label={t('common:copy')}
-            onPress={() => copyText(`${text}\n\n${warning}`.trim())}
-          />
-        )}
-        {onRetry && <IconButton icon="refresh-cw" label={t('common:retry')} onPress={onRetry} />}
-      </Row>
+      <SourceLinks links={sources} />
     </>
   );
 }

@@ -1,23 +1,27 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { OfflineBadge } from '../../common/research/OfflineBadge';
+import { DictationButton } from '../../common/voice/DictationButton';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+import type { ChatSession } from './answering/ChatSession';
+import { AttachButton } from './AttachmentControls';
 import type { Draft } from './useDraft';
 
 /** About what fits the context beside the instructions, six passages and the answer. */
 const MAX_QUESTION_LENGTH = 5000;
 
 interface ComposerProps {
+  session: ChatSession;
   draft: Draft;
   isDisabled: boolean;
   isAnswering: boolean;
-  onStop: () => void;
 }
 
-export function Composer({ draft, isDisabled, isAnswering, onStop }: ComposerProps) {
+export function Composer({ session, draft, isDisabled, isAnswering }: ComposerProps) {
   const { t } = useTranslation(['chat', 'common']);
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
@@ -43,24 +47,30 @@ export function Composer({ draft, isDisabled, isAnswering, onStop }: ComposerPro
           {t('composer.tooLong', { length: text.length, maxLength: MAX_QUESTION_LENGTH })}
         </Text>
       )}
-      <Row style={styles.inputRow}>
-        <TextInput
-          ref={inputRef}
-          multiline
-          aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
-          placeholderTextColor={colors.secondaryText}
-          readOnly={isDisabled}
-          value={text}
-          onChangeText={draft.changeText}
-          style={[
-            styles.fill,
-            styles.input,
-            { color: colors.text, backgroundColor: colors.surface },
-          ]}
-        />
+      <TextInput
+        ref={inputRef}
+        multiline
+        aria-label={t('composer.label')}
+        placeholder={t('composer.label')}
+        placeholderTextColor={colors.secondaryText}
+        readOnly={isDisabled}
+        value={text}
+        onChangeText={draft.changeText}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.surface }]}
+      />
+      <Row gap="xs" style={styles.buttonRow}>
+        <AttachButton session={session} isDisabled={isDisabled || isAnswering} />
+        <View style={styles.fill}>
+          <OfflineBadge />
+        </View>
+        <DictationButton value={text} onChangeText={draft.changeText} isDisabled={isDisabled} />
         {isAnswering ? (
-          <IconButton isPrimary icon="square" label={t('common:stop')} onPress={onStop} />
+          <IconButton
+            isPrimary
+            icon="square"
+            label={t('common:stop')}
+            onPress={() => session.stopAnswer()}
+          />
         ) : (
           <IconButton
             isPrimary
@@ -77,7 +87,7 @@ export function Composer({ draft, isDisabled, isAnswering, onStop }: ComposerPro
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  inputRow: { alignItems: 'flex-end' },
+  buttonRow: { marginLeft: -SPACING.md },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { parseExpertId } from '../../../content/experts/experts';
 import { AccessNotice } from '../../common/access/AccessNotice';
 import { useAccess } from '../../common/access/useAccess';
@@ -14,7 +15,7 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { Column } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingIndicator } from '../../ui/Progress';
 import { FixedScreen, ScreenList } from '../../ui/Screen';
@@ -51,12 +52,20 @@ export function ConversationListScreen({ notice }: { notice: ReactNode }) {
       {notice}
       <AccessNotice action="ai" />
       <Column gap="xl">
-        <ListRow
-          icon="book-open"
-          title={t('list.searchLaw')}
-          subtitle={t('list.searchLawHint')}
-          onPress={() => navigation.openRoute({ name: 'lawBrowser', initialQuery: searchText })}
-        />
+        <View>
+          <ListRow
+            icon="mail-open"
+            title={t('list.understandLetter')}
+            subtitle={t('list.understandLetterHint')}
+            onPress={() => navigation.openRoute({ name: 'letterAssistant' })}
+          />
+          <ListRow
+            icon="book-open"
+            title={t('list.searchLaw')}
+            subtitle={t('list.searchLawHint')}
+            onPress={() => navigation.openRoute({ name: 'lawBrowser', initialQuery: searchText })}
+          />
+        </View>
         <Section
           title={t(totalCount === 0 && isAiAvailable ? 'starterTitle' : 'list.conversations')}
           gap="md"
@@ -86,12 +95,22 @@ export function ConversationListScreen({ notice }: { notice: ReactNode }) {
     <FixedScreen
       title={t('list.title')}
       footer={
-        <Button
-          icon="plus"
-          label={t('list.ask')}
-          isDisabled={!isAiAvailable}
-          onPress={openConversation}
-        />
+        <Row>
+          <View style={{ flex: 1 }}>
+            <Button
+              icon="plus"
+              label={t('list.ask')}
+              isDisabled={!isAiAvailable}
+              onPress={openConversation}
+            />
+          </View>
+          <IconButton
+            icon="mic"
+            label={t('voice.title')}
+            isDisabled={!isAiAvailable}
+            onPress={() => navigation.openRoute({ name: 'voiceAssistant' })}
+          />
+        </Row>
       }
     >
       <ScreenList

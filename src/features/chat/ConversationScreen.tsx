@@ -4,40 +4,42 @@ import { useStore } from 'zustand';
 import { EXPERT_IDS } from '../../../content/experts/experts';
 import { AccessNotice } from '../../common/access/AccessNotice';
 import { useAccess } from '../../common/access/useAccess';
-import { useAsyncValue } from '../../common/useAsyncValue';
 import { useLiveQuery } from '../../common/useLiveQuery';
 import { conversationsTable } from '../../database/conversations';
 import { useNavigation } from '../../navigation/useNavigation';
-import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { IconButton } from '../../ui/IconButton';
-import { LoadingIndicator } from '../../ui/Progress';
 import { FixedScreen } from '../../ui/Screen';
 import type { ChatSession } from './answering/ChatSession';
-import { openChatSession } from './answering/openChatSession';
+import { AttachmentRow } from './AttachmentControls';
+import { ChatSessionLoader } from './ChatSessionLoader';
 import { Composer } from './Composer';
 import { ConversationStart } from './ConversationStart';
 import { MessageList } from './MessageList';
 import { SessionWarnings } from './SessionWarnings';
+import { AnswerReaderContext, useAnswerReader } from './useAnswerReader';
 import { useConversationMenu } from './useConversationMenu';
 import { useDraft } from './useDraft';
 
 interface ConversationScreenProps {
   conversationId?: string;
   draftText?: string;
+  attachedDocumentId?: string;
 }
 
-export function ConversationScreen({ conversationId, draftText = '' }: ConversationScreenProps) {
+export function ConversationScreen({
+  conversationId,
+  draftText = '',
+  attachedDocumentId,
+}: ConversationScreenProps) {
   const { t } = useTranslation('chat');
-  const services = useServices();
-  const session = useAsyncValue(
-    useCallback(() => openChatSession(services, conversationId), [services, conversationId]),
-  );
-  if (session) return <Thread session={session} initialText={draftText} />;
   return (
-    <FixedScreen title={t('list.title')}>
-      <LoadingIndicator />
-    </FixedScreen>
+    <ChatSessionLoader
+      title={t('list.title')}
+      conversationId={conversationId}
+      attachedDocumentId={attachedDocumentId}
+      renderScreen={session => <Thread session={session} initialText={draftText} />}
+    />
   );
 }
 
@@ -48,6 +50,9 @@ function Thread({ session, initialText }: { session: ChatSession; initialText: s
   const isAiAvailable = useAccess('ai').denial === null;
   const expertId = useStore(session.store, state => state.expertId);
   const isAnswering = useStore(session.store, state => state.isAnswering);
+  const hasAttachment = useStore(session.store, state => state.attachment !== null);
+  const isAttachmentMissing = useStore(session.store, state => state.isAttachmentMissing);
+  const reader = useAnswerReader(session);
   const conversation = useStoredConversation(session.conversationId);
   const draft = useDraft(session, initialText);
   const canAsk = isAiAvailable && !isAnswering;
@@ -87,33 +92,41 @@ function Thread({ session, initialText }: { session: ChatSession; initialText: s
           </>
         )
       }
+      toolbar={
+        (hasAttachment || isAttachmentMissing) && (
+          <AttachmentRow session={session} isDisabled={isAnswering} />
+        )
+      }
       footer={
         <>
           <AccessNotice action="ai" />
           <SessionWarnings session={session} />
           <Composer
+            session={session}
             draft={draft}
             isDisabled={!isAiAvailable}
             isAnswering={isAnswering}
-            onStop={() => session.stopAnswer()}
           />
         </>
       }
     >
-      <MessageList
-        session={session}
-        canAsk={canAsk}
-        onEdit={draft.startEditing}
-        onRetry={question => draft.sendQuestion(question.text, question)}
-        emptyState={
-          <ConversationStart
-            expertId={expertId}
-            canAsk={canAsk}
-            onSelectExpert={id => session.selectExpert(id)}
-            onSelectQuestion={draft.sendQuestion}
-          />
-        }
-      />
+      <AnswerReaderContext value={reader}>
+        <MessageList
+          session={session}
+          canAsk={canAsk}
+          onEdit={draft.startEditing}
+          onRetry={question => draft.sendQuestion(question.text, question)}
+          emptyState={
+            <ConversationStart
+              expertId={expertId}
+              hasAttachment={hasAttachment}
+              canAsk={canAsk}
+              onSelectExpert={id => session.selectExpert(id)}
+              onSelectQuestion={draft.sendQuestion}
+            />
+          }
+        />
+      </AnswerReaderContext>
     </FixedScreen>
   );
 }

@@ -8,6 +8,7 @@ import { StarterQuestions } from './StarterQuestions';
 
 interface ConversationStartProps {
   expertId: ExpertId;
+  hasAttachment: boolean;
   canAsk: boolean;
   onSelectExpert: (expertId: ExpertId) => void;
   onSelectQuestion: (question: string) => void;
@@ -16,6 +17,7 @@ interface ConversationStartProps {
 /** The content of a conversation without messages. */
 export function ConversationStart({
   expertId,
+  hasAttachment,
   canAsk,
   onSelectExpert,
   onSelectQuestion,
@@ -39,7 +41,12 @@ export function ConversationStart({
         </Text>
       </Section>
       <Section title={t('starterTitle')}>
-        <StarterQuestions expertId={expertId} isDisabled={!canAsk} onSelect={onSelectQuestion} />
+        <StarterQuestions
+          expertId={expertId}
+          hasAttachment={hasAttachment}
+          isDisabled={!canAsk}
+          onSelect={onSelectQuestion}
+        />
       </Section>
     </Column>
   );

@@ -34,11 +34,12 @@ export function MessageList({ session, canAsk, emptyState, onEdit, onRetry }: Me
   const { listProps, isFollowing, scrollToEnd } = useFollowingScroll(lastQuestion?.id);
   const hasEarlierMessages = (messages[0]?.sequenceNumber ?? 0) > 0;
 
-  function renderMessage({ item: message }: { item: Message }) {
+  function renderMessage({ item: message, index }: { item: Message; index: number }) {
     if (message.role === 'user') return <QuestionView question={message} onEdit={onEdit} />;
-    if (message !== messages.at(-1)) return <AnswerView answer={message} />;
+    const props = { answer: message, questionText: messages[index - 1]?.text ?? '' };
+    if (message !== messages.at(-1)) return <AnswerView {...props} />;
     const retryAnswer = canAsk && lastQuestion ? () => onRetry(lastQuestion) : undefined;
-    return <AnswerView answer={message} isAnswering={isAnswering} onRetry={retryAnswer} />;
+    return <AnswerView {...props} isAnswering={isAnswering} onRetry={retryAnswer} />;
   }
 
   return (

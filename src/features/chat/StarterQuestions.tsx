@@ -7,13 +7,21 @@ const STARTER_KEYS = ['first', 'second', 'third'] as const;
 
 interface StarterQuestionsProps {
   expertId: ExpertId;
+  hasAttachment?: boolean;
   isDisabled?: boolean;
   onSelect: (question: string) => void;
 }
 
-export function StarterQuestions({ expertId, isDisabled, onSelect }: StarterQuestionsProps) {
+export function StarterQuestions({
+  expertId,
+  hasAttachment,
+  isDisabled,
+  onSelect,
+}: StarterQuestionsProps) {
   const { t } = useTranslation('chat');
-  const questions = STARTER_KEYS.map(key => t(`experts.${expertId}.starters.${key}`));
+  const questions = STARTER_KEYS.map(key =>
+    t(hasAttachment ? `attachment.starters.${key}` : `experts.${expertId}.starters.${key}`),
+  );
   return (
     <View>
       {questions.map(question => (

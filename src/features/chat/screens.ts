@@ -3,5 +3,5 @@ import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRe
 
 export const chatScreens: ScreenRegistry<ChatRoute> = {
   conversation: createLazyScreen(() => import('./ConversationScreen'), 'ConversationScreen'),
-  voiceAssistant: createLazyScreen(() => import('./ConversationScreen'), 'ConversationScreen'),
+  voiceAssistant: createLazyScreen(() => import('./VoiceAssistantScreen'), 'VoiceAssistantScreen'),
 };

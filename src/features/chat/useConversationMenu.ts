@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
+import { useDocumentExport } from '../../common/documents/useDocumentExport';
 import type { MenuAction } from '../../common/documents/useDocumentMenu';
 import { useTask } from '../../common/useTask';
 import {
   type Conversation,
   deleteConversation,
+  queryMessages,
   renameConversation,
 } from '../../database/conversations';
-import { useServices } from '../../services/useServices';
+import { useServices, useSetting } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 
-/** Returns a function that offers to rename or delete a conversation. */
+/** Returns a function that offers to rename, export or delete a conversation. */
 export function useConversationMenu(): (conversation: Conversation) => Promise<void> {
-  const { t } = useTranslation('common');
+  const { t, i18n } = useTranslation(['common', 'chat']);
+  const uiLanguage = useSetting('uiLanguage');
+  const { exportDocument } = useDocumentExport();
   const services = useServices();
   const { promptText, confirmAction, chooseOption } = useDialogs();
   const editAccess = useAccess('edit');
@@ -27,6 +31,19 @@ export function useConversationMenu(): (conversation: Conversation) => Promise<v
       initialValue: title,
     });
     if (newTitle !== null) await renameConversation(services.database, id, newTitle);
+  }
+
+  async function exportPdf(conversation: Conversation) {
+    const { createConversationDocument } = await import('./createConversationDocument');
+    const messages = await queryMessages(
+      services.database,
+      conversation.id,
+      Number.MAX_SAFE_INTEGER,
+    );
+    await exportDocument(
+      createConversationDocument(conversation, messages, i18n, uiLanguage),
+      'pdf',
+    );
   }
 
   async function confirmDeletion({ id, title }: Conversation) {
@@ -44,6 +61,7 @@ export function useConversationMenu(): (conversation: Conversation) => Promise<v
   return async conversation => {
     const options: MenuAction[] = [
       { label: t('rename'), icon: 'pencil', value: () => promptForTitle(conversation) },
+      { label: t('chat:exportPdf'), icon: 'share', value: () => exportPdf(conversation) },
       {
         label: t('delete'),
         icon: 'trash-2',

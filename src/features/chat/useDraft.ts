@@ -1,13 +1,13 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 import { useAccess } from '../../common/access/useAccess';
 import { useErrorReporter } from '../../common/useErrorReporter';
 import type { Message } from '../../database/conversations';
-import { useIsFocused, useLeaveGuard } from '../../navigation/useNavigation';
+import { useLeaveGuard } from '../../navigation/useNavigation';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import type { ChatSession } from './answering/ChatSession';
+import { usePrefill } from './usePrefill';
 
 export type Draft = ReturnType<typeof useDraft>;
 
@@ -38,7 +38,7 @@ export function useDraft(session: ChatSession, initialText: string) {
     if (!requestAccess()) return false;
     Keyboard.dismiss();
     try {
-      await session.sendQuestion(question, replacedQuestion);
+      await session.sendQuestion(question, { replacedQuestion });
       setEdit(null);
       return true;
     } catch (error) {
@@ -62,17 +62,4 @@ export function useDraft(session: ChatSession, initialText: string) {
       if (isSent && !edit) setNewText('');
     },
   };
-}
-
-/** Has the prompt evaluated ahead of Send while the thread is the topmost screen. */
-function usePrefill(session: ChatSession, text: string, editedQuestion?: Message): void {
-  const isFocused = useIsFocused();
-  const isEnabled = useAccess('ai').denial === null && isFocused;
-  const expertId = useStore(session.store, state => state.expertId);
-  const isAnswering = useStore(session.store, state => state.isAnswering);
-
-  useEffect(() => (isEnabled ? () => session.stopPrefill() : undefined), [session, isEnabled]);
-  useEffect(() => {
-    if (isEnabled && !isAnswering) session.prefillDraft(text, editedQuestion);
-  }, [session, isEnabled, isAnswering, expertId, text, editedQuestion]);
 }

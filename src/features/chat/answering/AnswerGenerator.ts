@@ -13,12 +13,15 @@ import {
   selectNewPassages,
 } from './buildPrompt';
 import { DraftPrefiller } from './DraftPrefiller';
+import { findDocumentSources } from './findDocumentSources';
 import { findSources, type Sources } from './findSources';
 import { fitHistory } from './fitHistory';
+import type { Attachment } from './loadAttachment';
 
 const MAX_OUTPUT_TOKEN_COUNT = 1200;
 /** Low, to stay close to the sources, but above 0, so that a retry gives another wording. */
 const TEMPERATURE = 0.3;
+const VOICE_NOTE = 'The answer is read aloud: use at most 80 words, and no lists or tables.';
 
 export interface AnswerDependencies {
   languageModel: LanguageModel;
@@ -33,12 +36,14 @@ export interface ChatContext {
   expertId: ExpertId;
   uiLanguage: Language;
   exchanges: readonly Exchange[];
+  attachment?: Attachment | null;
 }
 
 export interface AnswerRequest {
   questionId: string;
   question: string;
   sources: Sources;
+  isVoice?: boolean;
   signal: AbortSignal;
   onText?: (text: string) => void;
 }
@@ -60,17 +65,21 @@ export class AnswerGenerator {
   setContext(context: ChatContext): void {
     const lastQuestionId = context.exchanges.at(-1)?.questionId;
     const turnCount = this.history.findIndex(turn => turn.questionId === lastQuestionId) + 1;
+    // The labels of another document's passages would be mistaken for those of the new one.
+    const hasSameAttachment = context.attachment === this.context.attachment;
     this.context = context;
     this.history =
-      turnCount > 0
+      turnCount > 0 && hasSameAttachment
         ? this.history.slice(0, turnCount)
         : context.exchanges.map(exchange => ({ ...exchange, passages: [], notes: [] }));
   }
 
   findSources(question: string): Promise<Sources> {
-    const { expertId, uiLanguage, exchanges } = this.context;
+    const { expertId, uiLanguage, exchanges, attachment } = this.context;
     const query = { question, previousQuestion: exchanges.at(-1)?.question, uiLanguage };
-    return findSources(this.dependencies.lawLibrary, expertId, query);
+    if (!attachment) return findSources(this.dependencies.lawLibrary, expertId, query);
+    const systemPrompt = this.getSystemPrompt();
+    return findDocumentSources(this.dependencies, { attachment, expertId, systemPrompt, query });
   }
 
   /** Leaves the history out, since a conversation is often opened only to be read. */
@@ -89,10 +98,11 @@ export class AnswerGenerator {
   }
 
   async generateAnswer(request: AnswerRequest): Promise<GenerationResult> {
-    const { questionId, question, sources, signal, onText } = request;
+    const { questionId, question, sources, isVoice, signal, onText } = request;
     const { languageModel } = this.dependencies;
     const passages = this.prefiller.orderPassages(sources.passages);
-    const turn = { passages, question, notes: sources.notes };
+    const notes = isVoice ? [VOICE_NOTE, ...sources.notes] : sources.notes;
+    const turn = { passages, question, notes };
     this.stopPrefill();
 
     const systemPrompt = this.getSystemPrompt();

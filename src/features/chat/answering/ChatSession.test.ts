@@ -1,11 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { EXPERT_IDS } from '../../../../content/experts/experts';
-import { FakeLanguageModel } from '../../../../dev/fakes/FakeLanguageModel';
-import { createTestStorage } from '../../../../test/support/createTestStorage';
+import type { FakeLanguageModel } from '../../../../dev/fakes/FakeLanguageModel';
+import { createTestPorts } from '../../../../test/support/createTestPorts';
 import { queryMessages, stopInterruptedMessages } from '../../../database/conversations';
-import { loadSettings } from '../../../database/settings';
 import { InferenceError } from '../../../inference/InferenceError';
-import { createLawLibrary } from '../../../law/createLawLibrary';
+import { openServices } from '../../../services/openServices';
 import type { ChatServices, ChatSession } from './ChatSession';
 import { WEAK_MATCH_NOTE } from './findSources';
 import { RESERVED_OUTPUT_TOKEN_COUNT } from './fitHistory';
@@ -18,10 +17,10 @@ let services: ChatServices;
 let session: ChatSession;
 
 beforeEach(async () => {
-  const storage = await createTestStorage();
-  const settings = await loadSettings(storage.database, 'en');
-  languageModel = new FakeLanguageModel();
-  services = { ...storage, settings, languageModel, lawLibrary: createLawLibrary(storage) };
+  const ports = createTestPorts();
+  languageModel = ports.languageModel;
+  services = await openServices(ports);
+  await services.settings.updateSettings({ uiLanguage: 'en' });
   session = await openChatSession(services);
 });
 

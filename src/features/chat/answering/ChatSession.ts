@@ -11,15 +11,20 @@ import {
 } from '../../../database/conversations';
 import type { Services } from '../../../services/Services';
 import { AnswerGenerator, type ChatContext } from './AnswerGenerator';
-import { answerQuestion } from './answerQuestion';
+import { answerQuestion, type AnswerServices } from './answerQuestion';
+import { type Attachment, loadAttachment } from './loadAttachment';
 import { createTitle, listExchanges, selectMessagesBefore } from './thread';
 
 export const MESSAGE_PAGE_SIZE = 20;
 
-export type ChatServices = Pick<
-  Services,
-  'database' | 'languageModel' | 'lawLibrary' | 'settings' | 'clock' | 'cryptography'
->;
+export type ChatServices = AnswerServices &
+  Pick<Services, 'database' | 'languageModel' | 'settings' | 'cryptography'>;
+
+export interface QuestionOptions {
+  /** Is removed with all later messages. */
+  replacedQuestion?: Message;
+  isVoice?: boolean;
+}
 
 export interface ChatState {
   expertId: ExpertId;
@@ -28,6 +33,9 @@ export interface ChatState {
   isAnswering: boolean;
   /** The last answer is on screen, but storing it failed. */
   hasUnsavedAnswer: boolean;
+  attachment: Attachment | null;
+  /** The document to attach was deleted or has no text. */
+  isAttachmentMissing: boolean;
 }
 
 /** One conversation. It does not depend on a screen, so an answer continues when the user leaves. */
@@ -38,6 +46,8 @@ export class ChatSession {
   private readonly generator: AnswerGenerator;
   private controller = new AbortController();
   private answerCompletion = Promise.resolve();
+  /** Set before the attachment has loaded, so that an early question waits for it. */
+  private attachedDocumentId: string | null = null;
 
   constructor(
     private readonly services: ChatServices,
@@ -48,6 +58,8 @@ export class ChatSession {
       ...initialState,
       isAnswering: false,
       hasUnsavedAnswer: false,
+      attachment: null,
+      isAttachmentMissing: false,
     }));
     this.generator = new AnswerGenerator(services, conversationId, this.createContext());
   }
@@ -55,6 +67,23 @@ export class ChatSession {
   selectExpert(expertId: ExpertId): void {
     this.generator.stopPrefill();
     this.store.setState({ expertId });
+  }
+
+  /** Replaces the attachment with the current text of a stored document. */
+  async attachDocument(documentId: string): Promise<void> {
+    const { database, settings } = this.services;
+    const previousAttachment = this.store.getState().attachment;
+    const { uiLanguage } = settings.store.getState();
+    this.attachedDocumentId = documentId;
+    const attachment = await loadAttachment(database, documentId, uiLanguage, previousAttachment);
+    if (this.attachedDocumentId !== documentId) return;
+    if (!attachment) this.attachedDocumentId = null;
+    this.store.setState({ attachment, isAttachmentMissing: !attachment });
+  }
+
+  detachDocument(): void {
+    this.attachedDocumentId = null;
+    this.store.setState({ attachment: null, isAttachmentMissing: false });
   }
 
   async loadEarlierMessages(): Promise<void> {
@@ -86,14 +115,20 @@ export class ChatSession {
 
   /**
    * Stores the question and starts its answer, which then appears in store. Rejects, changing
-   * nothing, if the question cannot be stored. replacedQuestion is removed with all later messages.
+   * nothing, if the question cannot be stored.
    */
-  async sendQuestion(text: string, replacedQuestion?: Message): Promise<void> {
+  async sendQuestion(
+    text: string,
+    { replacedQuestion, isVoice = false }: QuestionOptions = {},
+  ): Promise<void> {
     if (this.store.getState().isAnswering) return;
     this.controller = new AbortController();
     this.answerStartMs = this.services.clock.getElapsedRealtimeMs();
     this.store.setState({ isAnswering: true });
     try {
+      // The document may have been edited or deleted since it was attached.
+      if (this.attachedDocumentId) await this.attachDocument(this.attachedDocumentId);
+      else this.store.setState({ isAttachmentMissing: false });
       const earlierMessages = selectMessagesBefore(
         this.store.getState().messages,
         replacedQuestion,
@@ -104,7 +139,7 @@ export class ChatSession {
         messages: [...earlierMessages, question, answer],
         hasUnsavedAnswer: false,
       });
-      this.answerCompletion = this.writeAnswer(question, answer);
+      this.answerCompletion = this.writeAnswer(question, answer, isVoice);
     } catch (error) {
       this.store.setState({ isAnswering: false });
       throw error;
@@ -139,7 +174,7 @@ export class ChatSession {
     text: string,
     replacedQuestion?: Message,
   ): Promise<[Message, Message]> {
-    const { conversationId } = this;
+    const { conversationId, attachedDocumentId } = this;
     const { database, clock, cryptography } = this.services;
     const { expertId, messages, hasUnsavedAnswer } = this.store.getState();
     if (hasUnsavedAnswer) await this.updateLastMessage();
@@ -147,7 +182,12 @@ export class ChatSession {
     const createdAt = clock.getTimeMs();
     const sequenceNumber =
       replacedQuestion?.sequenceNumber ?? (messages.at(-1)?.sequenceNumber ?? -1) + 1;
-    const createFields = () => ({ id: cryptography.createUuid(), conversationId, createdAt });
+    const createFields = () => ({
+      id: cryptography.createUuid(),
+      conversationId,
+      attachedDocumentId,
+      createdAt,
+    });
     const newMessages: [Message, Message] = [
       createMessage({ ...createFields(), sequenceNumber, role: 'user', text }),
       createMessage({
@@ -171,10 +211,11 @@ export class ChatSession {
     return newMessages;
   }
 
-  private async writeAnswer(question: Message, answer: Message): Promise<void> {
+  private async writeAnswer(question: Message, answer: Message, isVoice: boolean): Promise<void> {
     const { store } = this;
-    await answerQuestion(this.generator, this.services.lawLibrary, {
+    await answerQuestion(this.generator, this.services, {
       question,
+      isVoice,
       userTexts: store
         .getState()
         .messages.flatMap(({ role, text }) => (role === 'user' ? text : [])),
@@ -191,9 +232,10 @@ export class ChatSession {
   }
 
   private createContext(replacedQuestion?: Message): ChatContext {
-    const { expertId, messages } = this.store.getState();
+    const { expertId, messages, attachment } = this.store.getState();
     return {
       expertId,
+      attachment,
       uiLanguage: this.services.settings.store.getState().uiLanguage,
       exchanges: listExchanges(selectMessagesBefore(messages, replacedQuestion)),
     };

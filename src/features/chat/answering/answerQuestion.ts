@@ -2,9 +2,12 @@ import { logError } from '../../../common/useErrorReporter';
 import type { Message } from '../../../database/conversations';
 import { InferenceError } from '../../../inference/InferenceError';
 import type { GenerationResult } from '../../../inference/LanguageModel';
-import type { LawLibrary } from '../../../law/createLawLibrary';
+import { waitUnlessAborted } from '../../../inference/waitUnlessAborted';
+import type { Services } from '../../../services/Services';
+import type { ResearchServices } from './addOnlineSources';
 import type { AnswerGenerator } from './AnswerGenerator';
 import { checkAnswer } from './checkAnswer';
+import type { Sources } from './findSources';
 
 /** The most streaming time whose text a kill can lose. */
 const SAVE_INTERVAL_MS = 1000;
@@ -16,8 +19,12 @@ const OUTCOMES: Record<GenerationResult['finishReason'], Partial<Message>> = {
   repetition: { status: 'done', failureCode: 'repetition' },
 };
 
+export type AnswerServices = ResearchServices & Pick<Services, 'lawLibrary'>;
+
 export interface AnswerTask {
   question: Pick<Message, 'id' | 'text'>;
+  /** Whether the question comes from the voice assistant. */
+  isVoice: boolean;
   /** The user's messages. The answer may repeat their figures. */
   userTexts: readonly string[];
   signal: AbortSignal;
@@ -29,11 +36,13 @@ export interface AnswerTask {
 /** Finds the sources, streams the answer and checks it. A failure becomes the answer's status. */
 export async function answerQuestion(
   generator: AnswerGenerator,
-  lawLibrary: LawLibrary,
+  services: AnswerServices,
   task: AnswerTask,
 ): Promise<void> {
   try {
-    await streamAnswer(generator, lawLibrary, task);
+    const sources = await collectSources(generator, services, task);
+    if (sources) await streamAnswer(generator, services, sources, task);
+    else task.updateAnswer(OUTCOMES.stopped);
   } catch (error) {
     const isExpected = error instanceof InferenceError && error.code !== 'invalid-output';
     if (!isExpected) logError(error);
@@ -42,12 +51,31 @@ export async function answerQuestion(
   await task.saveAnswer();
 }
 
+/** Shows the local sources at once, and then adds the online ones. Returns null after an abort. */
+async function collectSources(
+  generator: AnswerGenerator,
+  services: AnswerServices,
+  { question, isVoice, signal, updateAnswer }: AnswerTask,
+): Promise<Sources | null> {
+  const localSources = await waitUnlessAborted(generator.findSources(question.text), signal);
+  if (!localSources) return null;
+  const { articleIds, documentExcerpts, language } = localSources;
+  updateAnswer({ retrievedArticleIds: articleIds, documentExcerpts });
+
+  const { addOnlineSources } = await import('./addOnlineSources');
+  const request = { question: question.text, language, isVoice, signal };
+  const sources = await addOnlineSources(services, localSources, request);
+  if (signal.aborted) return null;
+  updateAnswer({ sources: sources.links, researchNotes: sources.researchNotes });
+  return sources;
+}
+
 async function streamAnswer(
   generator: AnswerGenerator,
-  lawLibrary: LawLibrary,
-  { question, userTexts, signal, updateAnswer, saveAnswer }: AnswerTask,
+  { lawLibrary }: AnswerServices,
+  sources: Sources,
+  { question, isVoice, userTexts, signal, updateAnswer, saveAnswer }: AnswerTask,
 ): Promise<void> {
-  const sources = await generator.findSources(question.text);
   let text = '';
   let outcome: Partial<Message> = {};
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
@@ -68,7 +96,7 @@ async function streamAnswer(
 
   await savePartialAnswer();
   try {
-    const request = { questionId: question.id, question: question.text, sources, signal };
+    const request = { questionId: question.id, question: question.text, sources, isVoice, signal };
     const result = await generator.generateAnswer({ ...request, onText: handleText });
     text = result.text;
     outcome = OUTCOMES[result.finishReason];

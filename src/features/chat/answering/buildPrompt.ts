@@ -7,6 +7,8 @@ export interface Passage {
   /** How the answer cites the passage, as in "Art. 269d OR". */
   label: string;
   text: string;
+  /** Set on a passage of the law. */
+  articleId?: string;
 }
 
 export interface Turn {
@@ -56,9 +58,11 @@ export function selectNewPassages(
   return passages.filter(passage => !history.some(turn => includesPassage(turn.passages, passage)));
 }
 
+export function formatPassage({ label, text }: Passage): string {
+  return `[${label}] ${text}\n\n`;
+}
+
 function formatTurn({ passages, question, notes }: Turn, history: readonly Turn[]): string {
-  const sourceText = selectNewPassages(passages, history)
-    .map(({ label, text }) => `[${label}] ${text}\n\n`)
-    .join('');
+  const sourceText = selectNewPassages(passages, history).map(formatPassage).join('');
   return question === '' ? sourceText : `${sourceText}Question: ${question}\n\n${notes.join(' ')}`;
 }

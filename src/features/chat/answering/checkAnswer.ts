@@ -8,7 +8,7 @@ export type AnswerFindings = Pick<
   'retrievedArticleIds' | 'isWeakMatch' | 'citations' | 'unverifiedCitations' | 'unsupportedFigures'
 >;
 
-/** Checks the citations of a whole or partial answer and, if it is a legal one, its figures. */
+/** Checks the citations of a whole or partial answer and, if it is legal or has sources, its figures. */
 export async function checkAnswer(
   lawLibrary: LawLibrary,
   text: string,
@@ -21,12 +21,13 @@ export async function checkAnswer(
   );
   const isLegalAnswer =
     sources.isLegalQuestion || citations.length + unverifiedCitations.length > 0;
+  const areFiguresChecked = isLegalAnswer || sources.passages.length > 0;
   const sourceTexts = [...sources.passages.map(passage => passage.text), ...userTexts];
   return {
     retrievedArticleIds: sources.articleIds,
     isWeakMatch: isLegalAnswer && sources.isWeakMatch,
     citations,
     unverifiedCitations,
-    unsupportedFigures: isLegalAnswer ? findUnsupportedFigures(text, sourceTexts) : [],
+    unsupportedFigures: areFiguresChecked ? findUnsupportedFigures(text, sourceTexts) : [],
   };
 }

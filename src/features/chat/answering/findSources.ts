@@ -1,4 +1,5 @@
 import { EXPERTS, type ExpertId } from '../../../../content/experts/experts';
+import type { Message } from '../../../database/conversations';
 import type { Language } from '../../../domain/language';
 import { formatCitation } from '../../../domain/law/formatCitation';
 import type { LawLibrary, LawQuery } from '../../../law/createLawLibrary';
@@ -19,7 +20,9 @@ const LANGUAGE_NOTES: Record<Language, string> = {
 };
 
 /** What one answer may draw on. */
-export interface Sources {
+export interface Sources extends Pick<Message, 'researchNotes' | 'documentExcerpts'> {
+  /** The language of the question. */
+  language: Language;
   passages: Passage[];
   notes: string[];
   /** The articles among passages, best first. */
@@ -27,6 +30,7 @@ export interface Sources {
   isWeakMatch: boolean;
   /** False when the question matches no law and the expert's field is not a legal one. */
   isLegalQuestion: boolean;
+  links: Message['sources'];
 }
 
 /** Uses local data only, because it also runs on unsent drafts. */
@@ -34,12 +38,15 @@ export async function findSources(
   lawLibrary: LawLibrary,
   expertId: ExpertId,
   query: LawQuery,
+  maxArticleCount?: number,
 ): Promise<Sources> {
   const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
   const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
-  const lawPassages = isLegalQuestion ? passages : [];
+  const lawPassages = isLegalQuestion ? passages.slice(0, maxArticleCount) : [];
   return {
+    language,
     passages: lawPassages.map(({ id, text, mayBeOutdated }) => ({
+      articleId: id,
       label: formatCitation(id, language),
       text: mayBeOutdated ? `${text} ${OUTDATED_NOTE}` : text,
     })),
@@ -47,5 +54,8 @@ export async function findSources(
     articleIds: lawPassages.map(passage => passage.id),
     isWeakMatch,
     isLegalQuestion,
+    links: [],
+    researchNotes: [],
+    documentExcerpts: null,
   };
 }

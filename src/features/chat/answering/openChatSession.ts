@@ -9,6 +9,7 @@ const answeringSessions = new WeakMap<ChatServices, Map<string, ChatSession>>();
 export async function openChatSession(
   services: ChatServices,
   conversationId = services.cryptography.createUuid(),
+  attachedDocumentId?: string,
 ): Promise<ChatSession> {
   const sessionsById = answeringSessions.get(services) ?? new Map<string, ChatSession>();
   answeringSessions.set(services, sessionsById);
@@ -25,6 +26,8 @@ export async function openChatSession(
     if (isAnswering || hasUnsavedAnswer) sessionsById.set(conversationId, session);
     else sessionsById.delete(conversationId);
   });
+  const documentId = attachedDocumentId ?? messages.at(-1)?.attachedDocumentId;
+  if (documentId) await session.attachDocument(documentId);
   return session;
 }
 

@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createDocument } from '../../src/database/documents';
+import { MISSING_DATA_NOTE } from '../../src/features/chat/answering/addOnlineSources';
+import { askQuestion, getLastPrompt, openResearchChat } from '../support/chatActions';
+import { createTestPorts, type TestPorts } from '../support/createTestPorts';
+import { fillField, pressButton, renderApp } from '../support/renderApp';
+
+const RATE_QUESTION = '100 EUR in CHF';
+
+let ports: TestPorts;
+
+beforeEach(() => {
+  ports = createTestPorts();
+});
+
+describe('with research off', () => {
+  beforeEach(async () => {
+    await renderApp(ports);
+    await pressButton('Ask a question');
+  });
+
+  test('the offline badge is shown', async () => {
+    expect(await screen.findByText('Offline: research is off')).toBeOnTheScreen();
+  });
+
+  test('a rate question gets a note and sends no request', async () => {
+    await askQuestion(RATE_QUESTION);
+    expect(screen.getByText(/needs online research/)).toBeOnTheScreen();
+    expect(ports.httpClient.requests).toEqual([]);
+  });
+
+  test('the model is told not to guess the rate', async () => {
+    await askQuestion(RATE_QUESTION);
+    expect(getLastPrompt(ports)).toContain(MISSING_DATA_NOTE);
+  });
+});
+
+test('a non-legal expert receives an online passage as quoted text', async () => {
+  await openResearchChat(ports);
+  await pressButton('Finance');
+  await askQuestion(RATE_QUESTION);
+  expect(getLastPrompt(ports)).toContain('[FOCBS] """\nOfficial rate');
+});
+
+test('the figure check accepts the converted amount and no other', async () => {
+  await openResearchChat(ports);
+  await askQuestion(RATE_QUESTION);
+  const [convertedAmount] = /(?<== )CHF\s[\d.]+/.exec(getLastPrompt(ports)) ?? [];
+  expect(convertedAmount).toBeDefined();
+  ports.languageModel.scriptedAnswers.push(`It is ${convertedAmount}, not CHF 777.`);
+  await pressButton('Try again');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/your messages: CHF 777$/);
+});
+
+test('a rate question shows no law', async () => {
+  await openResearchChat(ports);
+  await askQuestion(RATE_QUESTION);
+  expect(screen.queryByText(/Articles found|may not cover/)).toBeNull();
+});
+
+test('an unsent draft sends no request', async () => {
+  await openResearchChat(ports);
+  await fillField('Your question', 'Is Muster AG in the commercial register?');
+  await waitFor(() => expect(ports.languageModel.prefillRequests.length).toBeGreaterThan(2));
+  expect(ports.httpClient.requests).toEqual([]);
+});
+
+test('a typed question gets no weather', async () => {
+  await openResearchChat(ports);
+  await askQuestion('What is the weather in Bern?');
+  expect(getLastPrompt(ports)).not.toContain('MET Norway');
+});
+
+test('an attached document selects no source', async () => {
+  const body = 'Is Muster AG active? 100 EUR in CHF. Can my landlord raise the rent?';
+  await openResearchChat(ports, services =>
+    createDocument(services, { id: 'note', kind: 'note', title: 'Questions', body }),
+  );
+  await pressButton('Attach a document');
+  await pressButton(/^Questions/);
+  await askQuestion('What do I have to do?');
+  expect(getLastPrompt(ports)).toContain(body);
+  expect(ports.httpClient.requests).toEqual([]);
+});
