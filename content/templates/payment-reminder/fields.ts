@@ -1,4 +1,5 @@
 import type { Fields } from '../../../src/domain/forms/FormDefinition';
+import { defaultInterestForm } from '../../calculators/defaultInterestForm';
 import { LABELS } from '../../invoices/labels';
 import { PAYMENT_FIELDS } from '../../invoices/payment';
 import { PLACE_AND_DATE_FIELDS, SENDER_FIELD } from '../common/fields';
@@ -96,31 +97,7 @@ export const fields = {
       'Samo ako ga ugovor predviđa. Drugu štetu morate dokazati.',
     ],
   },
-  payments: {
-    kind: 'group',
-    isOptional: true,
-    label: [
-      'Payments received',
-      'Erhaltene Zahlungen',
-      'Paiements reçus',
-      'Pagamenti ricevuti',
-      'Полученные платежи',
-      'Primljene uplate',
-    ],
-    itemLabel: ['Payment', 'Zahlung', 'Paiement', 'Pagamento', 'Платёж', 'Uplata'],
-    addLabel: [
-      'Add a payment',
-      'Zahlung hinzufügen',
-      'Ajouter un paiement',
-      'Aggiungi un pagamento',
-      'Добавить платёж',
-      'Dodaj uplatu',
-    ],
-    fields: {
-      date: { kind: 'date', label: LABELS.date },
-      amount: { kind: 'money', label: LABELS.amount },
-    },
-  },
+  payments: defaultInterestForm.fields.payments,
   ...PAYMENT_FIELDS,
   iban: { ...PAYMENT_FIELDS.iban, isOptional: true },
   reference: { ...PAYMENT_FIELDS.reference, when: { iban: true } },
