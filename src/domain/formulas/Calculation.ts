@@ -197,8 +197,10 @@ export class Calculation implements CellReader {
       node.result =
         Array.isArray(value) && this.exceedsSpillRange(node, value) ? UNSUPPORTED : value;
     } catch (thrown) {
-      if (!(thrown instanceof Uncalculated)) throw thrown;
-      node.result = thrown;
+      // The engine throws a RangeError if one formula exhausts the stack or the string length.
+      const result = thrown instanceof RangeError ? UNSUPPORTED : thrown;
+      if (!(result instanceof Uncalculated)) throw result;
+      node.result = result;
     } finally {
       this.recursionDepth -= 1;
     }

@@ -97,7 +97,9 @@ export function getInputText(
   if (typeof value === 'string') {
     const isReinterpreted =
       numberFormat !== NUMBER_FORMATS.text &&
-      (value.startsWith('=') || (parseLiteral(value).value ?? '') !== value);
+      (value.startsWith('=') ||
+        isAmbiguousNumber(value) ||
+        (parseLiteral(value).value ?? '') !== value);
     return isReinterpreted || TEXT_PREFIX.test(value) ? `'${value}` : value;
   }
   return typeof value === 'number'

@@ -2,12 +2,14 @@ import { createFormulaMover } from '../formulas/rewriteReferences';
 import {
   type Axis,
   type CellRange,
+  containsRange,
+  createRange,
   getColumnCount,
   getRowCount,
   intersectRanges,
 } from './cellRange';
 import { type EditResult, getCell, getSheet, type Sheet, type Workbook } from './Workbook';
-import { clipSelection, writeCells, writeVisibleCells } from './writeCells';
+import { clipSelection, getMergedRange, writeCells, writeVisibleCells } from './writeCells';
 
 /** A range of a sheet as it was when it was copied. */
 export interface CopiedCells {
@@ -30,7 +32,10 @@ export function pasteCells(
     return { error: 'array-formula' };
   const rowCount = getRowCount(range);
   const columnCount = getColumnCount(range);
-  const start = clipSelection(getSheet(workbook, sheetIndex), selection);
+  const targetSheet = getSheet(workbook, sheetIndex);
+  const firstCell = { rowIndex: selection.top, columnIndex: selection.left };
+  const isOneCell = containsRange(getMergedRange(targetSheet, firstCell), selection);
+  const start = isOneCell ? createRange(firstCell) : clipSelection(targetSheet, selection);
   const target = {
     ...start,
     bottom: start.top + Math.max(Math.floor(getRowCount(start) / rowCount), 1) * rowCount - 1,

@@ -3,11 +3,12 @@ import { toText } from '../formulas/coercion';
 import type { CalculatedWorkbook } from '../formulas/createCalculator';
 import { type CellResult, FormulaError, Uncalculated } from '../formulas/values';
 import { NUMBER_FORMATS } from './numberFormats';
+import { isAmbiguousNumber, parseLiteral } from './parseLiteral';
 import { getCellStyle, getWidthForTexts } from './styleCells';
-import { forEachCell, getSheet, type Workbook } from './Workbook';
+import { type Cell, forEachCell, getSheet, type Workbook } from './Workbook';
 
 /** Stands in the grid for a formula that has no value. */
-export const UNCALCULATED_TEXT = '?';
+const UNCALCULATED_TEXT = '?';
 
 /** Formats a result with Swiss separators in every UI language. */
 export function formatResult(result: CellResult, numberFormat: string, workbook: Workbook): string {
@@ -23,6 +24,14 @@ export function formatResult(result: CellResult, numberFormat: string, workbook:
     throws: false,
     epoch1904: workbook.usesEpoch1904,
   }).trim();
+}
+
+/** Returns true for a text that looks like a number or date but does not count in sums. */
+export function isNumericText(cell: Cell | undefined): boolean {
+  return (
+    typeof cell?.value === 'string' &&
+    (typeof parseLiteral(cell.value).value === 'number' || isAmbiguousNumber(cell.value))
+  );
 }
 
 export function getDisplayText(

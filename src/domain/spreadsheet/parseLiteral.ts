@@ -1,3 +1,4 @@
+import { parseDate as parseLocalizedDate } from 'numfmt';
 import { parseDateInput } from '../calendarDate';
 import { parseAmountInput, parseDecimalInput } from '../money';
 import { SECONDS_PER_DAY, toDateSerial } from './dateSerial';
@@ -12,14 +13,19 @@ export interface Literal {
 const MAX_SIGNIFICANT_DIGIT_COUNT = 15;
 const MAX_NUMERIC_TEXT_LENGTH = 40;
 const PLAIN_INTEGER = /^-?[1-9]\d{0,14}$/;
+const PLAIN_DECIMAL = /^-?\d+\.\d+$/;
 /** Postal codes, account numbers and phone numbers: 0041, 079 123 456, +41791234567. */
 const IDENTIFIER = /^(0\d|\+[\d ]{9,}$)/;
 /** Without other evidence, 1,234 can mean 1.234 or 1234. */
 const AMBIGUOUS_COMMA = /^-?[1-9]\d{0,2},\d{3}$/;
 const SCIENTIFIC = /^-?\d([.,]\d+)?e[+-]\d{1,2}$/i;
 const DATE_WITH_TIME =
-  /^(\d{1,2}[./-] ?\d{1,2}[./-] ?\d{2,4}|\d{4}-\d\d-\d\d)(?:(?:,? |T)([\d:]+))?$/;
+  /^(\d{1,2}[./-] ?\d{1,2}[./-] ?\d{2,4}|\d{4}[-/]\d\d[-/]\d\d)(?:(?:,? |T)([\d:]+))?$/;
+const DATE_WITH_MONTH_NAME = /^(\d{1,2})\.?[ -]?(\p{L}{3,})\.?[ -](\d{4})$/u;
+const MONTH_NAME_LOCALES = ['de', 'fr', 'it', 'en'];
 const TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
+/** Accounting programs write negative amounts as (12.50) or 12.50-. */
+const ACCOUNTING_NEGATIVE = /^\((\d.*)\)$|^(\d.*\d|\d)-$/;
 const FRANC_MARK = /chf|fr|[.,]\s?[-–—]+$/i;
 const EURO_MARK = /eur|€/i;
 
@@ -35,7 +41,9 @@ export function parseLiteral(input: string): Literal {
     parseNumber(text) ??
     parseTime(text) ??
     parsePercent(text) ??
-    parseMoney(text) ?? { value: input }
+    parseMoney(text) ??
+    parseAccountingNegative(text) ??
+    parseDateWithMonthName(text) ?? { value: input }
   );
 }
 
@@ -51,7 +59,7 @@ function getDecimalsFormat(text: string): string {
 function parseNumber(text: string): (Literal & { value: number }) | null {
   if (IDENTIFIER.test(text) || AMBIGUOUS_COMMA.test(text)) return null;
   if (SCIENTIFIC.test(text)) return { value: Number(text.replace(',', '.')) };
-  const decimal = parseDecimalInput(text.replace(/^\+/, ''));
+  const decimal = PLAIN_DECIMAL.test(text) ? text : parseDecimalInput(text.replace(/^\+/, ''));
   if (decimal === null) return null;
   const value = Number(decimal);
   // A longer integer, such as a QR reference, would lose its last digits as a number.
@@ -61,6 +69,12 @@ function parseNumber(text: string): (Literal & { value: number }) | null {
   return /[.,](\d\d|\d*0)$/.test(text)
     ? { value, numberFormat: `0${getDecimalsFormat(text)}` }
     : { value };
+}
+
+function parseAccountingNegative(text: string): Literal | null {
+  const match = ACCOUNTING_NEGATIVE.exec(text);
+  const literal = match && parseNumber(match[1] ?? match[2] ?? '');
+  return literal && { ...literal, value: -literal.value };
 }
 
 function parsePercent(text: string): Literal | null {
@@ -90,9 +104,17 @@ function parseTime(text: string): { value: number; numberFormat: string } | null
   return { value, numberFormat: `${value < 1 ? 'hh' : '[h]'}:mm${seconds ? ':ss' : ''}` };
 }
 
+function parseDateWithMonthName(text: string): Literal | null {
+  const parts = DATE_WITH_MONTH_NAME.exec(text)?.slice(1);
+  const date =
+    parts &&
+    MONTH_NAME_LOCALES.map(locale => parseLocalizedDate(parts.join(' '), { locale })).find(Boolean);
+  return date ? { value: date.value, numberFormat: NUMBER_FORMATS.date } : null;
+}
+
 function parseDate(text: string): Literal | null {
   const match = DATE_WITH_TIME.exec(text);
-  const date = match && parseDateInput(match[1] ?? '');
+  const date = match && parseDateInput((match[1] ?? '').replace(/\//g, '-'));
   if (!date) return null;
   const serial = toDateSerial(
     Number(date.slice(0, 4)),

@@ -85,16 +85,17 @@ function countHeaderRows(sheet: Sheet, region: CellRange): number {
 /** A totals row has a formula that reads several rows of the list above it in its own column. */
 function isTotalsRow(sheet: Sheet, list: CellRange, rowIndex: number): boolean {
   return getRowCells(sheet, list, rowIndex).some((cell, offset) => {
-    if (!cell?.formula?.includes(':')) return false;
+    if (!cell?.formula || rowIndex === list.top) return false;
     const above = {
       top: list.top,
       bottom: rowIndex - 1,
       left: list.left + offset,
       right: list.left + offset,
     };
-    return listLocalRanges(cell.formula).some(
-      range => getRowCount(range) > 1 && intersectRanges(range, above),
+    const readRanges = listLocalRanges(cell.formula).flatMap(
+      range => intersectRanges(range, above) ?? [],
     );
+    return new Set(readRanges.flatMap(range => [range.top, range.bottom])).size > 1;
   });
 }
 

@@ -1,6 +1,6 @@
 import { getTableDataRange } from '../formulas/resolveReferences';
 import { createFormulaMover } from '../formulas/rewriteReferences';
-import { type CellRange, containsCell, intersectRanges, type Shift, shiftRange } from './cellRange';
+import { type CellRange, intersectRanges, type Shift, shiftRange } from './cellRange';
 import { recordReferenceChange, removeContent, setCells } from './setCells';
 import {
   type Cell,

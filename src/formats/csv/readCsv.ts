@@ -37,20 +37,22 @@ const WIDTH_SAMPLE_ROW_COUNT = 200;
 
 /** Papa Parse's own guess prefers the comma in files with decimal commas, and is slow. */
 function findDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const scores = DELIMITERS.map(delimiter => {
-    const { data } = Papa.parse<string[]>(sample, {
-      delimiter,
-      newline: '\n',
-      skipEmptyLines: true,
-    });
-    const splitRows = data.filter(fields => fields.length > 1);
+  const lines = text
+    .slice(0, SAMPLE_LENGTH)
+    .replace(/"[^"]*"/g, '""')
+    .split('\n');
+  const lineCounts = DELIMITERS.map(candidate => {
+    const splitLines = lines.filter(line => line.includes(candidate));
     const isColumnOfDecimals =
-      data[0]?.length === 1 &&
-      splitRows.every(fields => /^-?[\d'’.]+,\d+$/.test(fields.join(delimiter)));
-    return isColumnOfDecimals ? 0 : splitRows.length;
+      splitLines[0] !== lines[0] && splitLines.every(line => /^-?[\d'’.]+,\d+$/.test(line));
+    return isColumnOfDecimals ? 0 : splitLines.length;
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ';';
+  // Titles and notes make a preferred delimiter occur in fewer lines than the comma.
+  const minLineCount = Math.max(...lineCounts) / 2;
+  const delimiter = DELIMITERS[lineCounts.findIndex(count => count > minLineCount)] ?? ';';
+  // In a typed file, a space follows every delimiter.
+  const isPadded = !new RegExp(`[${delimiter}](?! )`).test(text);
+  return isPadded ? `${delimiter} ` : delimiter;
 }
 
 /** Reads UTF-8 CSV. No field becomes a formula. */

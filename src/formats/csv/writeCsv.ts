@@ -13,6 +13,9 @@ import { escapeFormulaText } from './formulaText';
 /** Without it, Excel reads the file in the system's code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+/** One stray cell far from the others must not pad the file to billions of empty fields. */
+const MAX_PADDED_FIELD_COUNT = 2_000_000;
+
 /** Writes the values of one sheet as Swiss Excel does: semicolons, 1'234.50 and 31.12.2026. */
 export function writeCsv(calculated: CalculatedWorkbook, sheetIndex: number): Uint8Array {
   const sparseRecords: (string[] | undefined)[] = [];
@@ -24,8 +27,12 @@ export function writeCsv(calculated: CalculatedWorkbook, sheetIndex: number): Ui
     sparseRecords[rowIndex] = record;
     columnCount = Math.max(columnCount, columnIndex + 1);
   });
+  const paddedLength = Math.min(columnCount, MAX_PADDED_FIELD_COUNT / sparseRecords.length);
   const records = Array.from(sparseRecords, record =>
-    Array.from({ length: columnCount }, (_, index) => record?.[index] ?? ''),
+    Array.from(
+      { length: Math.max(paddedLength, record?.length ?? 0) },
+      (_, index) => record?.[index] ?? '',
+    ),
   );
   return strToU8(
     `${BYTE_ORDER_MARK}${Papa.unparse(records, { delimiter: ';', newline: '\r\n' })}\r\n`,

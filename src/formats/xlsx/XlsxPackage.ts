@@ -26,6 +26,9 @@ export const RELATIONSHIP_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 export const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
+/** Without these parts, cells would show wrong values. */
+const REQUIRED_PART_TYPES = ['styles', 'table'];
+
 function getRelationshipsPath(partPath: string): string {
   const nameIndex = partPath.lastIndexOf('/') + 1;
   return `${partPath.slice(0, nameIndex)}_rels/${partPath.slice(nameIndex)}.rels`;
@@ -90,7 +93,12 @@ export class XlsxPackage {
         type: attributes.Type?.split('/').at(-1) ?? '',
         targetPath: resolveTarget(partPath, attributes.Target ?? ''),
       }))
-      .filter(({ targetPath }) => this.parts.has(targetPath));
+      .filter(({ type, targetPath }) => {
+        const hasTarget = this.parts.has(targetPath);
+        if (!hasTarget && REQUIRED_PART_TYPES.includes(type))
+          throw new InvalidXlsxError(`A part of type=${type} is missing`);
+        return hasTarget;
+      });
   }
 
   findTargetPaths(partPath: string, ...types: string[]): string[] {

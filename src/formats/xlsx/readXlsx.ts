@@ -9,6 +9,7 @@ import {
 import { setCells } from '../../domain/spreadsheet/setCells';
 import { createSheet, type Sheet, type Workbook } from '../../domain/spreadsheet/Workbook';
 import { InvalidZipError } from '../zip/zipFormat';
+import { findChartPaths } from './charts';
 import { readColumns } from './columns';
 import { type CachedResultListener, readRows } from './readRows';
 import { type StringItem, takeSharedStrings } from './sharedStrings';
@@ -50,6 +51,7 @@ export async function readXlsx(
     if (!parts.has(CONTENT_TYPES_PATH) || !isSupportedWorkbook(xlsx))
       return { error: 'unsupported-format' };
     if (countCellElements(xlsx) > limits.cellCount) return { error: 'too-many-cells' };
+    assertSavable(xlsx);
     const workbook = readWorkbook(xlsx, onCachedResult);
     const arrayCellCount = workbook.sheets
       .flatMap(sheet => sheet.arrayRanges)
@@ -69,6 +71,17 @@ function isSupportedWorkbook(xlsx: XlsxPackage): boolean {
     xlsx.readText(CONTENT_TYPES_PATH).includes(WORKBOOK_CONTENT_TYPE) &&
     xlsx.readText(xlsx.getWorkbookPath()).includes(SPREADSHEET_NAMESPACE)
   );
+}
+
+/** Parses the parts that only saving needs, so that their damage shows before the user edits. */
+function assertSavable(xlsx: XlsxPackage): void {
+  const sheetPartPaths = readSheetEntries(xlsx).flatMap(({ partPath }) => [
+    ...xlsx.findTargetPaths(partPath, 'drawing', 'comments', 'threadedComment', 'pivotTable'),
+    ...findChartPaths(xlsx, partPath),
+  ]);
+  const pivotCachePaths = xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'pivotCacheDefinition');
+  for (const path of [CONTENT_TYPES_PATH, ...sheetPartPaths, ...pivotCachePaths])
+    xlsx.readXml(path);
 }
 
 /** Counts without parsing, so that an oversized workbook is refused quickly. */
@@ -114,6 +127,8 @@ function readSheet(
   sheetData.children = [];
 
   const tablePaths = xlsx.findTargetPaths(partPath, 'table');
+  if (tablePaths.length < findChildren(findChild(root, 'tableParts'), 'tablePart').length)
+    throw new InvalidXlsxError('The relationship of a table is missing');
   return {
     name,
     partPath,

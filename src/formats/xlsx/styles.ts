@@ -132,10 +132,9 @@ function findOrAddFormat(root: XmlElement, formatCode: string): string {
 
 function addFont(root: XmlElement, sourceIndex: number, isBold: boolean): number {
   const list = findOrInsertChild(root, 'fonts', ['numFmts']);
+  const source = findChildren(list, 'font')[sourceIndex];
   const properties =
-    findChildren(list, 'font')
-      [sourceIndex]?.children.filter(isElement)
-      .filter(({ tagName }) => tagName !== 'b') ?? [];
+    source?.children.filter(isElement).filter(({ tagName }) => tagName !== 'b') ?? [];
   return appendToList(
     list,
     createElement('font', {}, isBold ? [createElement('b'), ...properties] : properties),

@@ -32,6 +32,9 @@ export function parseXml(text: string): XmlElement {
   }
   const root = nodes.filter(isElement).find(node => !node.tagName.startsWith('?'));
   if (!root) throw new InvalidXlsxError('A part has no root element');
+  // txml accepts a document that ends early.
+  if (!root.selfClosed && text.lastIndexOf(`</${root.tagName}>`) < 0)
+    throw new InvalidXlsxError('A part is truncated');
   removeSpreadsheetPrefix(root);
   return root;
 }

@@ -5,7 +5,13 @@ import type { FunctionCall, FunctionTable } from '../FunctionCall';
 import { flattenMatrix, getWidth } from '../matrix';
 import { divideNumbers } from '../operators';
 import { ERRORS, FormulaError, isReference, type Scalar } from '../values';
-import { collectNumbers, filterNumbers, isScalarArgument, sumNumbers } from './collectNumbers';
+import {
+  collectNumbers,
+  filterNumbers,
+  isScalarArgument,
+  sumArgument,
+  sumNumbers,
+} from './collectNumbers';
 import { callLibrary, type LibraryFunction } from './library';
 
 /** rank is the second argument of LARGE, SMALL, PERCENTILE and QUARTILE. */
@@ -39,7 +45,6 @@ function getMode(numbers: number[]): number {
 }
 
 export const REDUCERS = {
-  SUM: sumNumbers,
   AVERAGE: numbers => divideNumbers(sumNumbers(numbers), numbers.length),
   MAX: numbers => numbers.reduce((max, value) => Math.max(max, value), numbers[0] ?? 0),
   MIN: numbers => numbers.reduce((min, value) => Math.min(min, value), numbers[0] ?? 0),
@@ -80,7 +85,7 @@ const NUMBERED_REDUCERS: Record<number, Reducer> = {
   6: REDUCERS.PRODUCT,
   7: REDUCERS.STDEV,
   8: REDUCERS.STDEVP,
-  9: REDUCERS.SUM,
+  9: sumNumbers,
   10: REDUCERS.VAR,
   11: REDUCERS.VARP,
   12: REDUCERS.MEDIAN,
@@ -230,6 +235,7 @@ export const AGGREGATE_FUNCTIONS: FunctionTable = {
     },
     (reduceNumbers, call) => reduceNumbers(collectNumbers(call, [0]), call.getNumber(1)),
   ),
+  SUM: call => sumNumbers(call.listIndexes().map(index => sumArgument(call, index))),
   AVERAGEA: call => REDUCERS.AVERAGE(collectAllAsNumbers(call)),
   MAXA: call => REDUCERS.MAX(collectAllAsNumbers(call)),
   MINA: call => REDUCERS.MIN(collectAllAsNumbers(call)),

@@ -2,7 +2,7 @@ import { compareScalars, toBoolean, toNumber } from '../coercion';
 import type { FunctionCall, FunctionTable } from '../FunctionCall';
 import { createMatrix, flattenMatrix, getWidth, transposeMatrix } from '../matrix';
 import { ERRORS, type Matrix, type Operand, type Scalar } from '../values';
-import { sumNumbers } from './collectNumbers';
+import { collectNumbers, sumNumbers } from './collectNumbers';
 
 interface SortKey {
   values: readonly Scalar[];
@@ -52,10 +52,59 @@ function getUniqueRows(call: FunctionCall): Operand {
   return rows.length === 0 ? ERRORS.emptyArray : transposeIf(isByColumn, rows);
 }
 
+/** For TAKE and DROP. A negative count counts from the end. */
+function sliceMatrix(
+  call: FunctionCall,
+  sliceItems: <Item>(items: Item[], count: number) => Item[],
+): Operand {
+  const matrix = call.getMatrix(0);
+  const rows = call.hasArgument(1) ? sliceItems(matrix, call.getInteger(1)) : matrix;
+  const result = call.hasArgument(2) ? rows.map(row => sliceItems(row, call.getInteger(2))) : rows;
+  return getWidth(result) === 0 ? ERRORS.emptyArray : result;
+}
+
+function chooseRows(call: FunctionCall, isByColumn: boolean): Matrix {
+  const rows = transposeIf(isByColumn, call.getMatrix(0));
+  const chosenRows = collectNumbers(call, call.listIndexes(1)).map(position => {
+    const row = rows[position < 0 ? rows.length + position : position - 1];
+    if (!row) throw ERRORS.value;
+    return row;
+  });
+  return transposeIf(isByColumn, chosenRows);
+}
+
+function stackRows(call: FunctionCall, isByColumn: boolean): Matrix {
+  const matrices = call.listIndexes().map(index => transposeIf(isByColumn, call.getMatrix(index)));
+  const width = Math.max(...matrices.map(getWidth));
+  const rows = matrices
+    .flat()
+    .map(row => row.concat(Array(width - row.length).fill(ERRORS.notAvailable)));
+  return transposeIf(isByColumn, rows);
+}
+
+function countFrequencies(call: FunctionCall): Matrix {
+  const numbers = collectNumbers(call, [0]);
+  const upperBounds = [...collectNumbers(call, [1]), Infinity];
+  return upperBounds.map((upperBound, index) => {
+    if (upperBounds.indexOf(upperBound) < index) return [0];
+    const lowerBound = Math.max(...upperBounds.filter(bound => bound < upperBound));
+    return [numbers.filter(value => value > lowerBound && value <= upperBound).length];
+  });
+}
+
 export const ARRAY_FUNCTIONS: FunctionTable = {
   TRANSPOSE: call => transposeMatrix(call.getMatrix(0)),
   FILTER: filterRows,
   UNIQUE: getUniqueRows,
+  FREQUENCY: countFrequencies,
+  TAKE: call =>
+    sliceMatrix(call, (items, count) => (count < 0 ? items.slice(count) : items.slice(0, count))),
+  DROP: call =>
+    sliceMatrix(call, (items, count) => (count < 0 ? items.slice(0, count) : items.slice(count))),
+  CHOOSEROWS: call => chooseRows(call, false),
+  CHOOSECOLS: call => chooseRows(call, true),
+  VSTACK: call => stackRows(call, false),
+  HSTACK: call => stackRows(call, true),
   SORT(call) {
     const isByColumn = call.getBoolean(3, false);
     const rows = transposeIf(isByColumn, call.getMatrix(0));

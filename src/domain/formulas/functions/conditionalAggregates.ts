@@ -3,7 +3,7 @@ import type { FunctionCall, FunctionTable } from '../FunctionCall';
 import { flattenMatrix } from '../matrix';
 import { ERRORS, isReference, type Scalar } from '../values';
 import { REDUCERS } from './aggregates';
-import { filterNumbers } from './collectNumbers';
+import { filterNumbers, sumNumbers } from './collectNumbers';
 import { createCriterionPredicate, type Predicate } from './criteria';
 
 interface Condition {
@@ -61,9 +61,9 @@ export const CONDITIONAL_AGGREGATE_FUNCTIONS: FunctionTable = {
   COUNTIFS: call => countMatches(call, getConditions(call, 0)),
   COUNTBLANK: call =>
     countMatches(call, [{ values: call.getValues(0), isMatch: createCriterionPredicate('') }]),
-  SUMIF: call => REDUCERS.SUM(selectByOneCondition(call)),
+  SUMIF: call => sumNumbers(selectByOneCondition(call)),
   AVERAGEIF: call => REDUCERS.AVERAGE(selectByOneCondition(call)),
-  SUMIFS: call => REDUCERS.SUM(selectByConditions(call)),
+  SUMIFS: call => sumNumbers(selectByConditions(call)),
   AVERAGEIFS: call => REDUCERS.AVERAGE(selectByConditions(call)),
   MAXIFS: call => REDUCERS.MAX(selectByConditions(call)),
   MINIFS: call => REDUCERS.MIN(selectByConditions(call)),

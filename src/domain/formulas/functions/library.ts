@@ -1,6 +1,7 @@
 import * as formulajs from '@formulajs/formulajs';
+import { toNumber } from '../coercion';
 import type { FunctionCall, FunctionTable } from '../FunctionCall';
-import { ERRORS, FormulaError, UNSUPPORTED } from '../values';
+import { ERRORS, FormulaError, type Matrix, UNSUPPORTED } from '../values';
 import { collectNumbers, filterNumbers } from './collectNumbers';
 
 export type LibraryFunction = (...args: never[]) => unknown;
@@ -14,6 +15,7 @@ export function callLibrary(libraryFunction: LibraryFunction, args: unknown[]): 
     // Formula.js throws a TypeError on some inputs for which Excel has a result.
     throw UNSUPPORTED;
   }
+  if (typeof result === 'number' && !Number.isFinite(result)) throw ERRORS.number;
   if (typeof result === 'number') return result;
   const code = result instanceof Error ? result.message : '';
   throw Object.values(ERRORS).find(error => error.code === code) ?? UNSUPPORTED;
@@ -59,9 +61,25 @@ function getNumberPairs(call: FunctionCall, startIndex: number): number[][] {
   ];
 }
 
+/** Supports a line with an intercept through one variable. */
+function calculateTrend(call: FunctionCall): Matrix {
+  if (
+    !call.hasArgument(1) ||
+    !call.getBoolean(3, true) ||
+    call.getValues(0).length !== call.getValues(1).length
+  )
+    throw UNSUPPORTED;
+  const pairs = getNumberPairs(call, 0);
+  return call
+    .getMatrix(call.hasArgument(2) ? 2 : 1)
+    .map(row => row.map(x => callLibrary(formulajs.FORECAST, [toNumber(x), ...pairs])));
+}
+
 const { BINOM, COVARIANCE, NORM, PERCENTRANK, POISSON } = formulajs;
 
 export const LIBRARY_FUNCTIONS: FunctionTable = {
+  TREND: calculateTrend,
+
   ...wrapFunctions(
     {
       PMT: formulajs.PMT,

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { fillCells, pasteCells } from '../../../domain/spreadsheet/copyCells';
 import { NUMBER_FORMATS } from '../../../domain/spreadsheet/numberFormats';
 import { getCellStyle, styleCells } from '../../../domain/spreadsheet/styleCells';
 import { clearCells } from '../../../domain/spreadsheet/writeCells';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { IconButton } from '../../../ui/IconButton';
-import { ToolbarRow } from './ToolbarRow';
 import { useActionMenu } from './useActionMenu';
 import type { Editor } from './useEditor';
 import { useStructureMenus } from './useStructureMenus';
@@ -14,12 +14,11 @@ const FORMAT_NAMES = ['general', 'decimal', 'chf', 'percent', 'date', 'text'] as
 
 interface CellToolbarProps {
   editor: Editor;
-  /** The next press in the grid extends the selection. */
-  isExtending: boolean;
-  onExtendingChange: (isExtending: boolean) => void;
+  /** Makes the next press in the grid extend the selection. */
+  onSelectRange: () => void;
 }
 
-export function CellToolbar({ editor, isExtending, onExtendingChange }: CellToolbarProps) {
+export function CellToolbar({ editor, onSelectRange }: CellToolbarProps) {
   const { t } = useTranslation(['spreadsheet', 'common']);
   const dialogs = useDialogs();
   const showActionMenu = useActionMenu();
@@ -45,8 +44,9 @@ export function CellToolbar({ editor, isExtending, onExtendingChange }: CellTool
     dialogs.showToast(t('common:copied'));
   }
 
-  function showFillMenu() {
-    return showActionMenu(t('fill.title'), [
+  function showCellMenu() {
+    return showActionMenu(t('common:more'), [
+      { label: t('cells.select'), icon: 'square-dashed', value: onSelectRange },
       {
         label: t('fill.down'),
         icon: 'arrow-down-to-line',
@@ -57,17 +57,17 @@ export function CellToolbar({ editor, isExtending, onExtendingChange }: CellTool
         icon: 'arrow-right-to-line',
         value: () => applyEdit(fillCells(workbook, sheetIndex, range, 'column')),
       },
+      { label: t('sort.action'), icon: 'arrow-down-a-z', value: showSortMenu },
+      {
+        label: t('cells.clear'),
+        icon: 'eraser',
+        value: () => applyEdit(clearCells(workbook, sheetIndex, range)),
+      },
     ]);
   }
 
   return (
-    <ToolbarRow>
-      <IconButton
-        icon="square-dashed"
-        label={t('cells.select')}
-        isSelected={isExtending}
-        onPress={() => onExtendingChange(!isExtending)}
-      />
+    <View style={{ flexDirection: 'row', justifyContent: 'space-evenly' }}>
       <IconButton
         icon="bold"
         label={t('cells.bold')}
@@ -92,13 +92,7 @@ export function CellToolbar({ editor, isExtending, onExtendingChange }: CellTool
           copiedCells && applyEdit(pasteCells(workbook, sheetIndex, range, copiedCells))
         }
       />
-      <IconButton icon="arrow-down-to-line" label={t('fill.title')} onPress={showFillMenu} />
-      <IconButton icon="arrow-down-a-z" label={t('sort.action')} onPress={showSortMenu} />
-      <IconButton
-        icon="eraser"
-        label={t('cells.clear')}
-        onPress={() => applyEdit(clearCells(workbook, sheetIndex, range))}
-      />
-    </ToolbarRow>
+      <IconButton icon="ellipsis" label={t('common:more')} onPress={showCellMenu} />
+    </View>
   );
 }

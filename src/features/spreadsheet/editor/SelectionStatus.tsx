@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Uncalculated } from '../../../domain/formulas/values';
-import { formatResult, getDisplayText } from '../../../domain/spreadsheet/formatResult';
+import {
+  formatResult,
+  getDisplayText,
+  isNumericText,
+} from '../../../domain/spreadsheet/formatResult';
 import { NUMBER_FORMATS } from '../../../domain/spreadsheet/numberFormats';
 import { sumSelection } from '../../../domain/spreadsheet/sums';
 import { getCell } from '../../../domain/spreadsheet/Workbook';
@@ -22,9 +26,10 @@ export function SelectionStatus({ editor, isExtending }: { editor: Editor; isExt
     const sum = sumSelection(calculated, sheetIndex, selection.range);
     if (sum !== null)
       return `${t('input.sum')}: ${formatResult(sum, NUMBER_FORMATS.decimal, editor.workbook)}`;
-    if (getCell(sheet, rowIndex, columnIndex)?.formula)
-      return `= ${getDisplayText(calculated, sheetIndex, rowIndex, columnIndex)}`;
-    return sheet.hasDrawings ? t('status.drawings') : '';
+    const cell = getCell(sheet, rowIndex, columnIndex);
+    if (cell?.formula) return `= ${getDisplayText(calculated, sheetIndex, rowIndex, columnIndex)}`;
+    if (isNumericText(cell)) return t('status.numericText');
+    return sheet.hasDrawings && rowIndex === 0 && columnIndex === 0 ? t('status.drawings') : '';
   }
 
   const text = getStatusText();

@@ -66,7 +66,7 @@ export function SpreadsheetEditor({ document, content }: SpreadsheetEditorProps)
       <FormulaBar editor={editor} input={input} />
       {input.isEditing && <FormulaKeys editor={editor} input={input} />}
       {!input.isEditing && !editor.isReadOnly && (
-        <CellToolbar editor={editor} isExtending={isExtending} onExtendingChange={setIsExtending} />
+        <CellToolbar editor={editor} onSelectRange={() => setIsExtending(true)} />
       )}
       {editor.isReadOnly && (
         <View style={{ padding: SPACING.sm }}>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { CellPosition } from '../../../domain/spreadsheet/cellRange';
 import { Text } from '../../../ui/Text';
 import { type ColorName, SPACING, useColors } from '../../../ui/theme';
@@ -53,6 +53,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
           {text}
         </Text>
       )}
+      {props.isNumericText && <View style={[styles.marker, { backgroundColor: colors.success }]} />}
     </Pressable>
   );
 });
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
     borderRightWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  marker: { position: 'absolute', top: 0, left: 0, width: 6, height: 6 },
   text: { paddingHorizontal: SPACING.xs, fontVariant: ['tabular-nums'], pointerEvents: 'none' },
 });

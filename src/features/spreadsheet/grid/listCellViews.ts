@@ -7,7 +7,7 @@ import {
   formatPosition,
   intersectRanges,
 } from '../../../domain/spreadsheet/cellRange';
-import { formatResult } from '../../../domain/spreadsheet/formatResult';
+import { formatResult, isNumericText } from '../../../domain/spreadsheet/formatResult';
 import { getCellStyle } from '../../../domain/spreadsheet/styleCells';
 import { getCell, getSheet, hasContent } from '../../../domain/spreadsheet/Workbook';
 import { type Frame, getFrame, type GridLayout, listVisibleIndexes } from './gridLayout';
@@ -23,6 +23,7 @@ export interface CellView extends Frame {
   kind: 'text' | 'number' | 'error' | 'uncalculated';
   alignment: 'left' | 'center' | 'right';
   isBold: boolean;
+  isNumericText: boolean;
 }
 
 const MAX_OVERFLOW_COLUMN_COUNT = 4;
@@ -71,6 +72,7 @@ export function listCellViews(
       kind: getKind(result),
       alignment,
       isBold: style.isBold,
+      isNumericText: isNumericText(getCell(sheet, rowIndex, columnIndex)),
     };
   }
 
