@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@borgar',
   '@cantoo',
+  '@exodus',
   '@libpdf',
   '@noble',
   '@scure',

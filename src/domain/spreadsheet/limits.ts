@@ -12,7 +12,7 @@ export interface ImportFailure {
     | 'unsupported-format'
     | 'too-large'
     | 'too-many-cells'
-    | 'not-utf8'
+    | 'wrong-encoding'
     | 'unclosed-quote'
     | 'text-too-long';
   /** One-based; present for errors in one row of a CSV file. */

@@ -77,6 +77,7 @@ export async function importSpreadsheet(
   storage: SpreadsheetStorage,
   file: PickedFile,
   csvSheetName: string,
+  csvEncoding?: string,
 ): Promise<ImportedSpreadsheet | ImportFailure> {
   if (file.byteCount > MAX_FILE_BYTE_COUNT) return { error: 'too-large' };
   const bytes = await storage.fileSystem.readBytes(file.path);
@@ -87,7 +88,7 @@ export async function importSpreadsheet(
       ? content
       : { documentId: await createSpreadsheet(storage, title, content.workbook, bytes) };
   }
-  const content = readCsv(bytes, csvSheetName);
+  const content = readCsv(bytes, csvSheetName, csvEncoding);
   if ('error' in content) return content;
   return {
     documentId: await createSpreadsheet(storage, title, content.workbook),

@@ -11,6 +11,7 @@ import {
   MAX_UNCOMPRESSED_BYTE_COUNT,
 } from '../../domain/spreadsheet/limits';
 import { useNavigation } from '../../navigation/useNavigation';
+import type { PickedFile } from '../../ports/SystemActions';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { importSpreadsheet } from './spreadsheetStorage';
@@ -23,6 +24,9 @@ const IMPORT_MIME_TYPES = [
   'text/comma-separated-values',
   'application/vnd.ms-excel',
 ];
+
+/** Excel for Windows saves its plain CSV type in the system's code page, which the file does not name. */
+const WINDOWS_ENCODINGS = ['windows-1252', 'windows-1250', 'windows-1251'] as const;
 
 /** Picks an XLSX or CSV file, stores a copy and opens it, or explains why it cannot. */
 export function useSpreadsheetImport() {
@@ -44,12 +48,25 @@ export function useSpreadsheetImport() {
     return dialogs.showMessage({ title: t('import.failed'), message });
   }
 
+  async function importWithEncodingChoice(file: PickedFile) {
+    const sheetName = `${t('sheets.baseName')}1`;
+    const result = await importSpreadsheet(services, file, sheetName);
+    if (!('error' in result) || result.error !== 'wrong-encoding') return result;
+    const encoding = await dialogs.chooseOption({
+      title: t('import.encodingTitle'),
+      message: t('import.encodingMessage'),
+      options: WINDOWS_ENCODINGS.map(value => ({ value, label: t(`import.encodings.${value}`) })),
+    });
+    return encoding === null ? null : importSpreadsheet(services, file, sheetName, encoding);
+  }
+
   async function importPickedFile() {
     const file = await services.systemActions.pickFile(IMPORT_MIME_TYPES);
     if (!file) return;
-    const result = await importSpreadsheet(services, file, `${t('sheets.baseName')}1`).finally(() =>
+    const result = await importWithEncodingChoice(file).finally(() =>
       services.fileSystem.removePath(file.path),
     );
+    if (result === null) return;
     if ('error' in result) return showFailure(result);
     if (result.ambiguousField) {
       await dialogs.showMessage({

@@ -51,7 +51,15 @@ test.each(['1,234', '01/02/2027'])('reports the ambiguous value %s with its cell
 });
 
 test('refuses text that is not UTF-8', () => {
-  expect(readCsv(strToU8('Müller;1', true), 'Sheet1')).toEqual({ error: 'not-utf8' });
+  expect(readCsv(strToU8('Müller;1', true), 'Sheet1')).toEqual({ error: 'wrong-encoding' });
+});
+
+test.each([
+  ['Windows-1252 when that is chosen', Buffer.from('Crème', 'latin1'), 'windows-1252'],
+  ['UTF-16 by its byte order mark', Buffer.from('\ufeffCrème', 'utf16le'), undefined],
+])('reads %s', (_description, bytes, encoding) => {
+  const { workbook } = requireSuccess(readCsv(bytes, 'Sheet1', encoding));
+  expect(getSheet(workbook, 0).rows[0]?.cells[0]?.value).toBe('Crème');
 });
 
 test('names the row of an unclosed quotation mark', () => {

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { formatPosition, MAX_COLUMN_INDEX } from '../../domain/spreadsheet/cellRange';
 import {
@@ -55,12 +55,14 @@ function findDelimiter(text: string): string {
   return isPadded ? `${delimiter} ` : delimiter;
 }
 
-/** Reads UTF-8 CSV. No field becomes a formula. */
-export function readCsv(bytes: Uint8Array, sheetName: string): CsvContent | ImportFailure {
-  const fileText = strFromU8(bytes)
-    .replace(/^\ufeff/, '')
-    .replace(/\r\n?/g, '\n');
-  if (fileText.includes('\ufffd') || fileText.includes('\0')) return { error: 'not-utf8' };
+/** Reads CSV. A byte order mark overrides encoding. No field becomes a formula. */
+export function readCsv(
+  bytes: Uint8Array,
+  sheetName: string,
+  encoding = 'utf-8',
+): CsvContent | ImportFailure {
+  const fileText = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (fileText.includes('\ufffd') || fileText.includes('\0')) return { error: 'wrong-encoding' };
   const text = fileText.replace(DELIMITER_LINE, '');
   const delimiter = DELIMITER_LINE.exec(fileText)?.[1] ?? findDelimiter(text);
   const {
