@@ -45,6 +45,7 @@ export const businessTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'non-disclosure-agreement',
+    importTemplate: () => import('../non-disclosure-agreement/template'),
     articleIds: ['OR 321a', 'OR 160'],
     title: [
       'Non-disclosure agreement',
@@ -73,6 +74,7 @@ export const businessTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'year-end-checklist',
+    importTemplate: () => import('../year-end-checklist/template'),
     articleIds: ['OR 957', 'OR 958f', 'MWSTG 71', 'MWSTG 72', 'DBG 124'],
     title: [
       'Year-end checklist',
@@ -101,6 +103,7 @@ export const businessTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'year-end-customer-letter',
+    importTemplate: () => import('../year-end-customer-letter/template'),
     articleIds: ['UWG 3'],
     title: [
       'Year-end customer letter',
@@ -129,6 +132,7 @@ export const businessTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'donation-receipt',
+    importTemplate: () => import('../donation-receipt/template'),
     articleIds: ['DBG 33a'],
     title: [
       'Donation receipt',

@@ -61,6 +61,7 @@ export const workTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'employment-reference',
+    importTemplate: () => import('../employment-reference/template'),
     articleIds: ['OR 330a'],
     title: [
       'Employment reference',
@@ -89,6 +90,7 @@ export const workTemplates: readonly CatalogEntry[] = [
   },
   {
     id: 'curriculum-vitae',
+    importTemplate: () => import('../curriculum-vitae/template'),
     articleIds: ['AVIG 17'],
     title: [
       'Curriculum vitae',
