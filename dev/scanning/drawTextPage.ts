@@ -4,9 +4,9 @@ import { createWhiteContext, type ImagingRuntime } from './ImagingRuntime';
 const PAGE_SIZE = { width: 1240, height: 1754 };
 const MARGIN = 110;
 const FONT_SIZE = 26;
-const LINE_HEIGHT = 40;
+const LINE_HEIGHT = 34;
 
-/** Returns a JPEG of an A4 page that shows text. Long lines wrap; at most 38 lines fit. */
+/** Returns a JPEG of an A4 page that shows text. Long lines wrap; at most 45 lines fit. */
 export function drawTextPage(runtime: ImagingRuntime, text: string): Promise<Uint8Array> {
   const context = createWhiteContext(runtime, PAGE_SIZE);
   context.font = `${FONT_SIZE}px PageFont, Arial, sans-serif`;

@@ -9,7 +9,7 @@ import { fillField, openTab, pressButton, renderApp } from '../support/renderApp
 jest.setTimeout(120_000);
 
 /** Covers transforming the PDF libraries with a cold cache, or recognizing a page. */
-const LONG_WAIT = { timeout: 90_000 };
+const LONG_WAIT = { timeout: 60_000 };
 let ports: TestPorts;
 let services: Services;
 

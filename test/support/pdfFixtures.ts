@@ -82,7 +82,7 @@ export async function containsTextAnywhere(bytes: Uint8Array, text: string): Pro
   const content = sources.join('\n').toLowerCase();
   return [Buffer.from(text, 'latin1'), Buffer.from(text, 'utf16le').swap16()]
     .flatMap(encodedText => [encodedText.toString('latin1'), encodedText.toString('hex')])
-    .some(needle => content.includes(needle.toLowerCase()));
+    .some(encodedText => content.includes(encodedText.toLowerCase()));
 }
 
 /** Wraps the renderer of services to record the most page images that exist at one time. */

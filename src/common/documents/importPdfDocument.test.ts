@@ -1,4 +1,4 @@
-import { degrees } from '@cantoo/pdf-lib';
+import { degrees, PDFName } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import {
   createPdfServices,
@@ -37,6 +37,22 @@ test('stores the page texts separated by form feeds', async () => {
   expect(
     (await importDocument(await createTextPdf(['Rent 1500\nper month', 'Zürich'])))?.body,
   ).toBe('Rent 1500\nper month\fZürich');
+});
+
+test('separates paragraphs by an empty line', async () => {
+  const text = 'Dear tenant\n\nThe rent rises\nin April.';
+  expect((await importDocument(await createTextPdf([text])))?.body).toBe(text);
+});
+
+test('reads a page that inherits its resources', async () => {
+  const bytes = await createTextPdf(['Inherited font'], pdf => {
+    const { node } = pdf.getPage(0);
+    pdf.catalog.Pages().set(PDFName.Resources, node.normalizedEntries().Resources);
+    node.delete(PDFName.Resources);
+  });
+  expect((await importDocument(bytes, { shouldRecognizeText: false }))?.body).toBe(
+    'Inherited font',
+  );
 });
 
 test('reads text that runs along the y axis as words', async () => {

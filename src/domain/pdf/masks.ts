@@ -49,25 +49,25 @@ export function findTextBoxes(
   lines: readonly RecognizedLine[],
   searchText: string,
 ): NormalizedRectangle[] {
-  const needle = splitFoldedWords(searchText).join('');
-  if (needle === '') return [];
-  let haystack = '';
+  const foldedQuery = splitFoldedWords(searchText).join('');
+  if (foldedQuery === '') return [];
+  let foldedPageText = '';
   const indexedLines = lines.map(words =>
     words.map(({ text, box }) => {
-      const startIndex = haystack.length;
-      haystack += splitFoldedWords(text).join('');
-      return { box, startIndex, endIndex: haystack.length };
+      const startIndex = foldedPageText.length;
+      foldedPageText += splitFoldedWords(text).join('');
+      return { box, startIndex, endIndex: foldedPageText.length };
     }),
   );
   const boxes: NormalizedRectangle[] = [];
   for (
-    let index = haystack.indexOf(needle);
+    let index = foldedPageText.indexOf(foldedQuery);
     index >= 0;
-    index = haystack.indexOf(needle, index + needle.length)
+    index = foldedPageText.indexOf(foldedQuery, index + foldedQuery.length)
   ) {
     for (const words of indexedLines) {
       const matchingWords = words.filter(
-        word => word.endIndex > index && word.startIndex < index + needle.length,
+        word => word.endIndex > index && word.startIndex < index + foldedQuery.length,
       );
       if (matchingWords.length > 0)
         boxes.push(addTextMargin(matchingWords.map(word => word.box).reduce(uniteRectangles)));

@@ -20,8 +20,26 @@ export interface RecognizedWord {
 /** The words of one line in reading order. */
 export type RecognizedLine = RecognizedWord[];
 
+/** The distance between the centres of two lines, in line heights, from which a paragraph starts. */
+const MIN_PARAGRAPH_PITCH = 1.95;
+
+/** Returns the text of lines, with an empty line before each paragraph. */
 export function joinLines(lines: readonly RecognizedLine[]): string {
-  return lines.map(words => words.map(word => word.text).join(' ')).join('\n');
+  return lines
+    .map((words, index) => {
+      const text = words.map(word => word.text).join(' ');
+      return isParagraphStart(words, lines[index - 1] ?? []) ? `\n${text}` : text;
+    })
+    .join('\n');
+}
+
+function isParagraphStart(line: RecognizedLine, previousLine: RecognizedLine): boolean {
+  const box = line[0]?.box;
+  const previousBox = previousLine[0]?.box;
+  if (!box || !previousBox) return false;
+  const lineHeight = Math.max(...[...line, ...previousLine].map(word => word.box.height));
+  const pitch = box.y + box.height / 2 - (previousBox.y + previousBox.height / 2);
+  return pitch > MIN_PARAGRAPH_PITCH * lineHeight;
 }
 
 /** A PDF page with fewer words may be a scan whose only text is a stamp or a page number. */

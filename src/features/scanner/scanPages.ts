@@ -14,7 +14,7 @@ import {
 } from '../../domain/scanning/recognizedText';
 import { type Scan, type ScanPage, updatePage } from '../../domain/scanning/scan';
 import { type ImageFile, MAX_IMAGE_SIDE_LENGTH } from '../../ports/ScanningPorts';
-import { ensureScanPdf, getPagePath, getScan, updateScan } from './scanStorage';
+import { ensureScanPdf, findScan, getPagePath, getScan, updateScan } from './scanStorage';
 
 /** title and script apply if the scan does not exist yet. */
 export interface ScanTarget {
@@ -23,9 +23,9 @@ export interface ScanTarget {
   script: RecognitionScript;
 }
 
-/** Moves image into the document's directory and calls savePage. A failure leaves no file there. */
+/** Moves image into the document's directory and calls savePage. A failure leaves no orphan. */
 async function storePageImage(
-  { cryptography, fileSystem }: PdfServices,
+  { cryptography, database, fileSystem }: PdfServices,
   documentId: string,
   { path, width, height }: ImageFile,
   savePage: (page: Omit<ScanPage, 'correctedText'>) => Promise<void>,
@@ -35,7 +35,10 @@ async function storePageImage(
   try {
     await savePage(page);
   } catch (error) {
-    await fileSystem.removePath(getPagePath(documentId, page));
+    // savePage can also fail after its transaction, while it removes outdated files.
+    const storedPages = (await findScan(database, documentId))?.scan.pages ?? [];
+    const isStored = storedPages.some(({ fileName }) => fileName === page.fileName);
+    if (!isStored) await fileSystem.removePath(getPagePath(documentId, page));
     throw error;
   }
 }

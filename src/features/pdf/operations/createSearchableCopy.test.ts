@@ -23,7 +23,7 @@ async function makeSearchable(bytes: Uint8Array, script: RecognitionScript = 'la
 }
 
 test.each([
-  ['latin', 'Résiliation du bail à Zürich'],
+  ['latin', 'Kündigung der Wohnung in Zürich'],
   ['cyrillic', 'Договор аренды квартиры'],
   ['serbianLatin', 'Ugovor potpisuje Marjanović'],
 ] as const)('lets an independent reader extract a %s scan', async (script, text) => {
