@@ -2,12 +2,13 @@ import { nodeCryptography } from '../../dev/node/nodeCryptography';
 import { hashOfficialText } from '../../src/domain/law/officialText';
 import type { SourceEntry } from './entryFiles';
 import { findEntryProblems } from './findEntryProblems';
-import type { OfficialArticle } from './readOfficialArticles';
+import type { OfficialArticle } from '../../src/domain/law/OfficialArticle';
 
 const article: OfficialArticle = {
   act: 'OR',
   article: '1',
   heading: [],
+  division: [],
   paragraphs: [{ number: '1', text: 'Im fünften Jahr beträgt die Frist dreissig Tage.' }],
   repealed: false,
 };

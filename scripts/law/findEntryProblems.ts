@@ -9,7 +9,7 @@ import {
 } from '../../src/domain/law/officialText';
 import { splitFoldedWords } from '../../src/domain/text/foldText';
 import type { SourceEntry } from './entryFiles';
-import type { OfficialArticle } from './readOfficialArticles';
+import type { OfficialArticle } from '../../src/domain/law/OfficialArticle';
 
 /** One article in each official language; undefined where the act lacks it. */
 export type ArticleVersions = Record<OfficialLanguage, OfficialArticle | undefined>;

@@ -1,11 +1,14 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Language, LANGUAGES } from '../../src/domain/language';
+import { ACTS } from '../../src/domain/law/acts';
 import { formatArticleId } from '../../src/domain/law/articleId';
+import { getFedlexLanguage } from '../../src/domain/law/getFedlexUrl';
 import type { LawEntry } from '../../src/domain/law/LawEntry';
 import { buildEntryIndex } from './buildEntryIndex';
 import { createEntryCorpus } from './entryCorpus';
 import { readSourceEntries, type SourceEntry } from './entryFiles';
+import { learnWordAssociations } from './learnWordAssociations';
 
 const OUTPUT_DIRECTORY = 'generated/law';
 
@@ -14,11 +17,14 @@ const LOADER_DECLARATIONS = `import type { Language } from '../../src/domain/lan
 import type { LawEntry } from '../../src/domain/law/LawEntry';
 import type { OfficialTextHashes } from '../../src/domain/law/officialText';
 import type { EntryIndex } from '../../src/domain/retrieval/scoreEntries';
+import type { WordAssociations } from '../../src/domain/retrieval/wordAssociations';
 
 type Loader<Value> = () => Promise<Value>;
 
 export const ENTRY_LOADERS: Record<Language, Loader<LawEntry[]>>;
 export const INDEX_LOADERS: Record<Language, Loader<EntryIndex>>;
+/** By the language of the question, then by each language in which its speakers download acts. */
+export const ASSOCIATION_LOADERS: Record<Language, Partial<Record<Language, Loader<WordAssociations>>>>;
 /** Has a key for every entry id. The value is null until the entry's hashes are recorded. */
 export const loadHashesByEntryId: Loader<Record<string, OfficialTextHashes | null>>;
 `;
@@ -68,6 +74,14 @@ const indexLoaders = corpora.map(corpus => {
   const index = buildEntryIndex(sources, corpus, otherCorpora);
   return `  '${language}': ${writeDataFile(`index-${language}.json`, index)},`;
 });
+const associationLoaders = LANGUAGES.map(language => {
+  const textLanguages = new Set(ACTS.map(act => getFedlexLanguage(act, language)));
+  const loaders = [...textLanguages].map(textLanguage => {
+    const associations = learnWordAssociations(sources, language, textLanguage);
+    return `${textLanguage}: ${writeDataFile(`associations-${language}-${textLanguage}.json`, associations)}`;
+  });
+  return `  '${language}': { ${loaders.join(', ')} },`;
+});
 const hashesByEntryId = Object.fromEntries(
   sources.map(source => [formatArticleId(source), source.officialTextHashes ?? null]),
 );
@@ -76,6 +90,7 @@ writeOutputFile(
   'loaders.js',
   `export const ENTRY_LOADERS = {\n${entryLoaders.join('\n')}\n};
 export const INDEX_LOADERS = {\n${indexLoaders.join('\n')}\n};
+export const ASSOCIATION_LOADERS = {\n${associationLoaders.join('\n')}\n};
 export const loadHashesByEntryId = ${writeDataFile('hashes.json', hashesByEntryId)};
 `,
 );

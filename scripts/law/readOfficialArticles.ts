@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import type { Language } from '../../src/domain/language';
 import { ACTS } from '../../src/domain/law/acts';
+import type { OfficialArticle } from '../../src/domain/law/OfficialArticle';
 import { readJsonLines } from '../evaluate/Suite';
 import { getActFileName } from './entryFiles';
 
@@ -10,11 +11,10 @@ const officialArticleSchema = z.object({
   act: z.string(),
   article: z.string(),
   heading: z.array(z.string()),
+  division: z.array(z.string()).default([]),
   paragraphs: z.array(z.object({ number: z.string().nullable(), text: z.string() })),
   repealed: z.boolean(),
 });
-
-export type OfficialArticle = z.infer<typeof officialArticleSchema>;
 
 /** Reads every <actsDirectory>/<language>/<act>.jsonl. An act without a file has no articles. */
 export function readOfficialArticles(actsDirectory: string, language: Language): OfficialArticle[] {

@@ -52,6 +52,25 @@ describe('findLaw', () => {
     expect((await findArticleIds('And why?', 'Explain Art. 8 CC'))[0]).toBe('ZGB 8');
   });
 
+  test.each([
+    ['Как испечь пирог?', 'Может ли хозяин повысить аренду?'],
+    ['Wie backe ich Kuchen?', 'Darf mein Vermieter die Miete erhöhen?'],
+    ['Tell me a joke', 'Can my landlord raise rent?'],
+  ])('does not take the short question "%s" for a follow-up', async (question, previous) => {
+    const { language, passages, isWeakMatch } = await findLaw(question, previous);
+    expect({ passages, isWeakMatch }).toEqual({
+      passages: (await findLaw(question, undefined, language)).passages,
+      isWeakMatch: true,
+    });
+  });
+
+  test.each(['Why?', 'How long?', 'Which deadline?', 'Explain in more detail'])(
+    'takes the short question "%s" for a follow-up',
+    async question => {
+      expect(await findArticleIds(question, 'Can my landlord raise rent?')).toContain('OR 269d');
+    },
+  );
+
   test('follows a change of subject', async () => {
     const articleIds = await findArticleIds(
       'How many weeks of holiday must my employer give?',
@@ -114,26 +133,28 @@ describe('searchEntries', () => {
   test.each(['336c OR', 'or 336c', 'art. 336c CO', '336c'])(
     'puts OR 336c first for "%s"',
     async query => {
-      expect((await lawLibrary.searchEntries(query, 'en')).entries[0]?.id).toBe('OR 336c');
+      expect((await lawLibrary.searchEntries(query, 'en')).matches[0]?.id).toBe('OR 336c');
     },
   );
 
   test('returns entries in the UI language for a query in another', async () => {
-    const { entries } = await lawLibrary.searchEntries(
+    const { matches } = await lawLibrary.searchEntries(
       'Darf mein Vermieter die Miete erhöhen?',
       'ru',
     );
-    expect(entries).toContainEqual(expect.objectContaining({ id: 'OR 269d', language: 'ru' }));
+    expect(matches.map(match => match.entry)).toContainEqual(
+      expect.objectContaining({ id: 'OR 269d', language: 'ru' }),
+    );
   });
 
   test('finds a term from a letter in another language', async () => {
-    const { entries } = await lawLibrary.searchEntries('mainlevée', 'ru');
-    expect(entries[0]?.act).toBe('SchKG');
+    const { matches } = await lawLibrary.searchEntries('mainlevée', 'ru');
+    expect(matches[0]?.entry?.act).toBe('SchKG');
   });
 
   test('returns only the id of a cited article that has no entry', async () => {
     expect(await lawLibrary.searchEntries('999 OR', 'en')).toMatchObject({
-      entries: [],
+      matches: [],
       missingArticleIds: ['OR 999'],
     });
   });

@@ -1,11 +1,21 @@
-import { ENTRY_LOADERS, INDEX_LOADERS, loadHashesByEntryId } from '../../generated/law/loaders';
+import { ENTRY_LOADERS, loadHashesByEntryId } from '../../generated/law/loaders';
 import { toCalendarDate } from '../domain/calendarDate';
 import type { Language } from '../domain/language';
 import { resolveArticleId } from '../domain/law/articleId';
-import { type LawEntry, type LawPassage, mayBeOutdated } from '../domain/law/LawEntry';
-import { OFFICIAL_LANGUAGES, type OfficialTextHashes } from '../domain/law/officialText';
-import type { EntryMatches, EntryQuery } from '../domain/retrieval/findEntries';
+import type { LawEntry, LawPassage } from '../domain/law/LawEntry';
+import {
+  OFFICIAL_LANGUAGES,
+  type OfficialTextHashes,
+  type Sha256Provider,
+} from '../domain/law/officialText';
+import type { EntryQuery } from '../domain/retrieval/findEntries';
 import type { Clock } from '../ports/Clock';
+import type { FileSystem } from '../ports/FileSystem';
+import type { ResearchClient } from '../research/createResearchClient';
+import { ActDownloads } from './ActDownloads';
+import { ActStorage } from './ActStorage';
+import type { LawFindings, LawResearchOptions } from './researchLaw';
+import type { SearchResult } from './searchLaw';
 
 export type { LawPassage };
 
@@ -36,35 +46,67 @@ export interface CitationCheck {
 }
 
 export interface LawLibrary {
+  /** Searches the entries and the downloaded acts. It never uses the network. */
   findLaw(query: LawQuery): Promise<LawMatch>;
+  /**
+   * Downloads or updates the acts that a sent question needs, so call it before findLaw. A download
+   * that outlasts the wait continues. With research off or offline it returns nothing.
+   */
+  researchLaw(query: LawQuery, options?: LawResearchOptions): Promise<LawFindings>;
   /** A citation is verified if it has an entry or is one of promptPassageIds. */
   checkCitations(text: string, promptPassageIds: readonly string[]): Promise<CitationCheck>;
   /** Searches in the language of query and returns the entries in uiLanguage. */
-  searchEntries(query: string, uiLanguage: Language): Promise<EntryMatches>;
+  searchEntries(query: string, uiLanguage: Language): Promise<SearchResult>;
   /** Returns all entries, ordered by act and article number. */
   listEntries(language: Language): Promise<LawEntry[]>;
   /** Returns the hashes of the text that the entry was checked against, or null without an entry. */
   getOfficialTextHashes(articleId: string): Promise<OfficialTextHashes | null>;
+  /** Throws unless the library was created with all its dependencies. */
+  getActDownloads(): ActDownloads;
+}
+
+/** With clock alone, the library has only the entries. With fileSystem, it also reads stored acts. */
+interface Dependencies {
+  clock: Pick<Clock, 'getTimeMs'>;
+  fileSystem?: FileSystem;
+  cryptography?: Sha256Provider;
+  researchClient?: ResearchClient;
 }
 
 /** Data, indexes and parsers load on first use, so that creating the library costs no launch time. */
-export function createLawLibrary({ clock }: { clock: Pick<Clock, 'getTimeMs'> }): LawLibrary {
+export function createLawLibrary(dependencies: Dependencies): LawLibrary {
+  const { clock, fileSystem, cryptography, researchClient } = dependencies;
+  const actStorage = fileSystem && new ActStorage(fileSystem);
+  const actDownloads =
+    actStorage &&
+    cryptography &&
+    researchClient &&
+    new ActDownloads({ actStorage, clock, cryptography, researchClient });
+
+  async function runSearch(query: LawQuery & EntryQuery, entryLanguage = query.language) {
+    const { searchLaw } = await import('./searchLaw');
+    const acts = (await actStorage?.loadActs([query.language, query.uiLanguage])) ?? [];
+    return searchLaw(acts, query, entryLanguage);
+  }
+
   return {
     async findLaw(query) {
+      const { createPassage } = await import('../domain/retrieval/createPassage');
       const language = await detectQueryLanguage(query);
-      const { entries, isWeakMatch } = await queryIndex({
-        ...query,
-        language,
-        limit: MAX_PASSAGE_COUNT,
-      });
-      const currentDate = toCalendarDate(clock.getTimeMs());
-      const passages = entries.map(entry => ({
-        id: entry.id,
-        title: entry.title,
-        text: entry.summary,
-        mayBeOutdated: mayBeOutdated(entry, currentDate),
-      }));
-      return { language, passages, isWeakMatch };
+      const result = await runSearch({ ...query, language, limit: MAX_PASSAGE_COUNT });
+      const today = toCalendarDate(clock.getTimeMs());
+      const passages = result.matches.map(match =>
+        createPassage(match, result.weightsByTerm, today),
+      );
+      return { language, passages, isWeakMatch: result.isWeakMatch };
+    },
+
+    async researchLaw(query, options = {}) {
+      if (!actDownloads || researchClient.getBlocker()) return { links: [], notes: [] };
+      const { researchLaw } = await import('./researchLaw');
+      const language = await detectQueryLanguage(query);
+      const searchQuestion = () => runSearch({ ...query, language, limit: MAX_PASSAGE_COUNT });
+      return researchLaw(actDownloads, searchQuestion, language, options);
     },
 
     async checkCitations(text, promptPassageIds) {
@@ -84,11 +126,11 @@ export function createLawLibrary({ clock }: { clock: Pick<Clock, 'getTimeMs'> })
 
     async searchEntries(question, uiLanguage) {
       const language = await detectQueryLanguage({ question, uiLanguage });
-      const query = { question, language, limit: MAX_SEARCH_RESULT_COUNT };
-      const matches = await queryIndex(query, uiLanguage);
+      const query = { question, language, uiLanguage, limit: MAX_SEARCH_RESULT_COUNT };
+      const matches = await runSearch(query, uiLanguage);
       if (!matches.isWeakMatch || !SINGLE_TERM_PATTERN.test(question)) return matches;
       for (const officialLanguage of OFFICIAL_LANGUAGES) {
-        const otherMatches = await queryIndex({ ...query, language: officialLanguage }, uiLanguage);
+        const otherMatches = await runSearch({ ...query, language: officialLanguage }, uiLanguage);
         if (!otherMatches.isWeakMatch) return otherMatches;
       }
       return matches;
@@ -97,6 +139,11 @@ export function createLawLibrary({ clock }: { clock: Pick<Clock, 'getTimeMs'> })
     listEntries: language => ENTRY_LOADERS[language](),
 
     getOfficialTextHashes: async articleId => (await loadHashesByEntryId())[articleId] ?? null,
+
+    getActDownloads() {
+      if (actDownloads) return actDownloads;
+      throw new Error('getActDownloads requires fileSystem, cryptography and researchClient');
+    },
   };
 }
 
@@ -108,16 +155,4 @@ async function detectQueryLanguage({
 }: LawQuery): Promise<Language> {
   const { detectLanguage } = await import('../domain/text/detectLanguage');
   return detectLanguage(question, detectLanguage(previousQuestion, uiLanguage));
-}
-
-async function queryIndex(
-  query: EntryQuery,
-  entryLanguage = query.language,
-): Promise<EntryMatches> {
-  const [{ findEntries }, index, entries] = await Promise.all([
-    import('../domain/retrieval/findEntries'),
-    INDEX_LOADERS[query.language](),
-    ENTRY_LOADERS[entryLanguage](),
-  ]);
-  return findEntries({ index, entries }, query);
 }

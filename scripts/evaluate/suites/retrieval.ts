@@ -1,7 +1,18 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { z } from 'zod';
-import { LANGUAGES } from '../../../src/domain/language';
-import { createLawLibrary } from '../../../src/law/createLawLibrary';
-import { formatShare, readJsonLines, type Suite, type SuiteReport } from '../Suite';
+import { createNodeFileSystem } from '../../../dev/node/createNodeFileSystem';
+import { type Language, LANGUAGES } from '../../../src/domain/language';
+import { createLawLibrary, type LawLibrary } from '../../../src/law/createLawLibrary';
+import { importActs } from '../../law/importActs';
+import {
+  formatShare,
+  readJsonLines,
+  type Suite,
+  type SuiteOptions,
+  type SuiteReport,
+} from '../Suite';
 
 const caseSchema = z.object({ language: z.enum(LANGUAGES), question: z.string() });
 const labelledCaseSchema = caseSchema.extend({
@@ -17,14 +28,33 @@ interface Prediction {
 /** rank is that of the first expected article, from 1, or Infinity if none was retrieved. */
 type Result = z.infer<typeof labelledCaseSchema> & Prediction & { rank: number };
 
-const lawLibrary = createLawLibrary({ clock: { getTimeMs: Date.now } });
+/** Answers each case as on a phone that has the acts of actsDirectory in the case's UI language. */
+async function predictCases({ filePath, actsDirectory }: SuiteOptions): Promise<Prediction[]> {
+  const librariesByLanguage = new Map<Language, LawLibrary>();
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'retrieval-'));
 
-async function predictCase({
-  question,
-  language,
-}: z.infer<typeof caseSchema>): Promise<Prediction> {
-  const { passages, isWeakMatch } = await lawLibrary.findLaw({ question, uiLanguage: language });
-  return { articles: passages.map(passage => passage.id), isWeakMatch };
+  async function openLibrary(language: Language): Promise<LawLibrary> {
+    const fileSystem = createNodeFileSystem(join(dataDirectory, language));
+    if (actsDirectory) await importActs(fileSystem, actsDirectory, language);
+    const lawLibrary = createLawLibrary({ clock: { getTimeMs: Date.now }, fileSystem });
+    librariesByLanguage.set(language, lawLibrary);
+    return lawLibrary;
+  }
+
+  try {
+    const predictions: Prediction[] = [];
+    for (const { question, language } of z.array(caseSchema).parse(readJsonLines(filePath))) {
+      const lawLibrary = librariesByLanguage.get(language) ?? (await openLibrary(language));
+      const { passages, isWeakMatch } = await lawLibrary.findLaw({
+        question,
+        uiLanguage: language,
+      });
+      predictions.push({ articles: passages.map(passage => passage.id), isWeakMatch });
+    }
+    return predictions;
+  } finally {
+    rmSync(dataDirectory, { recursive: true });
+  }
 }
 
 function formatHitRate(results: readonly Result[], maxRank: number): string {
@@ -66,22 +96,17 @@ function createReport(results: readonly Result[]): SuiteReport {
 }
 
 export const suite: Suite = {
-  predictCases: ({ filePath }) =>
-    Promise.all(z.array(caseSchema).parse(readJsonLines(filePath)).map(predictCase)),
+  predictCases,
 
-  async scoreCases({ filePath }) {
-    const results: Result[] = [];
-    for (const labelledCase of z.array(labelledCaseSchema).parse(readJsonLines(filePath))) {
-      const prediction = await predictCase(labelledCase);
-      const hitIndex = prediction.articles.findIndex(id =>
-        labelledCase.expectedArticles.includes(id),
-      );
-      results.push({
-        ...labelledCase,
-        ...prediction,
-        rank: hitIndex === -1 ? Infinity : hitIndex + 1,
-      });
-    }
+  async scoreCases(options) {
+    const labelledCases = z.array(labelledCaseSchema).parse(readJsonLines(options.filePath));
+    const predictions = await predictCases(options);
+    const results = labelledCases.map((labelledCase, caseIndex): Result => {
+      const { articles = [], isWeakMatch = true } = predictions[caseIndex] ?? {};
+      const hitIndex = articles.findIndex(id => labelledCase.expectedArticles.includes(id));
+      const rank = hitIndex === -1 ? Infinity : hitIndex + 1;
+      return { ...labelledCase, articles, isWeakMatch, rank };
+    });
     return createReport(results);
   },
 };

@@ -45,6 +45,8 @@ export interface LawPassage {
   id: string;
   title: string;
   text: string;
+  /** `changed-text` is official text that replaces a summary checked against another wording. */
+  kind: 'summary' | 'official-text' | 'changed-text';
   mayBeOutdated: boolean;
 }
 

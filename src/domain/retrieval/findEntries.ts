@@ -1,5 +1,6 @@
 import type { Language } from '../language';
 import type { LawEntry } from '../law/LawEntry';
+import { classifyQuestion, type QuestionKind } from './classifyQuestion';
 import { findCitedEntries } from './findCitedEntries';
 import { type EntryCollection, type EntryScores, scoreEntries } from './scoreEntries';
 import { splitQueryWords } from './tokenizeText';
@@ -18,24 +19,19 @@ export interface EntryMatches {
   /** The ids of articles that the question cites and that have no entry. */
   missingArticleIds: string[];
   isWeakMatch: boolean;
+  citedEntryIds: string[];
+  /** One score per entry of the collection. */
+  scores: number[];
+  /** The words to search other texts for; none if the question only looks up an article. */
+  words: string[];
 }
 
 const MAX_QUERY_LENGTH = 2000;
-const MAX_FOLLOW_UP_WORD_COUNT = 2;
 const MAX_LOOKUP_WORD_COUNT = 6;
 /** The weight of the previous question for one that can stand alone, and may change the subject. */
 const CONTEXT_WEIGHT = 0.3;
 /** The share of the top score that an entry gains when a cited entry lists it as related. */
 const RELATED_ENTRY_BONUS = 0.5;
-
-const FOLLOW_UP_PATTERNS: Record<Language, RegExp> = {
-  de: /^(und|aber|oder|auch|gilt das|was,? wenn) /i,
-  en: /^(and|but|or|also|does (that|this)|(what|how) (if|about)) /i,
-  fr: /^(et|mais|ou|aussi|même) /i,
-  it: /^(ed?|ma|o|anche|vale anche) /i,
-  ru: /^(а|и|но|или|даже) /i,
-  'sr-Latn': /^(a|i|ali|ili|šta ako|а|и) /i,
-};
 
 export function findEntries(collection: EntryCollection, query: EntryQuery): EntryMatches {
   const { entries } = collection;
@@ -43,24 +39,29 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
   const previousQuestion = truncateQuery(query.previousQuestion ?? '');
   const words = splitQueryWords(question, query.language);
   const current = scoreEntries(collection, words);
-  const previous = scoreEntries(collection, splitQueryWords(previousQuestion, query.language));
+  const previousWords = splitQueryWords(previousQuestion, query.language);
+  const previous = scoreEntries(collection, previousWords);
 
   const { citedEntries, missingArticleIds } = findCitedEntries(entries, question);
-  const isFollowUp =
-    words.length <= MAX_FOLLOW_UP_WORD_COUNT || FOLLOW_UP_PATTERNS[query.language].test(question);
-  if (isFollowUp) citedEntries.push(...findCitedEntries(entries, previousQuestion).citedEntries);
+  const kind = classifyQuestion(collection.index, { ...query, question, words }, previous);
+  const isFollowUp = kind === 'follow-up';
+  if (isFollowUp) {
+    const previousCitations = findCitedEntries(entries, previousQuestion);
+    citedEntries.push(...previousCitations.citedEntries);
+    missingArticleIds.push(...previousCitations.missingArticleIds);
+  }
 
-  const previousWeight = getPreviousWeight(current, previous, isFollowUp);
+  const previousWeight = getPreviousWeight(current, previous, kind);
   const relatedIds = new Set(citedEntries.flatMap(entry => entry.relatedEntryIds));
   const relatedBonus = RELATED_ENTRY_BONUS * Math.max(current.topScore, 1);
+  const scores = entries.map(
+    (entry, entryIndex) =>
+      (current.scores[entryIndex] ?? 0) +
+      previousWeight * (previous.scores[entryIndex] ?? 0) +
+      (relatedIds.has(entry.id) ? relatedBonus : 0),
+  );
   const rankedEntries = entries
-    .map((entry, entryIndex) => ({
-      entry,
-      score:
-        (current.scores[entryIndex] ?? 0) +
-        previousWeight * (previous.scores[entryIndex] ?? 0) +
-        (relatedIds.has(entry.id) ? relatedBonus : 0),
-    }))
+    .map((entry, entryIndex) => ({ entry, score: scores[entryIndex] ?? 0 }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score)
     .map(({ entry }) => entry);
@@ -80,6 +81,9 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
     entries: [...new Set([...citedEntries, ...otherEntries])].slice(0, query.limit),
     missingArticleIds,
     isWeakMatch: current.isWeakMatch && !hasContext,
+    citedEntryIds: citedEntries.map(entry => entry.id),
+    scores,
+    words: isLookup ? [] : [...words, ...(isFollowUp ? previousWords : [])],
   };
 }
 
@@ -93,8 +97,10 @@ function truncateQuery(text: string): string {
 function getPreviousWeight(
   current: EntryScores,
   previous: EntryScores,
-  isFollowUp: boolean,
+  kind: QuestionKind,
 ): number {
+  if (kind === 'new-subject') return 0;
+  const isFollowUp = kind === 'follow-up';
   if (current.topScore === 0 || (isFollowUp && current.isWeakMatch)) return 1;
   const scale = Math.min(1, current.topScore / previous.topScore);
   return isFollowUp || current.isWeakMatch ? scale : scale * CONTEXT_WEIGHT;

@@ -23,6 +23,12 @@ export interface DocumentScores {
   maxPossibleScore: number;
 }
 
+interface PostingList {
+  gaps: number[];
+  weights: number[];
+  lastIndex: number;
+}
+
 /** Keeps small values within printable ASCII, which takes one byte in JSON and in Hermes. */
 const CHARACTER_OFFSET = 35;
 const MAX_WEIGHT = 90;
@@ -38,29 +44,53 @@ export function buildSearchIndex(
   documents: readonly TermFrequencies[],
   documentFrequencies?: ReadonlyMap<string, number>,
 ): SearchIndex {
-  const postingLists = new Map<string, { gaps: number[]; weights: number[]; lastIndex: number }>();
-  documents.forEach((frequencies, documentIndex) => {
-    for (const [term, frequency] of frequencies) {
-      const list = postingLists.get(term) ?? { gaps: [], weights: [], lastIndex: 0 };
-      if (list.gaps.length === 0) postingLists.set(term, list);
-      const dampedFrequency = frequency ** FREQUENCY_EXPONENT;
-      list.weights.push(
-        Math.round((MAX_WEIGHT * dampedFrequency) / (dampedFrequency + SATURATION)),
-      );
-      list.gaps.push(documentIndex - list.lastIndex);
-      list.lastIndex = documentIndex;
-    }
-  });
-  const sortedLists = [...postingLists].sort(([first], [second]) => (first < second ? -1 : 1));
-  return {
-    documentCount: documents.length,
-    terms: sortedLists.map(([term]) => term),
-    documentFrequencies: sortedLists.map(
-      ([term, { gaps }]) => documentFrequencies?.get(term) ?? gaps.length,
-    ),
-    postingGaps: sortedLists.map(([, { gaps }]) => encodeIntegers(gaps)),
-    postingWeights: sortedLists.map(([, { weights }]) => encodeIntegers(weights)),
+  const steps = buildSearchIndexInSteps(documents, documentFrequencies);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Does the work of buildSearchIndex, and yields after each document and each term. */
+export function* buildSearchIndexInSteps(
+  documents: Iterable<TermFrequencies>,
+  documentFrequencies?: ReadonlyMap<string, number>,
+): Generator<void, SearchIndex> {
+  const postingLists = new Map<string, PostingList>();
+  let documentCount = 0;
+  for (const frequencies of documents) {
+    addPostings(postingLists, frequencies, documentCount++);
+    yield;
+  }
+  const index: SearchIndex = {
+    documentCount,
+    terms: [...postingLists.keys()].sort(),
+    documentFrequencies: [],
+    postingGaps: [],
+    postingWeights: [],
   };
+  for (const term of index.terms) {
+    const { gaps = [], weights = [] } = postingLists.get(term) ?? {};
+    index.documentFrequencies.push(documentFrequencies?.get(term) ?? gaps.length);
+    index.postingGaps.push(encodeIntegers(gaps));
+    index.postingWeights.push(encodeIntegers(weights));
+    yield;
+  }
+  return index;
+}
+
+function addPostings(
+  postingLists: Map<string, PostingList>,
+  frequencies: TermFrequencies,
+  documentIndex: number,
+): void {
+  frequencies.forEach((frequency, term) => {
+    const list = postingLists.get(term) ?? { gaps: [], weights: [], lastIndex: 0 };
+    if (list.gaps.length === 0) postingLists.set(term, list);
+    const dampedFrequency = frequency ** FREQUENCY_EXPONENT;
+    list.weights.push(Math.round((MAX_WEIGHT * dampedFrequency) / (dampedFrequency + SATURATION)));
+    list.gaps.push(documentIndex - list.lastIndex);
+    list.lastIndex = documentIndex;
+  });
 }
 
 function encodeIntegers(values: readonly number[]): string {
@@ -72,25 +102,52 @@ export function scoreDocuments(
   index: SearchIndex,
   queryWeightsByTerm: ReadonlyMap<string, number>,
 ): DocumentScores {
-  const scores = new Float64Array(index.documentCount);
+  return scoreIndexes([index], queryWeightsByTerm);
+}
+
+/** Scores several indexes as one collection, whose documents are in the order of indexes. */
+export function scoreIndexes(
+  indexes: readonly SearchIndex[],
+  queryWeightsByTerm: ReadonlyMap<string, number>,
+): DocumentScores {
+  const scores = new Float64Array(indexes.reduce((sum, index) => sum + index.documentCount, 0));
   let maxPossibleScore = 0;
   for (const [term, queryWeight] of queryWeightsByTerm) {
-    const termIndex = findTermIndex(index.terms, term);
-    const documentFrequency = index.documentFrequencies[termIndex] ?? 0;
-    const termWeight =
-      queryWeight * Math.log((index.documentCount + 1) / (documentFrequency + 0.5));
+    const matches = indexes.map(index => ({ index, termIndex: findTermIndex(index.terms, term) }));
+    const documentFrequency = matches.reduce(
+      (sum, { index, termIndex }) => sum + (index.documentFrequencies[termIndex] ?? 0),
+      0,
+    );
+    const termWeight = queryWeight * Math.log((scores.length + 1) / (documentFrequency + 0.5));
     maxPossibleScore += termWeight;
 
-    const gaps = index.postingGaps[termIndex] ?? '';
-    const weights = index.postingWeights[termIndex] ?? '';
-    let documentIndex = 0;
-    for (let postingIndex = 0; postingIndex < gaps.length; postingIndex++) {
-      documentIndex += gaps.charCodeAt(postingIndex) - CHARACTER_OFFSET;
-      const weight = (weights.charCodeAt(postingIndex) - CHARACTER_OFFSET) / MAX_WEIGHT;
-      scores[documentIndex] = (scores[documentIndex] ?? 0) + termWeight * weight;
+    let firstDocumentIndex = 0;
+    for (const { index, termIndex } of matches) {
+      const gaps = index.postingGaps[termIndex] ?? '';
+      const weights = index.postingWeights[termIndex] ?? '';
+      let documentIndex = firstDocumentIndex;
+      for (let postingIndex = 0; postingIndex < gaps.length; postingIndex++) {
+        documentIndex += gaps.charCodeAt(postingIndex) - CHARACTER_OFFSET;
+        const weight = (weights.charCodeAt(postingIndex) - CHARACTER_OFFSET) / MAX_WEIGHT;
+        scores[documentIndex] = (scores[documentIndex] ?? 0) + termWeight * weight;
+      }
+      firstDocumentIndex += index.documentCount;
     }
   }
   return { scores, maxPossibleScore };
+}
+
+/** Returns the indexes of the highest positive scores, at most limit, in descending order. */
+export function selectTopIndexes(scores: ArrayLike<number>, limit: number): number[] {
+  const topIndexes: number[] = [];
+  let minScore = 0;
+  for (let index = 0; index < scores.length; index++) {
+    if ((scores[index] ?? 0) <= minScore) continue;
+    topIndexes.push(index);
+    topIndexes.sort((first, second) => (scores[second] ?? 0) - (scores[first] ?? 0));
+    if (topIndexes.length > limit) minScore = scores[topIndexes.pop() ?? 0] ?? 0;
+  }
+  return topIndexes;
 }
 
 /** Binary search. Returns -1 if sortedTerms lacks term. */

@@ -31,6 +31,10 @@ export function getStem(word: string): string {
   return word.slice(0, STEM_LENGTH);
 }
 
+export function getStemTerm(word: string): string {
+  return `#${getStem(word)}`;
+}
+
 /**
  * Returns the index terms of word: "miete" gives "#miete", "_mie", "miet", "iete" and "ete_".
  * Character 4-grams match compounds, inflected forms and typing errors.
@@ -41,16 +45,23 @@ export function splitTerms(word: string): string[] {
   const grams = Array.from({ length: gramCount }, (_, index) =>
     paddedWord.slice(index, index + GRAM_LENGTH),
   );
-  return [`#${getStem(word)}`, ...grams];
+  return [getStemTerm(word), ...grams];
 }
 
 /** Returns the terms of a query's words, weighted so that a long word does not outvote the others. */
 export function weighQueryTerms(words: readonly string[]): Map<string, number> {
+  return splitWeightedWords(new Map(words.map(word => [word, 1])));
+}
+
+/** Like weighQueryTerms, for words that differ in weight. */
+export function splitWeightedWords(
+  weightsByWord: ReadonlyMap<string, number>,
+): Map<string, number> {
   const weightsByTerm = new Map<string, number>();
-  for (const word of new Set(words)) {
+  for (const [word, wordWeight] of weightsByWord) {
     const terms = splitTerms(word);
     terms.reverse().forEach((term, indexFromEnd) => {
-      const weight = (ENDING_WEIGHTS[indexFromEnd] ?? 1) / Math.sqrt(terms.length);
+      const weight = (wordWeight * (ENDING_WEIGHTS[indexFromEnd] ?? 1)) / Math.sqrt(terms.length);
       weightsByTerm.set(term, (weightsByTerm.get(term) ?? 0) + weight);
     });
   }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActVersions } from '../../common/law/useActDownloads';
 import { ACTS, getActAbbreviation } from '../../domain/law/acts';
 import { LAW_TOPICS, type LawEntry } from '../../domain/law/LawEntry';
 import type { LawRoute } from '../../navigation/routes/law';
@@ -9,6 +10,7 @@ import { ChipSelector } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingIndicator } from '../../ui/Progress';
 import { ScreenList } from '../../ui/Screen';
+import { ActDownloadsLink } from './ActDownloadsLink';
 import { useLawEntries } from './useLawEntries';
 
 const GROUPINGS = ['topics', 'acts'] as const;
@@ -28,10 +30,15 @@ export function LawCatalog() {
   const uiLanguage = useSetting('uiLanguage');
   const [grouping, setGrouping] = useState<Grouping>('topics');
   const entries = useLawEntries();
-  if (!entries) return <LoadingIndicator />;
+  const versions = useActVersions();
+  if (!entries || !versions) return <LoadingIndicator />;
 
   const formatEntryCount = (includesEntry: (entry: LawEntry) => boolean) =>
     t('entryCount', { count: entries.filter(includesEntry).length });
+  const describeAct = (actId: string) =>
+    versions.some(version => version.actId === actId)
+      ? t('browser.fullText')
+      : formatEntryCount(entry => entry.act === actId);
   const groups: EntryGroup[] =
     grouping === 'topics'
       ? LAW_TOPICS.map(topic => ({
@@ -41,7 +48,7 @@ export function LawCatalog() {
         }))
       : ACTS.map(({ id, names }) => ({
           title: names[uiLanguage],
-          subtitle: `${getActAbbreviation(id, uiLanguage)} · ${formatEntryCount(entry => entry.act === id)}`,
+          subtitle: `${getActAbbreviation(id, uiLanguage)} · ${describeAct(id)}`,
           route: { name: 'lawAct', actId: id },
         }));
 
@@ -57,6 +64,7 @@ export function LawCatalog() {
           onChange={setGrouping}
         />
       }
+      ListFooterComponent={<ActDownloadsLink />}
       renderItem={({ item: { title, subtitle, route } }) => (
         <ListRow title={title} subtitle={subtitle} onPress={() => navigation.openRoute(route)} />
       )}

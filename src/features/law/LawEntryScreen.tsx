@@ -6,8 +6,10 @@ import { parseArticleId } from '../../domain/law/articleId';
 import { formatCitation } from '../../domain/law/formatCitation';
 import { getFedlexUrl } from '../../domain/law/getFedlexUrl';
 import type { LawEntry } from '../../domain/law/LawEntry';
+import { formatParagraph, getArticleTitle } from '../../domain/law/OfficialArticle';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useSetting } from '../../services/useServices';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -16,51 +18,54 @@ import { LoadingIndicator } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { DownloadActButton } from './DownloadActButton';
 import { EntryRow } from './EntryRow';
 import { FedlexButton } from './FedlexButton';
-import { useLawEntries } from './useLawEntries';
+import { OfficialTextSection } from './OfficialTextSection';
+import { type ArticleContent, useArticle } from './useArticle';
 import { ValidityNotice } from './ValidityNotice';
 
-interface ArticleProps {
+interface ArticleProps extends ArticleContent {
   citation: string;
+  actId: string | null;
   actName: string | undefined;
   fedlexUrl: string | null;
 }
 
 export function LawEntryScreen({ entryId }: { entryId: string }) {
   const uiLanguage = useSetting('uiLanguage');
-  const entries = useLawEntries();
-  const articleProps: ArticleProps = {
-    citation: formatCitation(entryId, uiLanguage),
-    actName: findAct(parseArticleId(entryId).act)?.names[uiLanguage],
-    fedlexUrl: getFedlexUrl(entryId, uiLanguage),
-  };
-  if (!entries) {
+  const content = useArticle(entryId);
+  const citation = formatCitation(entryId, uiLanguage);
+  const actId = parseArticleId(entryId).act;
+  const actName = findAct(actId)?.names[uiLanguage];
+  if (!content) {
     return (
-      <Screen title={articleProps.citation} subtitle={articleProps.actName}>
+      <Screen title={citation} subtitle={actName}>
         <LoadingIndicator />
       </Screen>
     );
   }
-  const entry = entries.find(({ id }) => id === entryId);
-  if (!entry) return <MissingEntry {...articleProps} />;
-  const relatedEntries = entry.relatedEntryIds.flatMap(relatedId =>
-    entries.filter(({ id }) => id === relatedId),
+  const fedlexUrl = getFedlexUrl(entryId, uiLanguage);
+  const props = { ...content, citation, actId, actName, fedlexUrl };
+  return content.entry || content.article ? (
+    <ArticleDetails {...props} />
+  ) : (
+    <MissingArticle {...props} />
   );
-  return <EntryDetails {...articleProps} entry={entry} relatedEntries={relatedEntries} />;
 }
 
-function EntryDetails({
-  citation,
-  actName,
-  fedlexUrl,
-  entry,
-  relatedEntries,
-}: ArticleProps & { entry: LawEntry; relatedEntries: LawEntry[] }) {
+function ArticleDetails(props: ArticleProps) {
+  const { citation, actId, actName, fedlexUrl, entry, relatedEntries, article, hasChanged } = props;
   const { t } = useTranslation(['law', 'common']);
   const navigation = useNavigation();
   const copyText = useCopyText();
+  const title = entry?.title || (article && getArticleTitle(article)) || citation;
   const draftText = `${t('entry.draftText', { citation })} `;
+  const copiedTexts = [
+    `${citation}: ${title}`,
+    ...(entry && !hasChanged ? [entry.summary] : []),
+    ...(article ? [`\n${t('official.title')}`, ...article.paragraphs.map(formatParagraph)] : []),
+  ];
   return (
     <Screen
       title={citation}
@@ -69,7 +74,7 @@ function EntryDetails({
         <IconButton
           icon="copy"
           label={t('common:copy')}
-          onPress={() => copyText(`${citation}: ${entry.title}\n${entry.summary}`)}
+          onPress={() => copyText(copiedTexts.join('\n'))}
         />
       }
       footer={
@@ -82,19 +87,19 @@ function EntryDetails({
     >
       <Column>
         <Text role="heading" variant="title">
-          {entry.title}
+          {title}
         </Text>
-        <ValidityNotice entry={entry} />
-        <Text selectable>{entry.summary}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t('entry.checkedAt', { date: formatDate(entry.checkedAt) })} {t('entry.disclaimer')}
-        </Text>
-        {fedlexUrl && <FedlexButton url={fedlexUrl} variant="link" />}
+        {entry && <Summary entry={entry} hasChanged={hasChanged} />}
+        <Column gap="xs">
+          {fedlexUrl && <FedlexButton url={fedlexUrl} variant="link" />}
+          {!props.isActDownloaded && <DownloadActButton actId={actId} />}
+        </Column>
       </Column>
+      {article && <OfficialTextSection article={article} />}
       {relatedEntries.length > 0 && (
         <Section title={t('entry.related')}>
-          {relatedEntries.map(({ id, title }) => (
-            <EntryRow key={id} entryId={id} title={title} />
+          {relatedEntries.map(related => (
+            <EntryRow key={related.id} entryId={related.id} title={related.title} />
           ))}
         </Section>
       )}
@@ -102,18 +107,47 @@ function EntryDetails({
   );
 }
 
-function MissingEntry({ citation, actName, fedlexUrl }: ArticleProps) {
+function Summary({ entry, hasChanged }: { entry: LawEntry; hasChanged: boolean }) {
   const { t } = useTranslation('law');
+  return (
+    <>
+      {hasChanged ? (
+        <Banner
+          tone="warning"
+          title={t('official.differs.title')}
+          text={t('official.differs.text')}
+        />
+      ) : (
+        <ValidityNotice entry={entry} />
+      )}
+      <Text selectable>{entry.summary}</Text>
+      <Text variant="caption" color="secondaryText">
+        {t('entry.checkedAt', { date: formatDate(entry.checkedAt) })} {t('entry.disclaimer')}
+      </Text>
+    </>
+  );
+}
+
+function MissingArticle({ citation, actId, actName, fedlexUrl, isActDownloaded }: ArticleProps) {
+  const { t } = useTranslation('law');
+  const knownActText = t(isActDownloaded ? 'entry.missing.notInAct' : 'entry.missing.knownAct');
   return (
     <Screen
       title={citation}
       subtitle={actName}
-      footer={fedlexUrl && <FedlexButton url={fedlexUrl} />}
+      footer={
+        fedlexUrl && (
+          <>
+            {!isActDownloaded && <DownloadActButton actId={actId} />}
+            <FedlexButton url={fedlexUrl} />
+          </>
+        )
+      }
     >
       <EmptyState
         icon="book-open"
         title={t('entry.missing.title')}
-        text={fedlexUrl ? t('entry.missing.knownAct') : t('entry.missing.unknownAct')}
+        text={fedlexUrl ? knownActText : t('entry.missing.unknownAct')}
       />
     </Screen>
   );

@@ -7,26 +7,31 @@ import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingIndicator } from '../../ui/Progress';
 import { ScreenList } from '../../ui/Screen';
+import { ActDownloadsLink } from './ActDownloadsLink';
 import { EntryRow } from './EntryRow';
 
 export function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation('law');
   const { lawLibrary } = useServices();
   const uiLanguage = useSetting('uiLanguage');
-  const matches = useAsyncValue(
+  const result = useAsyncValue(
     useCallback(() => lawLibrary.searchEntries(query, uiLanguage), [lawLibrary, query, uiLanguage]),
   );
-  if (!matches) return <LoadingIndicator />;
+  if (!result) return <LoadingIndicator />;
 
-  const { entries, missingArticleIds, isWeakMatch } = matches;
+  const { matches, missingArticleIds, isWeakMatch } = result;
   return (
     <ScreenList
-      data={entries}
-      keyExtractor={entry => entry.id}
+      data={matches}
+      keyExtractor={match => match.id}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <>
-          {isWeakMatch && entries.length > 0 && <Banner text={t('browser.weakMatch')} />}
+          {isWeakMatch && matches.length > 0 && (
+            <Banner text={t('browser.weakMatch')}>
+              <ActDownloadsLink />
+            </Banner>
+          )}
           {missingArticleIds.map(articleId => (
             <EntryRow key={articleId} entryId={articleId} title={t('entry.missing.title')} />
           ))}
@@ -43,7 +48,9 @@ export function SearchResults({ query }: { query: string }) {
           />
         ) : null
       }
-      renderItem={({ item }) => <EntryRow entryId={item.id} title={item.title} />}
+      renderItem={({ item }) => (
+        <EntryRow entryId={item.id} title={item.title} isRepealed={item.article?.repealed} />
+      )}
     />
   );
 }

@@ -3,7 +3,7 @@ import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRe
 
 export const lawScreens: ScreenRegistry<LawRoute> = {
   lawBrowser: createLazyScreen(() => import('./LawBrowserScreen'), 'LawBrowserScreen'),
-  lawTopic: createLazyScreen(() => import('./EntryListScreens'), 'LawTopicScreen'),
-  lawAct: createLazyScreen(() => import('./EntryListScreens'), 'LawActScreen'),
+  lawTopic: createLazyScreen(() => import('./LawTopicScreen'), 'LawTopicScreen'),
+  lawAct: createLazyScreen(() => import('./LawActScreen'), 'LawActScreen'),
   lawEntry: createLazyScreen(() => import('./LawEntryScreen'), 'LawEntryScreen'),
 };

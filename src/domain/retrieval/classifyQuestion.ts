@@ -1,0 +1,55 @@
+import type { Language } from '../language';
+import type { EntryScores } from './scoreEntries';
+import { scoreDocuments, type SearchIndex, selectTopIndexes } from './searchIndex';
+import { getStemTerm } from './tokenizeText';
+
+/** How a question relates to the previous one. */
+export type QuestionKind = 'follow-up' | 'related' | 'new-subject';
+
+const MAX_FOLLOW_UP_WORD_COUNT = 2;
+const MAX_COMPARED_WORD_COUNT = 30;
+/** The number of the previous question's best entries whose words make up its subject. */
+const SUBJECT_ENTRY_COUNT = 20;
+const MAX_UNRELATED_WORD_SHARE = 0.5;
+
+const FOLLOW_UP_PATTERNS: Record<Language, RegExp> = {
+  de: /^(und|aber|oder|auch|gilt das|was,? wenn) /i,
+  en: /^(and|but|or|also|does (that|this)|(what|how) (if|about)) /i,
+  fr: /^(et|mais|ou|aussi|même) /i,
+  it: /^(ed?|ma|o|anche|vale anche) /i,
+  ru: /^(а|и|но|или|даже) /i,
+  'sr-Latn': /^(a|i|ali|ili|šta ako|а|и) /i,
+};
+
+/** The beginnings of folded words that refer to the last answer, as in "Explain more simply". */
+const CLARIFICATION_PATTERNS: Record<Language, RegExp> = {
+  de: /^(erklar|beispiel|genau|einfach|ausfuhrlich|mehr|wirklich|sicher$|bedeut|heisst|wieso|weiter)/,
+  en: /^(expla|example|exact|simpl|detail|elaborat|more|really|sure|mean|tell|give|next)/,
+  fr: /^(expli|exemple|exact|simpl|detail|precis|plus|vraiment|signifi|dire|ensuite)/,
+  it: /^(spieg|esempio|esatt|semplic|dettagl|meglio|piu|davvero|sicur|signific|cio$|poi)/,
+  ru: /^(объясн|поясн|пример|например|точно|проще|подробн|правда|значит|дальше)/,
+  'sr-Latn': /^(objasn|pojasn|primer|tacno|jednostavn|detaljn|stvarno|sigurn|znaci|dalje)/,
+};
+
+/** A short question is a follow-up only if all its words belong to the previous one's subject. */
+export function classifyQuestion(
+  index: SearchIndex,
+  { question, words, language }: { question: string; words: string[]; language: Language },
+  previous: EntryScores,
+): QuestionKind {
+  if (FOLLOW_UP_PATTERNS[language].test(question)) return 'follow-up';
+  const topicWords = words
+    .filter(word => !CLARIFICATION_PATTERNS[language].test(word))
+    .slice(0, MAX_COMPARED_WORD_COUNT);
+  if (topicWords.length === 0) return 'follow-up';
+  if (previous.topScore === 0) return 'new-subject';
+
+  const entryIndexes = selectTopIndexes(previous.scores, SUBJECT_ENTRY_COUNT);
+  const sharedWords = topicWords.filter(word => {
+    const { scores } = scoreDocuments(index, new Map([[getStemTerm(word), 1]]));
+    return entryIndexes.some(entryIndex => scores[entryIndex] !== 0);
+  });
+  const sharedWordShare = sharedWords.length / topicWords.length;
+  if (sharedWordShare === 1 && topicWords.length <= MAX_FOLLOW_UP_WORD_COUNT) return 'follow-up';
+  return sharedWordShare > MAX_UNRELATED_WORD_SHARE ? 'related' : 'new-subject';
+}
