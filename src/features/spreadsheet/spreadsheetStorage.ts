@@ -14,7 +14,7 @@ import { type ImportFailure, MAX_FILE_BYTE_COUNT } from '../../domain/spreadshee
 import type { Workbook } from '../../domain/spreadsheet/Workbook';
 import { type CsvContent, readCsv } from '../../formats/csv/readCsv';
 import { readXlsx } from '../../formats/xlsx/readXlsx';
-import { hasOfficeSignature } from '../../formats/xlsx/unzipParts';
+import { hasOfficeSignature } from '../../formats/officeXml/unzipParts';
 import { writeXlsx } from '../../formats/xlsx/writeXlsx';
 import type { XlsxParts } from '../../formats/xlsx/XlsxPackage';
 import type { Cryptography } from '../../ports/Cryptography';

@@ -9,7 +9,7 @@ import {
   serializeXml,
   XML_DECLARATION,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 /** The files inside an XLSX, by path. */
 export type XlsxParts = ReadonlyMap<string, Uint8Array>;

@@ -11,7 +11,7 @@ import { shiftAnchors, shiftIndex, shiftNoteShapes } from './shiftAnchors';
 import { mapRuleRanges, rewriteFormulas, shiftRangeElements } from './shiftRangeElements';
 import { readSheetEntries } from './workbookPart';
 import type { XlsxPackage } from './XlsxPackage';
-import { findChild, findChildren, findDescendants } from './xml';
+import { findChild, findChildren, findDescendants } from '../officeXml/xml';
 
 /** Replays the edits on the parts that the workbook model does not hold, in their original order. */
 export function applyReferenceChanges(

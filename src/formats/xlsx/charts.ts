@@ -12,7 +12,7 @@ import {
   getText,
   removeChildren,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 export function findChartPaths(xlsx: XlsxPackage, sheetPath: string): string[] {
   return xlsx

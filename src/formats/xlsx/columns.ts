@@ -1,7 +1,7 @@
 import { MAX_COLUMN_INDEX } from '../../domain/spreadsheet/cellRange';
 import { DEFAULT_COLUMN_WIDTH } from '../../domain/spreadsheet/styleCells';
 import type { Column, Sheet } from '../../domain/spreadsheet/Workbook';
-import { createElement, findChild, findChildren, isTrue, type XmlElement } from './xml';
+import { createElement, findChild, findChildren, isTrue, type XmlElement } from '../officeXml/xml';
 
 export function readColumns(worksheet: XmlElement): Column[] {
   const columns: Column[] = [];

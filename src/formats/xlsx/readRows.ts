@@ -18,7 +18,7 @@ import {
   InvalidXlsxError,
   isTrue,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 /** Receives the result that the file has cached for a cell. The workbook itself never holds it. */
 export type CachedResultListener = (rowIndex: number, columnIndex: number, result: Scalar) => void;

@@ -15,10 +15,16 @@ import { type CachedResultListener, readRows } from './readRows';
 import { type StringItem, takeSharedStrings } from './sharedStrings';
 import { readStyles } from './styles';
 import { readTable } from './tableParts';
-import { unzipParts } from './unzipParts';
+import { unzipParts } from '../officeXml/unzipParts';
 import { readDefinedNames, readSheetEntries, type SheetEntry } from './workbookPart';
 import { CONTENT_TYPES_PATH, XlsxPackage, type XlsxParts } from './XlsxPackage';
-import { findChild, findChildren, InvalidXlsxError, isTrue, SPREADSHEET_NAMESPACE } from './xml';
+import {
+  findChild,
+  findChildren,
+  InvalidXlsxError,
+  isTrue,
+  SPREADSHEET_NAMESPACE,
+} from '../officeXml/xml';
 
 export interface XlsxContent {
   workbook: Workbook;

@@ -12,7 +12,7 @@ import {
   SPREADSHEET_NAMESPACE,
   XML_DECLARATION,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 export type StringItem = Pick<Cell, 'value' | 'richTextXml'>;
 

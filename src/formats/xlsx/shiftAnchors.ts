@@ -1,5 +1,5 @@
 import type { Shift } from '../../domain/spreadsheet/cellRange';
-import { findChild, getText, listDescendants, type XmlElement } from './xml';
+import { findChild, getText, listDescendants, type XmlElement } from '../officeXml/xml';
 
 /** An index inside a deleted block moves to the first row or column after it. */
 export function shiftIndex(oldIndex: number, { index, count }: Shift): number {

@@ -17,7 +17,7 @@ import {
   isElement,
   removeChildren,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 /** Their formulas are relative to the first cell of their range. Inserted cells inherit them. */
 const RULE_NAMES = ['conditionalFormatting', 'dataValidation'];

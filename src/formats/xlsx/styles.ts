@@ -12,7 +12,7 @@ import {
   isTrue,
   SPREADSHEET_NAMESPACE,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 /** Built-in formats that follow the reader's regional settings, as Swiss Excel shows them. */
 const REGIONAL_FORMATS: Record<string, string> = {

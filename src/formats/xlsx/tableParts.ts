@@ -10,7 +10,7 @@ import {
   InvalidXlsxError,
   removeChildren,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 export function readTable(xlsx: XlsxPackage, partPath: string): Table {
   const root = xlsx.readXml(partPath);

@@ -14,7 +14,7 @@ import {
   removeChildren,
   SPREADSHEET_NAMESPACE,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 export interface SheetEntry {
   name: string;

@@ -20,7 +20,7 @@ import {
   removeChildren,
   serializeAttributes,
   type XmlElement,
-} from './xml';
+} from '../officeXml/xml';
 
 const EMPTY_SHEET_DATA = '<sheetData/>';
 

@@ -13,7 +13,7 @@ import {
   XlsxPackage,
   type XlsxParts,
 } from './XlsxPackage';
-import { SPREADSHEET_NAMESPACE, XML_DECLARATION } from './xml';
+import { SPREADSHEET_NAMESPACE, XML_DECLARATION } from '../officeXml/xml';
 
 export interface WriteOptions {
   /** From readXlsx. A new workbook has none. */

@@ -1,12 +1,14 @@
-import type { ImportFailure } from '../../domain/spreadsheet/limits';
 import { concatBytes } from '../zip/concatBytes';
 import { extractZipEntry } from '../zip/extractZipEntry';
 import { readZipEntries } from '../zip/readZipEntries';
 import type { ZipSource } from '../zip/ZipSource';
-import type { XlsxParts } from './XlsxPackage';
+
+export interface UnzipFailure {
+  error: 'password-protected' | 'unsupported-format' | 'too-large';
+}
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-/** A compound file holds either an encrypted XLSX or the older XLS format. */
+/** A compound file holds either an encrypted XLSX or PPTX, or the older XLS or PPT format. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** The name of a stream in an encrypted file, in UTF-16 ([MS-OFFCRYPTO] 2.3.4.4). */
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].flatMap(character => [
@@ -34,11 +36,12 @@ function isEncrypted(bytes: Uint8Array): boolean {
   return false;
 }
 
-/** Checks the declared size before it inflates anything. Throws InvalidZipError. */
+/** Checks the declared size of the included parts before it inflates anything. Throws InvalidZipError. */
 export async function unzipParts(
   bytes: Uint8Array,
   maxByteCount: number,
-): Promise<XlsxParts | ImportFailure> {
+  isIncluded: (path: string) => boolean = () => true,
+): Promise<ReadonlyMap<string, Uint8Array> | UnzipFailure> {
   if (hasBytesAt(bytes, 0, COMPOUND_FILE_SIGNATURE)) {
     return { error: isEncrypted(bytes) ? 'password-protected' : 'unsupported-format' };
   }
@@ -46,7 +49,9 @@ export async function unzipParts(
     byteCount: bytes.length,
     readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
   };
-  const entries = (await readZipEntries(source)).filter(entry => !entry.name.endsWith('/'));
+  const entries = (await readZipEntries(source)).filter(
+    ({ name }) => !name.endsWith('/') && isIncluded(name),
+  );
   if (entries.reduce((sum, entry) => sum + entry.byteCount, 0) > maxByteCount)
     return { error: 'too-large' };
 
