@@ -130,7 +130,8 @@ const assessmentContent: readonly ContentNode[] = [
 ];
 
 export const referenceContent: readonly ContentNode[] = [
-  '{sender:lines}',
+  // The empty lines separate the address from the title, which has no top margin.
+  '{sender:lines}\n\n\n',
   ...Object.entries(REFERENCE_TITLES).map(([purpose, title]) => ({ when: { purpose }, title })),
   ...employmentContent,
   { when: HAS_ASSESSMENT, content: assessmentContent },

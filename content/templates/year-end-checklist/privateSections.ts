@@ -61,7 +61,7 @@ export const insuranceSection: TaskSection = {
       when: { limitWithFund: true },
       text: [
         'Stay within the pillar 3a limit for {year}: {limitWithFund:money} with a pension fund; without one, 20 % of earned income up to {limitWithoutFund:money}.',
-        'Höchstbetrag der Säule 3a für {year} einhalten: {limitWithFund:money} mit Pensionskasse, ohne 20 % des Erwerbseinkommens bis {limitWithoutFund:money}.',
+        'Höchstbetrag der Säule 3a für {year} einhalten: mit Pensionskasse {limitWithFund:money}; sonst 20 % des Erwerbseinkommens, höchstens {limitWithoutFund:money}.',
         'Respecter le plafond 3a pour {year} : {limitWithFund:money} avec caisse de pension ; sinon 20 % du revenu, au plus {limitWithoutFund:money}.',
         'Rispettare il massimo 3a per il {year}: {limitWithFund:money} con cassa pensioni; senza, il 20 % del reddito fino a {limitWithoutFund:money}.',
         'Не превышать лимит 3a за {year} год: {limitWithFund:money} с пенсионной кассой; без неё 20 % заработка, но не более {limitWithoutFund:money}.',

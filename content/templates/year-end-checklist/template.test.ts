@@ -56,3 +56,13 @@ test('rejects a filing deadline within the tax year', async () => {
     'taxReturnDate',
   ]);
 });
+
+test('warns when a listed deadline has passed', async () => {
+  const { warnings } = await generateSample(TEMPLATE_ID);
+  expect(warnings.join()).toContain('have passed');
+});
+
+test('does not warn about a passed deadline of a task that does not apply', async () => {
+  const { warnings } = await generateSample(TEMPLATE_ID, { legalForm: 'company' });
+  expect(warnings).toEqual([]);
+});

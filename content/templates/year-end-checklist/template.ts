@@ -1,4 +1,5 @@
 import { isConditionMet, type UnknownValues } from '../../../src/domain/forms/condition';
+import { LANGUAGES } from '../../../src/domain/language';
 import {
   type ContentNode,
   defineTemplate,
@@ -11,26 +12,34 @@ import { insuranceSection, taxSection } from './privateSections';
 import type { TaskSection } from './TaskSection';
 
 const SECTIONS = [accountsSection, vatSection, staffSection, insuranceSection, taxSection];
+const DATED_TASKS = SECTIONS.flatMap(listDatedTasks);
 
 function createSectionNode({ when, heading, tasks }: TaskSection): ContentNode {
   return { when, content: [{ heading }, { style: 'check', list: tasks }] };
 }
 
-/** Returns a step for each task with a deadline, shown while the task applies and is not overdue. */
-function createReminderSteps(section: TaskSection): NextStep[] {
-  return section.tasks.flatMap(task => {
-    const { deadline } = task;
-    if (!deadline) return [];
-    const when = (values: UnknownValues) =>
-      isConditionMet(section.when, values) &&
-      isConditionMet(task.when, values) &&
-      String(values[deadline.dateKey]) >= String(values.today);
-    return [{ ...task, when }];
-  });
+/** Returns the tasks of section that have a deadline, with the section's condition added. */
+function listDatedTasks(section: TaskSection): NextStep[] {
+  return section.tasks
+    .filter(task => task.deadline)
+    .map(task => ({
+      ...task,
+      when: values => isConditionMet(section.when, values) && isConditionMet(task.when, values),
+    }));
+}
+
+function isOverdue({ deadline }: NextStep, values: UnknownValues): boolean {
+  return deadline !== undefined && String(values[deadline.dateKey]) < String(values.today);
+}
+
+function createReminderStep(task: NextStep): NextStep {
+  return { ...task, when: values => isConditionMet(task.when, values) && !isOverdue(task, values) };
 }
 
 export const template = defineTemplate({
   fields,
+  // The list is for the user alone, so it can be exported in every UI language.
+  languages: LANGUAGES,
   computeValues,
   rules: [
     {
@@ -50,14 +59,15 @@ export const template = defineTemplate({
   ],
   warnings: [
     {
-      when: ({ today, healthInsuranceDate }) => today > healthInsuranceDate,
+      when: values =>
+        DATED_TASKS.some(task => isConditionMet(task.when, values) && isOverdue(task, values)),
       text: [
-        'Some dates for {year} may have passed. Reminders are offered only for those still ahead.',
-        'Einzelne Termine für {year} können schon vorbei sein. Erinnerungen gibt es nur für die noch bevorstehenden.',
-        'Certaines échéances de {year} peuvent être passées. Seules celles à venir donnent lieu à un rappel.',
-        'Alcune scadenze del {year} possono essere già passate. I promemoria sono proposti solo per quelle future.',
-        'Часть сроков за {year} год могла уже пройти. Напоминания предлагаются только для предстоящих.',
-        'Neki rokovi za {year} možda su već prošli. Podsetnici se nude samo za predstojeće.',
+        'Some dates for {year} have passed. Reminders are offered only for those still ahead.',
+        'Einzelne Termine für {year} sind schon vorbei. Erinnerungen gibt es nur für die noch bevorstehenden.',
+        'Certaines échéances de {year} sont déjà passées. Seules celles à venir donnent lieu à un rappel.',
+        'Alcune scadenze del {year} sono già passate. I promemoria sono proposti solo per quelle future.',
+        'Часть сроков за {year} год уже прошла. Напоминания предлагаются только для предстоящих.',
+        'Neki rokovi za {year} već su prošli. Podsetnici se nude samo za predstojeće.',
       ],
     },
   ],
@@ -108,6 +118,6 @@ export const template = defineTemplate({
         'Odštampajte listu, štiklirajte urađeno i sačuvajte rokove koji se odnose na vas.',
       ],
     },
-    ...SECTIONS.flatMap(createReminderSteps),
+    ...DATED_TASKS.map(createReminderStep),
   ],
 });
