@@ -18,7 +18,7 @@ import { FixedScreen } from '../../ui/Screen';
 import { SelectField } from '../../ui/SelectField';
 import { SPACING } from '../../ui/theme';
 import { LANGUAGE_OPTIONS } from './languageOptions';
-import { createRecording } from './recordingStorage';
+import { createRecording } from '../../common/recording/recordingStorage';
 
 const RECORDING_KINDS = ['transcript'] as const;
 const CONSENT_ARTICLE_IDS = ['StGB 179bis', 'StGB 179ter'];

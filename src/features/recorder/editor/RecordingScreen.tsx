@@ -8,7 +8,7 @@ import { useServices } from '../../../services/useServices';
 import { Banner } from '../../../ui/Banner';
 import { LoadingIndicator } from '../../../ui/Progress';
 import { Screen } from '../../../ui/Screen';
-import { openRecording } from '../recordingStorage';
+import { openRecording } from '../../../common/recording/recordingStorage';
 import { RecordingView } from './RecordingView';
 
 interface RecordingScreenProps {

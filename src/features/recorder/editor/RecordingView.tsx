@@ -8,7 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { FixedScreen, Screen, type ScreenProps } from '../../../ui/Screen';
 import { PlayerBar } from '../player/PlayerBar';
 import { usePlayback } from '../player/usePlayback';
-import type { OpenedRecording } from '../recordingStorage';
+import type { OpenedRecording } from '../../../common/recording/recordingStorage';
 import { NextStep } from './NextStep';
 import { NotesView } from './NotesView';
 import { TranscriptList } from './TranscriptList';

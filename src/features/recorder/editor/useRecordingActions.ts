@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDocumentExport } from '../../../common/documents/useDocumentExport';
 import { type MenuAction, useDocumentMenu } from '../../../common/documents/useDocumentMenu';
+import { useRecordingExport } from '../../../common/recording/useRecordingExport';
 import { useFileExport } from '../../../common/useFileExport';
 import type { DocumentSummary } from '../../../database/documents';
-import { formatDateTime } from '../../../domain/calendarDate';
-import { createRecordingBlocks } from '../../../domain/recording/formatRecording';
 import type { AudioIndex } from '../../../formats/audio/audioIndex';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { LANGUAGE_OPTIONS } from '../languageOptions';
-import { useRecordingLabels } from '../useRecordingLabels';
 import type { RecordingEditor } from './useRecordingEditor';
 
 export interface RecordingActions {
@@ -26,27 +23,12 @@ export function useRecordingActions(
   const { t } = useTranslation('recorder');
   const dialogs = useDialogs();
   const navigation = useNavigation();
-  const labels = useRecordingLabels();
   const showDocumentMenu = useDocumentMenu();
-  const { isExporting, exportDocument } = useDocumentExport();
+  const { isExporting, exportRecordingText } = useRecordingExport();
   const { exportFile } = useFileExport();
   const { title } = document;
 
-  function exportText() {
-    return exportDocument({
-      title,
-      language: editor.content.language,
-      blocks: [
-        { type: 'heading', level: 1, text: title },
-        {
-          type: 'paragraph',
-          isNote: true,
-          text: `${formatDateTime(document.createdAt)}\n${t('notes.notice')}`,
-        },
-        ...createRecordingBlocks(editor.content, labels),
-      ],
-    });
-  }
+  const exportText = () => exportRecordingText(document, editor.content);
 
   async function openSlideDraft() {
     if (await editor.saveChanges())

@@ -13,9 +13,12 @@ import { getTranscriptText, isGap } from '../../../domain/recording/transcript';
 import { useServices, useSetting } from '../../../services/useServices';
 import { NotesGenerator } from '../NotesGenerator';
 import type { PartProgress } from '../PartProgress';
-import { type OpenedRecording, saveRecordingContent } from '../recordingStorage';
+import {
+  type OpenedRecording,
+  saveRecordingContent,
+} from '../../../common/recording/recordingStorage';
 import { transcribeAudio, type TranscriptionScope } from '../transcribeAudio';
-import { useRecordingLabels } from '../useRecordingLabels';
+import { useRecordingLabels } from '../../../common/recording/useRecordingLabels';
 
 export type RecordingSection = 'transcript' | 'notes';
 

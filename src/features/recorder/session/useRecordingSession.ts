@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTask } from '../../../common/useTask';
 import { useServices } from '../../../services/useServices';
-import { getPartPath } from '../recordingStorage';
+import { getPartPath } from '../../../common/recording/recordingStorage';
 
 const LEVEL_COUNT = 40;
 
