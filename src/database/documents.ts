@@ -23,6 +23,9 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 /** Bounds the SQL expression when a whole paragraph is pasted into a search field. */
 const MAX_SEARCH_TERM_COUNT = 12;
+/** How many pages of the list a search reads before it reads every document. */
+const FIRST_PASS_PAGE_COUNT = 8;
+const LIST_ORDER = [Q.sortBy('is_pinned', Q.desc), Q.sortBy('updated_at', Q.desc)];
 
 // A document is three rows with one id, so that lists load neither its body nor its search text.
 const summarySchema = z.object({
@@ -118,6 +121,15 @@ export function updateDocument(
   );
 }
 
+/** Pinning is not an edit, so it keeps updatedAt. */
+export function setDocumentPinned(
+  database: AppDatabase,
+  documentId: string,
+  isPinned: boolean,
+): Promise<void> {
+  return database.applyChanges(updateRow(documentsTable, documentId, { isPinned }));
+}
+
 export async function getDocument(
   database: AppDatabase,
   documentId: string,
@@ -165,11 +177,37 @@ export async function queryDocuments(
   if (templateIds) filters.push(Q.where('template_id', Q.oneOf([...templateIds])));
   const terms = splitFoldedWords(searchText).slice(0, MAX_SEARCH_TERM_COUNT);
   if (terms.length > 0) {
-    const ids = await database.findIds(documentSearchTable, ...terms.map(createTermClause));
+    const ids = await findMatchingIds(database, terms.map(createTermClause), filters, limit);
     filters.push(Q.where('id', Q.oneOf(ids)));
   }
-  const order = [Q.sortBy('is_pinned', Q.desc), Q.sortBy('updated_at', Q.desc)];
-  return database.findRows(documentsTable, ...filters, ...order, Q.take(limit));
+  return database.findRows(documentsTable, ...filters, ...LIST_ORDER, Q.take(limit));
+}
+
+/**
+ * Returns ids that include the first limit matches in list order. A frequent term, such as the first
+ * typed letters, finds them at the top of the list, and the other documents are then not read.
+ */
+async function findMatchingIds(
+  database: AppDatabase,
+  termClauses: Q.Clause[],
+  filters: Q.Clause[],
+  limit: number,
+): Promise<string[]> {
+  const topIds = await database.findIds(
+    documentsTable,
+    ...filters,
+    ...LIST_ORDER,
+    Q.take(limit * FIRST_PASS_PAGE_COUNT),
+  );
+  const ids = await database.findIds(
+    documentSearchTable,
+    Q.where('id', Q.oneOf(topIds)),
+    ...termClauses,
+  );
+  const hasReadAll = topIds.length < limit * FIRST_PASS_PAGE_COUNT;
+  return hasReadAll || ids.length >= limit
+    ? ids
+    : database.findIds(documentSearchTable, ...termClauses);
 }
 
 /** term holds only letters and digits, so it contains no LIKE wildcard. */

@@ -14,11 +14,15 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingIndicator } from '../../ui/Progress';
 import { ScreenList } from '../../ui/Screen';
+import { useDebouncedValue } from '../useDebouncedValue';
 import { useLiveQuery } from '../useLiveQuery';
+import { useTask } from '../useTask';
 import { getDocumentRoute } from './getDocumentRoute';
 import { type MenuAction, useDocumentMenu } from './useDocumentMenu';
 
 const PAGE_SIZE = 50;
+/** A query cannot be cancelled, so one for each keystroke would delay the last. */
+const SEARCH_DELAY_MS = 120;
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
   docx: 'file-text',
@@ -34,15 +38,17 @@ export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
 interface DocumentListProps extends Omit<DocumentQuery, 'limit'> {
   header?: ReactElement;
   emptyState: ReactElement;
-  getActions?: (document: DocumentSummary) => MenuAction[];
+  getActions?: (document: DocumentSummary) => MenuAction[] | Promise<MenuAction[]>;
 }
 
 /** The live, paginated list of stored documents, as the child of a FixedScreen. */
 export function DocumentList(props: DocumentListProps) {
-  const { searchText, kinds, templateIds, header, emptyState, getActions } = props;
+  const { kinds, templateIds, header, emptyState, getActions } = props;
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const showDocumentMenu = useDocumentMenu();
+  const { runTask } = useTask();
+  const searchText = useDebouncedValue(props.searchText, SEARCH_DELAY_MS);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const documents = useLiveQuery(
     documentsTable,
@@ -51,6 +57,10 @@ export function DocumentList(props: DocumentListProps) {
       [searchText, kinds, templateIds, limit],
     ),
   );
+
+  async function showMenu(document: DocumentSummary) {
+    await showDocumentMenu(document, { actions: await getActions?.(document) });
+  }
 
   function renderDocument({ item: document }: { item: DocumentSummary }) {
     const title = document.title || t('untitled');
@@ -65,7 +75,7 @@ export function DocumentList(props: DocumentListProps) {
           <IconButton
             icon="ellipsis"
             label={t('moreFor', { title })}
-            onPress={() => showDocumentMenu(document, { actions: getActions?.(document) })}
+            onPress={() => runTask(() => showMenu(document))}
           />
         }
       />

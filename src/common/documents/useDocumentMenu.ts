@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { deleteDocument, type DocumentSummary, updateDocument } from '../../database/documents';
+import {
+  deleteDocument,
+  type DocumentSummary,
+  setDocumentPinned,
+  updateDocument,
+} from '../../database/documents';
 import { useServices } from '../../services/useServices';
 import type { Option } from '../../ui/ChoiceRows';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
@@ -11,6 +16,8 @@ export type MenuAction = Option<() => unknown>;
 export interface DocumentMenuOptions {
   /** Listed before rename, pin and delete. */
   actions?: MenuAction[];
+  /** False for a screen with a title field of its own. */
+  canRename?: boolean;
   onDeleted?: () => void;
 }
 
@@ -43,15 +50,20 @@ export function useDocumentMenu(): (
     onDeleted?.();
   }
 
-  return async (document, { actions = [], onDeleted } = {}) => {
+  return async (document, { actions = [], canRename = true, onDeleted } = {}) => {
     const { id, title, isPinned } = document;
+    const renameAction: MenuAction = {
+      label: t('rename'),
+      icon: 'pencil',
+      value: () => renameDocument(document),
+    };
     const options: MenuAction[] = [
       ...actions,
-      { label: t('rename'), icon: 'pencil', value: () => renameDocument(document) },
+      ...(canRename ? [renameAction] : []),
       {
         label: t(isPinned ? 'document.unpin' : 'document.pin'),
         icon: isPinned ? 'pin-off' : 'pin',
-        value: () => updateDocument(services, id, { isPinned: !isPinned }),
+        value: () => requestAccess() && setDocumentPinned(services.database, id, !isPinned),
       },
       {
         label: t('delete'),

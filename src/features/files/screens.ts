@@ -1,5 +1,6 @@
 import type { FilesRoute } from '../../navigation/routes/files';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const filesScreens: ScreenRegistry<FilesRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const filesScreens = {} as ScreenRegistry<FilesRoute>;
+export const filesScreens: ScreenRegistry<FilesRoute> = {
+  documentText: createLazyScreen(() => import('./DocumentTextScreen'), 'DocumentTextScreen'),
+};

@@ -1,5 +1,8 @@
 import type { NotebookRoute } from '../../navigation/routes/notebook';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const notebookScreens: ScreenRegistry<NotebookRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const notebookScreens = {} as ScreenRegistry<NotebookRoute>;
+export const notebookScreens: ScreenRegistry<NotebookRoute> = {
+  notebook: createLazyScreen(() => import('./NotebookScreen'), 'NotebookScreen'),
+  newNote: createLazyScreen(() => import('./NoteScreens'), 'NewNoteScreen'),
+  note: createLazyScreen(() => import('./NoteScreens'), 'NoteScreen'),
+};

@@ -1,5 +1,7 @@
 import type { TranslatorRoute } from '../../navigation/routes/translator';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const translatorScreens: ScreenRegistry<TranslatorRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const translatorScreens = {} as ScreenRegistry<TranslatorRoute>;
+export const translatorScreens: ScreenRegistry<TranslatorRoute> = {
+  translator: createLazyScreen(() => import('./TranslatorScreen'), 'TranslatorScreen'),
+  translation: createLazyScreen(() => import('./TranslationScreen'), 'TranslationScreen'),
+};

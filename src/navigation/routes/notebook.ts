@@ -1,1 +1,2 @@
-export type NotebookRoute = { name: 'notebook' } | { name: 'note'; documentId: string };
+export type NotebookRoute =
+  { name: 'notebook' } | { name: 'newNote' } | { name: 'note'; documentId: string };

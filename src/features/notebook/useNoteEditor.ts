@@ -1,0 +1,43 @@
+import { useCallback, useRef } from 'react';
+import { useAutosave } from '../../common/useAutosave';
+import { type UndoableState, useUndoableState } from '../../common/useUndoableState';
+import { createDocument, updateDocument } from '../../database/documents';
+import { formatNote, isNoteBlank, type Note } from '../../domain/notes/note';
+import { useNavigation } from '../../navigation/useNavigation';
+import { useServices } from '../../services/useServices';
+
+export type UpdateNote = UndoableState<Note>['updateValue'];
+
+export interface OpenedNote {
+  documentId: string;
+  initialNote: Note;
+  /** A new note is stored once it has text. */
+  isNew: boolean;
+}
+
+export function useNoteEditor({ documentId, initialNote, isNew }: OpenedNote) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { value: note, updateValue, ...history } = useUndoableState(initialNote);
+  const isStoredRef = useRef(!isNew);
+
+  const saveChanges = useAutosave(note, async changedNote => {
+    if (isStoredRef.current) {
+      await updateDocument(services, documentId, formatNote(changedNote));
+    } else if (!isNoteBlank(changedNote)) {
+      await createDocument(services, { id: documentId, kind: 'note', ...formatNote(changedNote) });
+      isStoredRef.current = true;
+    }
+  });
+
+  // Unlike useAccess's requestAccess, this check keeps its identity, which the memoized rows need.
+  const updateNote = useCallback<UpdateNote>(
+    (getNewNote, mergeKey) => {
+      if (services.entitlements.isAllowed('edit')) updateValue(getNewNote, mergeKey);
+      else navigation.openRoute({ name: 'paywall' });
+    },
+    [services, navigation, updateValue],
+  );
+
+  return { note, updateNote, saveChanges, ...history };
+}
