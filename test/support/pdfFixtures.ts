@@ -4,6 +4,8 @@ import type { PdfServices } from '../../src/common/pdf/pageImages';
 import type { OpenedPdf } from '../../src/domain/pdf/OpenedPdf';
 import type { PdfFailure } from '../../src/domain/pdf/pdfLimits';
 import { openPdf } from '../../src/features/pdf/operations/openPdf';
+// Loaded ahead: with a cold cache, transforming its library would count towards a test's timeout.
+import '../../src/formats/pdfEditing/createLineReader';
 import { TEMPORARY_DIRECTORY } from '../../src/ports/FileSystem';
 import type { PickedFile } from '../../src/ports/SystemActions';
 import { createTestScanningPorts } from './createTestScanningPorts';
