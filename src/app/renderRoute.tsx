@@ -55,6 +55,11 @@ const FULL_WIDTH_ROUTE_NAMES: Route['name'][] = [
   'spreadsheet',
   'presentation',
   'pdfEditor',
+  'pdfForm',
+  'pdfSign',
+  'pdfPages',
+  'pdfRedact',
+  'signaturePad',
   'voiceAssistant',
 ];
 
