@@ -1,5 +1,11 @@
 import type { PresentationRoute } from '../../navigation/routes/presentation';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const presentationScreens: ScreenRegistry<PresentationRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const presentationScreens = {} as ScreenRegistry<PresentationRoute>;
+export const presentationScreens: ScreenRegistry<PresentationRoute> = {
+  presentations: createLazyScreen(
+    () => import('./PresentationListScreen'),
+    'PresentationListScreen',
+  ),
+  presentation: createLazyScreen(() => import('./PresentationScreen'), 'PresentationScreen'),
+  presentationDraft: createLazyScreen(() => import('./draft/SlideDraftScreen'), 'SlideDraftScreen'),
+};
