@@ -20,6 +20,11 @@ const conversationSchema = z.object({
   updatedAt: z.number(),
 });
 
+/** `act-loading` means that the download of an act outlasted the wait for it. */
+const answerNoteSchema = researchNoteSchema.or(z.object({ code: z.literal('act-loading') }));
+
+export type AnswerNote = z.infer<typeof answerNoteSchema>;
+
 const messageSchema = z.object({
   id: z.string(),
   conversationId: z.string(),
@@ -36,7 +41,7 @@ const messageSchema = z.object({
   unverifiedCitations: z.array(z.string()),
   unsupportedFigures: z.array(z.string()),
   sources: z.array(z.object({ title: z.string(), url: z.string() })),
-  researchNotes: z.array(researchNoteSchema),
+  researchNotes: z.array(answerNoteSchema),
   /** The document that was attached when the message was sent. */
   attachedDocumentId: z.string().nullable(),
   /** Set if the model received only a part of that document. */

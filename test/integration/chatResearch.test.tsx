@@ -71,6 +71,40 @@ test('a typed question gets no weather', async () => {
   expect(getLastPrompt(ports)).not.toContain('MET Norway');
 });
 
+describe('Fedlex', () => {
+  // The fake act has the articles 2001 and 2002, and neither has an entry.
+  const question = 'What does Art. 2001 OR say?';
+
+  test("only this turn's articles count as verified", async () => {
+    ports.languageModel.scriptedAnswers.push('See Art. 2001 OR and Art. 2002 OR.');
+    await openResearchChat(ports);
+    await askQuestion(question);
+    expect(screen.getByRole('alert')).toHaveTextContent(/not be verified: Art\. 2002 OR$/);
+  });
+
+  test('the official text is in the prompt', async () => {
+    await openResearchChat(ports);
+    await askQuestion(question);
+    expect(getLastPrompt(ports)).toContain('A zeppelin is moored to a mooring mast.');
+  });
+
+  test('the answer links to the article', async () => {
+    await openResearchChat(ports);
+    await askQuestion(question);
+    await pressButton('Fedlex: Art. 2001 CO');
+    expect(ports.systemActions.openedUrls).toEqual([expect.stringMatching(/#art_2001$/)]);
+  });
+
+  test('a failure gives the answer with a note', async () => {
+    ports.languageModel.scriptedAnswers.push('Yes, with notice.');
+    await openResearchChat(ports);
+    ports.httpClient.upstream = null;
+    await askQuestion('Can my landlord raise the rent?');
+    expect(screen.getByText('Yes, with notice.')).toBeOnTheScreen();
+    expect(screen.getByText(/Fedlex.*: not available/)).toBeOnTheScreen();
+  });
+});
+
 test('an attached document selects no source', async () => {
   const body = 'Is Muster AG active? 100 EUR in CHF. Can my landlord raise the rent?';
   await openResearchChat(ports, services =>

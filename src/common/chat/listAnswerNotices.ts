@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import type { Message } from '../../database/conversations';
 import type { Language } from '../../domain/language';
-import { formatResearchNote } from '../research/formatResearchNote';
+import { formatAnswerNote } from '../research/formatResearchNote';
 import { formatCitationAsWritten } from './formatCitationAsWritten';
 
 /** Returns the lines of the yellow banner. Here and below, i18n must have loaded language. */
@@ -41,8 +41,6 @@ export function listAnswerNotices(answer: Message, i18n: I18n, language: Languag
     ...listAnswerWarnings(answer, i18n, language),
     answer.isWeakMatch ? t('answer.weakMatch') : '',
     formatExcerptNotice(answer, i18n, language),
-    ...answer.researchNotes.map(note =>
-      formatResearchNote(i18n.getFixedT(language, 'research'), note),
-    ),
+    ...answer.researchNotes.map(note => formatAnswerNote(note, i18n, language)),
   ].filter(Boolean);
 }

@@ -31,7 +31,7 @@ export function MessageList({ session, canAsk, emptyState, onEdit, onRetry }: Me
   const { runTask } = useTask();
   const { messages, isAnswering } = useStore(session.store);
   const lastQuestion = messages.at(-2);
-  const { listProps, isFollowing, scrollToEnd } = useFollowingScroll(lastQuestion?.id);
+  const { listProps, isFollowing, scrollToEnd } = useFollowingScroll(lastQuestion?.id, isAnswering);
   const hasEarlierMessages = (messages[0]?.sequenceNumber ?? 0) > 0;
 
   function renderMessage({ item: message, index }: { item: Message; index: number }) {
@@ -82,11 +82,15 @@ export function MessageList({ session, canAsk, emptyState, onEdit, onRetry }: Me
 }
 
 /** Keeps the end of the list in view, from each new question until the user scrolls up. */
-function useFollowingScroll(lastQuestionId: string | undefined) {
+function useFollowingScroll(lastQuestionId: string | undefined, isAnswering: boolean) {
   const ref = useRef<FlatList<Message>>(null);
   const metricsRef = useRef({ offset: 0, contentHeight: 0 });
   const [isFollowing, setIsFollowing] = useState(true);
   useEffect(() => setIsFollowing(true), [lastQuestionId]);
+  const hasAnsweredRef = useRef(false);
+  useEffect(() => {
+    hasAnsweredRef.current ||= isAnswering;
+  }, [isAnswering]);
 
   // FlatList's own scrollToEnd estimates from the rows, and misses the padding and new text.
   const scrollToEnd = () =>
@@ -98,7 +102,8 @@ function useFollowingScroll(lastQuestionId: string | undefined) {
 
   function handleContentSize(_width: number, contentHeight: number) {
     metricsRef.current.contentHeight = contentHeight;
-    followEnd();
+    // What appears under a finished answer must not push its warning off a small screen.
+    if (isAnswering || !hasAnsweredRef.current) followEnd();
   }
 
   function handleScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {

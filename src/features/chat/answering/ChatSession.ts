@@ -10,14 +10,15 @@ import {
   updateMessage,
 } from '../../../database/conversations';
 import type { Services } from '../../../services/Services';
+import type { ResearchServices } from './addOnlineSources';
 import { AnswerGenerator, type ChatContext } from './AnswerGenerator';
-import { answerQuestion, type AnswerServices } from './answerQuestion';
+import { answerQuestion } from './answerQuestion';
 import { type Attachment, loadAttachment } from './loadAttachment';
 import { createTitle, listExchanges, selectMessagesBefore } from './thread';
 
 export const MESSAGE_PAGE_SIZE = 20;
 
-export type ChatServices = AnswerServices &
+export type ChatServices = ResearchServices &
   Pick<Services, 'database' | 'languageModel' | 'settings' | 'cryptography'>;
 
 export interface QuestionOptions {

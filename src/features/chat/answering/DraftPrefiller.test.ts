@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Passage } from './buildPrompt';
-import { DraftPrefiller } from './DraftPrefiller';
+import { DraftPrefiller, MAX_STEP_COUNT, STEP_LENGTH } from './DraftPrefiller';
 
 const PREFIX = 'A question about ';
 
@@ -26,6 +26,34 @@ test('evaluates one more passage in each step', async () => {
   const { prefiller, prefills } = createPrefiller();
   await prefiller.updateDraft(`${PREFIX}123`);
   expect(prefills).toEqual(['1', '12', '123']);
+});
+
+describe('a long passage', () => {
+  const word = 'x'.repeat(STEP_LENGTH);
+  const longPassage = { label: 'long', text: `${word} ${word} end` };
+
+  test('is evaluated in growing prefixes', async () => {
+    const texts: string[] = [];
+    const prefiller = new DraftPrefiller({
+      findPassages: async () => [longPassage],
+      prefillPassages: async passages => void texts.push(...passages.map(({ text }) => text)),
+    });
+    await prefiller.updateDraft(PREFIX);
+    expect(texts).toEqual([word, `${word} ${word}`, longPassage.text]);
+  });
+
+  test('is abandoned when the draft no longer needs it', async () => {
+    const prefills: string[] = [];
+    const prefiller = new DraftPrefiller({
+      findPassages: async draft => (draft === PREFIX ? [longPassage] : createPassages('1')),
+      async prefillPassages(passages) {
+        prefills.push(joinLabels(passages));
+        await prefiller.updateDraft(`${PREFIX}1`);
+      },
+    });
+    await prefiller.updateDraft(PREFIX);
+    expect(prefills).toEqual(['long', '1']);
+  });
 });
 
 test('keeps the evaluated order when only the ranking changes', async () => {
@@ -56,7 +84,7 @@ test('bounds the work for a draft that keeps changing', async () => {
   const { prefiller, prefills } = createPrefiller();
   for (let index = 0; index < 100; index += 1)
     await prefiller.updateDraft(`${PREFIX}${index % 10}`);
-  expect(prefills.length).toBeLessThanOrEqual(18);
+  expect(prefills.length).toBe(MAX_STEP_COUNT);
 });
 
 test('drafts never change which passages the prompt holds', async () => {

@@ -2,8 +2,10 @@ import { includesPassage, type Passage } from './buildPrompt';
 
 /** A shorter draft rarely retrieves the final passages. */
 const MIN_DRAFT_LENGTH = 16;
+/** About 30 tokens: the most that is evaluated in vain after the draft changes or is sent. */
+export const STEP_LENGTH = 100;
 /** Bounds the battery use of a question that is edited for a long time. */
-const MAX_PREFILL_COUNT = 18;
+export const MAX_STEP_COUNT = 72;
 
 export interface PrefillActions {
   /** Returns the passages that draft would add to the prompt, best first. */
@@ -12,14 +14,16 @@ export interface PrefillActions {
   prefillPassages(passages: Passage[], signal: AbortSignal): Promise<void>;
 }
 
-/** Evaluates the passages that one question is likely to need, one at a time, while it is typed. */
+/** Evaluates the passages that one question is likely to need, in steps, while it is typed. */
 export class DraftPrefiller {
   private readonly controller = new AbortController();
   readonly signal = this.controller.signal;
   private draft = '';
   private isRunning = false;
   private prefilledPassages: Passage[] = [];
-  private prefillCount = 0;
+  /** How much of the last prefilled passage's text is evaluated. */
+  private prefilledLength = 0;
+  private stepCount = 0;
 
   constructor(private readonly actions: PrefillActions) {}
 
@@ -28,8 +32,8 @@ export class DraftPrefiller {
     if (this.isRunning || this.signal.aborted) return;
     this.isRunning = true;
     try {
-      let hasWork = true;
-      while (hasWork) hasWork = await this.prefillNextPassage();
+      let isUpToDate = false;
+      while (!isUpToDate) isUpToDate = await this.prefillCurrentDraft();
     } catch (error) {
       // Otherwise each keystroke would retry a model load that fails.
       this.stopPrefill();
@@ -58,18 +62,37 @@ export class DraftPrefiller {
     return this.prefilledPassages.slice(0, staleIndex === -1 ? undefined : staleIndex);
   }
 
-  /** Resolves to false when nothing is left to do for the current draft. */
-  private async prefillNextPassage(): Promise<boolean> {
-    const { draft, signal } = this;
-    if (draft.length < MIN_DRAFT_LENGTH || this.prefillCount >= MAX_PREFILL_COUNT) return false;
+  /** Resolves to false if the draft has changed in the meantime. */
+  private async prefillCurrentDraft(): Promise<boolean> {
+    const { draft } = this;
+    if (draft.length < MIN_DRAFT_LENGTH || !this.canContinue()) return true;
     const passages = await this.actions.findPassages(draft);
-    if (signal.aborted) return false;
-    const reusableCount = this.getReusablePassages(passages).length;
-    if (reusableCount === passages.length) return draft !== this.draft;
+    while (draft === this.draft && this.canContinue()) {
+      const stepPassages = this.advanceStep(passages);
+      if (!stepPassages) break;
+      await this.actions.prefillPassages(stepPassages, this.signal);
+    }
+    return draft === this.draft;
+  }
 
-    this.prefilledPassages = this.orderPassages(passages).slice(0, reusableCount + 1);
-    this.prefillCount += 1;
-    await this.actions.prefillPassages(this.prefilledPassages, signal);
-    return true;
+  private canContinue(): boolean {
+    return !this.signal.aborted && this.stepCount < MAX_STEP_COUNT;
+  }
+
+  /** Returns the next prefix of passages to evaluate, or null when all of them are evaluated. */
+  private advanceStep(passages: readonly Passage[]): Passage[] | null {
+    const isLastComplete = this.prefilledLength === this.prefilledPassages.at(-1)?.text.length;
+    const completePassages = this.getReusablePassages(passages).filter(
+      passage => isLastComplete || passage !== this.prefilledPassages.at(-1),
+    );
+    const passage = this.orderPassages(passages)[completePassages.length];
+    if (!passage) return null;
+
+    const startIndex = passage === this.prefilledPassages.at(-1) ? this.prefilledLength : 0;
+    const endIndex = passage.text.indexOf(' ', startIndex + STEP_LENGTH);
+    this.prefilledLength = endIndex === -1 ? passage.text.length : endIndex;
+    this.prefilledPassages = [...completePassages, passage];
+    this.stepCount += 1;
+    return [...completePassages, { ...passage, text: passage.text.slice(0, this.prefilledLength) }];
   }
 }

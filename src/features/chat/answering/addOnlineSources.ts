@@ -8,32 +8,59 @@ import { type Sources, WEAK_MATCH_NOTE } from './findSources';
 export const MISSING_DATA_NOTE =
   'The current data that this question asks for is not available. Say so, and do not guess it.';
 
-export type ResearchServices = Pick<Services, 'clock' | 'researchClient'>;
+export type ResearchServices = Pick<Services, 'clock' | 'lawLibrary' | 'researchClient'>;
+
+type OnlineRequest = ResearchQuestion & { signal: AbortSignal };
 
 /**
- * Returns sources with the findings of online research. Only request decides what is sent, so
- * neither the history nor an attachment reaches a source.
+ * Returns localSources with the findings of online research. Only request decides what is sent, so
+ * neither the history nor an attachment reaches a source. findLocalSources repeats the local search
+ * after an act was downloaded.
  */
 export async function addOnlineSources(
   services: ResearchServices,
-  sources: Sources,
-  request: ResearchQuestion & { signal: AbortSignal },
+  request: OnlineRequest,
+  localSources: Sources,
+  findLocalSources: () => Promise<Sources>,
 ): Promise<Sources> {
-  const findings = await researchQuestion(services, request);
+  const plan = planResearch(request, toCalendarDate(services.clock.getTimeMs()));
+  const needsCurrentData = Boolean(plan.companies ?? plan.rates ?? plan.holidays ?? plan.weather);
+  const [findings, sources] = await Promise.all([
+    researchQuestion(services, request),
+    needsCurrentData && localSources.isWeakMatch
+      ? removeLaw(localSources)
+      : updateLaw(services, request, localSources, findLocalSources),
+  ]);
   const passages = findings.passages.map(({ label, text }) => ({
     label,
     text: quoteUntrustedText(text),
   }));
-  const plan = planResearch(request, toCalendarDate(services.clock.getTimeMs()));
-  const needsCurrentData = Boolean(plan.companies ?? plan.rates ?? plan.holidays ?? plan.weather);
-  const localSources = needsCurrentData && sources.isWeakMatch ? removeLaw(sources) : sources;
-  const dataNotes = needsCurrentData ? [MISSING_DATA_NOTE] : [];
+  const missingDataNotes = needsCurrentData ? [MISSING_DATA_NOTE] : [];
   return {
-    ...localSources,
-    passages: [...localSources.passages, ...passages],
-    notes: [...(passages.length > 0 ? [QUOTED_TEXT_RULE] : dataNotes), ...localSources.notes],
-    links: findings.links,
-    researchNotes: findings.notes,
+    ...sources,
+    passages: [...sources.passages, ...passages],
+    notes: [...(passages.length > 0 ? [QUOTED_TEXT_RULE] : missingDataNotes), ...sources.notes],
+    links: [...findings.links, ...sources.links],
+    researchNotes: [...findings.notes, ...sources.researchNotes],
+  };
+}
+
+/** Fetches the acts that the question needs from Fedlex, and links their articles in the prompt. */
+async function updateLaw(
+  { lawLibrary }: ResearchServices,
+  { question, language, signal }: OnlineRequest,
+  localSources: Sources,
+  findLocalSources: () => Promise<Sources>,
+): Promise<Sources> {
+  // Alone, "And then?" matches arbitrary acts weakly. It needs none if its context matches well.
+  const isLegalField = localSources.isLegalQuestion && localSources.isWeakMatch;
+  const query = { question, uiLanguage: language };
+  const { links, notes } = await lawLibrary.researchLaw(query, { isLegalField, signal });
+  const sources = links.length > 0 ? await findLocalSources() : localSources;
+  return {
+    ...sources,
+    links: links.filter(({ title }) => sources.passages.some(({ label }) => title.endsWith(label))),
+    researchNotes: notes,
   };
 }
 

@@ -3,7 +3,6 @@ import type { Message } from '../../../database/conversations';
 import { InferenceError } from '../../../inference/InferenceError';
 import type { GenerationResult } from '../../../inference/LanguageModel';
 import { waitUnlessAborted } from '../../../inference/waitUnlessAborted';
-import type { Services } from '../../../services/Services';
 import type { ResearchServices } from './addOnlineSources';
 import type { AnswerGenerator } from './AnswerGenerator';
 import { checkAnswer } from './checkAnswer';
@@ -18,8 +17,6 @@ const OUTCOMES: Record<GenerationResult['finishReason'], Partial<Message>> = {
   length: { status: 'done', failureCode: 'length' },
   repetition: { status: 'done', failureCode: 'repetition' },
 };
-
-export type AnswerServices = ResearchServices & Pick<Services, 'lawLibrary'>;
 
 export interface AnswerTask {
   question: Pick<Message, 'id' | 'text'>;
@@ -36,7 +33,7 @@ export interface AnswerTask {
 /** Finds the sources, streams the answer and checks it. A failure becomes the answer's status. */
 export async function answerQuestion(
   generator: AnswerGenerator,
-  services: AnswerServices,
+  services: ResearchServices,
   task: AnswerTask,
 ): Promise<void> {
   try {
@@ -54,17 +51,18 @@ export async function answerQuestion(
 /** Shows the local sources at once, and then adds the online ones. Returns null after an abort. */
 async function collectSources(
   generator: AnswerGenerator,
-  services: AnswerServices,
+  services: ResearchServices,
   { question, isVoice, signal, updateAnswer }: AnswerTask,
 ): Promise<Sources | null> {
-  const localSources = await waitUnlessAborted(generator.findSources(question.text), signal);
+  const findLocalSources = () => generator.findSources(question.text);
+  const localSources = await waitUnlessAborted(findLocalSources(), signal);
   if (!localSources) return null;
   const { articleIds, documentExcerpts, language } = localSources;
   updateAnswer({ retrievedArticleIds: articleIds, documentExcerpts });
 
   const { addOnlineSources } = await import('./addOnlineSources');
   const request = { question: question.text, language, isVoice, signal };
-  const sources = await addOnlineSources(services, localSources, request);
+  const sources = await addOnlineSources(services, request, localSources, findLocalSources);
   if (signal.aborted) return null;
   updateAnswer({ sources: sources.links, researchNotes: sources.researchNotes });
   return sources;
@@ -72,7 +70,7 @@ async function collectSources(
 
 async function streamAnswer(
   generator: AnswerGenerator,
-  { lawLibrary }: AnswerServices,
+  { lawLibrary }: ResearchServices,
   sources: Sources,
   { question, isVoice, userTexts, signal, updateAnswer, saveAnswer }: AnswerTask,
 ): Promise<void> {

@@ -7,7 +7,7 @@ import type { Passage } from './buildPrompt';
 
 export const WEAK_MATCH_NOTE =
   'The built-in law may not cover this question. If it is a legal one and no source answers it, say so and cite nothing.';
-const OUTDATED_NOTE = '(This article has changed since this summary. Tell the user.)';
+const OUTDATED_NOTE = '(This article may have changed since this text. Tell the user.)';
 
 /** Written in the language itself, which a small model follows more reliably than a name. */
 const LANGUAGE_NOTES: Record<Language, string> = {
