@@ -26,7 +26,7 @@ import { loadTemplate } from '../../src/domain/templates/catalog';
 import { createSpreadsheet } from '../../src/features/spreadsheet/spreadsheetStorage';
 import { renderDocx } from '../../src/formats/docx/renderDocx';
 import { createTestStorage } from '../support/createTestStorage';
-import { openFiles, waitForSharedFile } from '../support/files';
+import { openFiles, readSharedText, waitForSharedFile } from '../support/files';
 import { readPdfText } from '../support/readPdfText';
 import { fillField, pressButton } from '../support/renderApp';
 
@@ -148,8 +148,10 @@ describe('sharing', () => {
   test('sends a will as a PDF with its header, without offering DOCX', async () => {
     const { systemActions } = await openFiles([await createTemplateDocument('will-draft')]);
     await shareOnlyFile();
-    const { bytes } = await waitForSharedFile(systemActions);
-    expect(await readPdfText(bytes)).toContain('DRAFT – must be copied by hand, dated and signed');
+    await pressButton('Share anyway');
+    expect(await readSharedText(systemActions, readPdfText)).toContain(
+      'DRAFT – must be copied by hand, dated and signed',
+    );
   });
 
   test("says that a landlord's notice is only a checklist", async () => {
@@ -165,6 +167,12 @@ describe('sharing', () => {
     await shareOnlyFile();
     await pressButton('Open document');
     expect(await screen.findByRole('button', { name: 'Show preview' })).toBeOnTheScreen();
+  });
+
+  test('offers to open a scan whose PDF is outdated', async () => {
+    await openFiles([SCAN]);
+    await shareOnlyFile();
+    expect(await screen.findByText('Open this file to share it')).toBeOnTheScreen();
   });
 
   test('marks a shared draft invoice as open', async () => {
@@ -207,8 +215,6 @@ describe('sharing', () => {
     await shareOnlyFile();
     await pressButton('Export as PDF or Word');
     await pressButton(/^PDF,/);
-    expect(await readPdfText((await waitForSharedFile(systemActions)).bytes)).toContain(
-      'We agree.',
-    );
+    expect(await readSharedText(systemActions, readPdfText)).toContain('We agree.');
   });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { AppDatabase } from '../../src/database/AppDatabase';
 import { documentContentsTable, queryDocuments } from '../../src/database/documents';
-import { openFiles, waitForSharedFile } from '../support/files';
+import { openFiles, readSharedText } from '../support/files';
 import { readDocxXml } from '../support/readDocxXml';
 import { readPdfText } from '../support/readPdfText';
 import { fillField, openTab, pressButton, pressControl } from '../support/renderApp';
@@ -100,9 +100,7 @@ test.each([
   await fillField('Line 1', 'Договор Marjanović');
   await pressButton('Export');
   await pressButton(new RegExp(`^${format}.*, To `));
-  expect(await readText((await waitForSharedFile(systemActions)).bytes)).toContain(
-    'Договор Marjanović',
-  );
+  expect(await readSharedText(systemActions, readText)).toContain('Договор Marjanović');
 });
 
 test('text that a full disk refused is saved on leaving', async () => {

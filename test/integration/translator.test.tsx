@@ -3,7 +3,7 @@ import { queryDocuments } from '../../src/database/documents';
 import { InferenceError } from '../../src/inference/InferenceError';
 import { drawPageImage } from '../support/drawPageImage';
 import { openFiles } from '../support/files';
-import { fillField, openTab, pressButton, pressControl } from '../support/renderApp';
+import { fillField, openTab, pressButton } from '../support/renderApp';
 
 jest.setTimeout(120_000);
 
@@ -55,7 +55,7 @@ test('a missing date is named in a warning', async () => {
 test('the chosen language reaches the prompt', async () => {
   const { languageModel } = await openTranslator(TRANSLATION);
   await pressButton(/^Translate into/);
-  await pressControl('radio', 'Русский');
+  await pressButton('Русский');
   await translateTypedText();
   await screen.findByText(TRANSLATION);
   expect(languageModel.requests[0]?.messages[0]?.content).toContain('into Russian');

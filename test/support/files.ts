@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDocument, type NewDocument } from '../../src/database/documents';
 import type { Services } from '../../src/services/Services';
 import { createTestPorts } from './createTestPorts';
@@ -26,4 +26,13 @@ export function waitForSharedFile({ sharedFiles }: FakeSystemActions): Promise<N
     if (!file) throw new Error('sharedFiles is empty');
     return file;
   });
+}
+
+/** Runs readText inside act, because the app's lists keep updating on timers meanwhile. */
+export async function readSharedText(
+  systemActions: FakeSystemActions,
+  readText: (bytes: Uint8Array) => string | Promise<string>,
+): Promise<string> {
+  const { bytes } = await waitForSharedFile(systemActions);
+  return await act(async () => readText(bytes));
 }

@@ -40,17 +40,20 @@ function LineRowContent(props: LineRowProps) {
   const text = getLineText(line);
   const hasFormatting =
     line.style === 'verbatim' || line.runs.some(run => run.isBold ?? run.isItalic);
+  const isSpacer = line.style === 'paragraph' && text === '' && !isEditing && !isLast;
   const textStyle = [
     styles.text,
     { color: colors.text },
+    isSpacer && styles.spacer,
     line.style === 'heading' && styles.heading,
     line.style === 'check' && styles.checkItem,
     isLineChecked(line) && [styles.checked, { color: colors.secondaryText }],
   ];
 
   function changeText(newText: string) {
-    // The letters of one word undo together.
-    const mergeKey = `${line.id}:${newText.split(/\s/).length}`;
+    // The letters of one word undo together, and so does their deletion.
+    const action = newText.length < text.length ? 'delete' : 'insert';
+    const mergeKey = `${line.id}:${action}:${newText.split(/\s/).length}`;
     updateNote(note => changeLineText(note, line.id, newText), mergeKey);
   }
 
@@ -101,6 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1 },
   text: { ...TYPOGRAPHY.body, paddingHorizontal: 0, paddingVertical: SPACING.xs },
+  spacer: { height: SPACING.md, paddingVertical: 0 },
   heading: { ...TYPOGRAPHY.heading, paddingTop: SPACING.md },
   checkItem: { paddingVertical: (MIN_TOUCH_SIZE - TYPOGRAPHY.body.lineHeight) / 2 },
   checked: { textDecorationLine: 'line-through' },
