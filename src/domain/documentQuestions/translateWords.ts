@@ -1,8 +1,7 @@
 import { scoreDocuments, type SearchIndex } from '../retrieval/searchIndex';
-import { getStem } from '../retrieval/tokenizeText';
+import { getStemTerm } from '../retrieval/tokenizeText';
 
-/** Marks a stem among the terms of an index; see splitTerms. */
-const STEM_PREFIX = '#';
+const STEM_PREFIX = getStemTerm('');
 const MIN_DICE_COEFFICIENT = 0.3;
 const MAX_TRANSLATION_COUNT = 2;
 
@@ -29,7 +28,7 @@ export function translateWords(
     .filter(candidate => candidate.occurrences.length > 0);
 
   return words.flatMap(word => {
-    const wordOccurrences = new Set(listOccurrences(source, STEM_PREFIX + getStem(word)));
+    const wordOccurrences = new Set(listOccurrences(source, getStemTerm(word)));
     return candidates
       .map(({ term, occurrences }) => {
         const sharedCount = occurrences.filter(textIndex => wordOccurrences.has(textIndex)).length;

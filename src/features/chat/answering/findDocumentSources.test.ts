@@ -82,8 +82,12 @@ describe('a short letter', () => {
     expect(answer?.documentExcerpts).toBeNull();
   });
 
-  test('gives a question without a topic the law of the letter', async () => {
-    const { answer } = await askQuestion('What do I have to do?');
+  test.each([
+    'What do I have to do?',
+    'Fassen Sie dieses Dokument zusammen.',
+    'Is this letter valid and can I fight it?',
+  ])('gives "%s" the law of the letter', async question => {
+    const { answer } = await askQuestion(question);
     expect(answer?.retrievedArticleIds).toContain('SchKG 74');
   });
 

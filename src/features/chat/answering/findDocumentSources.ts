@@ -53,8 +53,7 @@ export async function findDocumentSources(
   const { question, previousQuestion = '', uiLanguage } = query;
   const language = detectLanguage(question, detectLanguage(previousQuestion, uiLanguage));
   const topic = await describeTopic(lawLibrary, attachment, language);
-  const lawQuery = { question, previousQuestion: `${previousQuestion} ${topic}`, uiLanguage };
-  const law = await findSources(lawLibrary, expertId, lawQuery, MAX_ARTICLE_COUNT);
+  const law = await findTopicalLaw(lawLibrary, expertId, { ...query, uiLanguage: language }, topic);
 
   const excerptNotes = [DOCUMENT_NOTE, EXCERPTS_NOTE, ...law.notes];
   const turn = { passages: law.passages, question, notes: excerptNotes };
@@ -78,6 +77,31 @@ export async function findDocumentSources(
     notes: isComplete ? [DOCUMENT_NOTE, ...law.notes] : excerptNotes,
     documentExcerpts: isComplete ? null : { title: attachment.document.title, pageNumbers },
   };
+}
+
+/** Alternates the articles for the question with topic and, unless weak, those without it. */
+async function findTopicalLaw(
+  lawLibrary: LawLibrary,
+  expertId: ExpertId,
+  query: LawQuery,
+  topic: string,
+): Promise<Sources> {
+  const topicalQuery = { ...query, question: `${query.question} ${topic}` };
+  const topicalLaw = await findSources(lawLibrary, expertId, topicalQuery);
+  // As a previous question, topic is ignored if the question has a subject of its own.
+  const directQuery = { ...query, previousQuestion: `${query.previousQuestion ?? ''} ${topic}` };
+  const directLaw = await findSources(lawLibrary, expertId, directQuery);
+  const directPassages = directLaw.isWeakMatch ? [] : directLaw.passages;
+
+  const passagesByLabel = new Map<string, Passage>();
+  for (let rank = 0; rank < MAX_ARTICLE_COUNT; rank += 1) {
+    for (const passage of [topicalLaw.passages[rank], directPassages[rank]]) {
+      if (passage) passagesByLabel.set(passage.label, passage);
+    }
+  }
+  const passages = [...passagesByLabel.values()].slice(0, MAX_ARTICLE_COUNT);
+  const articleIds = passages.flatMap(passage => passage.articleId ?? []);
+  return { ...(directLaw.isWeakMatch ? topicalLaw : directLaw), passages, articleIds };
 }
 
 /** Returns the titles, in language, of the law entries that match the start of the document. */

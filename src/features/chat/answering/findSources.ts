@@ -38,11 +38,10 @@ export async function findSources(
   lawLibrary: LawLibrary,
   expertId: ExpertId,
   query: LawQuery,
-  maxArticleCount?: number,
 ): Promise<Sources> {
   const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
   const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
-  const lawPassages = isLegalQuestion ? passages.slice(0, maxArticleCount) : [];
+  const lawPassages = isLegalQuestion ? passages : [];
   return {
     language,
     passages: lawPassages.map(({ id, text, mayBeOutdated }) => ({
