@@ -9,6 +9,7 @@ import { buildEntryIndex } from './buildEntryIndex';
 import { createEntryCorpus } from './entryCorpus';
 import { readSourceEntries, type SourceEntry } from './entryFiles';
 import { learnWordAssociations } from './learnWordAssociations';
+import { readLayTerms } from './readLayTerms';
 
 const OUTPUT_DIRECTORY = 'generated/law';
 
@@ -77,7 +78,10 @@ const indexLoaders = corpora.map(corpus => {
 const associationLoaders = LANGUAGES.map(language => {
   const textLanguages = new Set(ACTS.map(act => getFedlexLanguage(act, language)));
   const loaders = [...textLanguages].map(textLanguage => {
-    const associations = learnWordAssociations(sources, language, textLanguage);
+    const associations = {
+      ...learnWordAssociations(sources, language, textLanguage),
+      ...readLayTerms(language, textLanguage),
+    };
     return `${textLanguage}: ${writeDataFile(`associations-${language}-${textLanguage}.json`, associations)}`;
   });
   return `  '${language}': { ${loaders.join(', ')} },`;

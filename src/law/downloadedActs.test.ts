@@ -191,7 +191,7 @@ describe('with a downloaded act', () => {
     expect(services.httpClient.requests).toEqual([]);
   });
 
-  test('findLaw keeps the three best entries', async () => {
+  test('findLaw keeps the best entries', async () => {
     const { passages } = await createLawLibrary({ clock: services.clock }).findLaw(RENT_QUERY);
     expect((await findPassagesAfterRelaunch(RENT_QUERY)).map(({ id }) => id)).toEqual(
       expect.arrayContaining(passages.slice(0, 3).map(({ id }) => id)),

@@ -14,15 +14,25 @@ export interface ArticleRanking {
   isWeakMatch: boolean;
 }
 
-/** Unless they are a weak match, the best entries stay in the result whatever acts are stored. */
+interface Candidate {
+  id: string;
+  score: number;
+}
+
+/** Up to this many entries stay in the result, if they reach this share of the best entry's score. */
 const RESERVED_ENTRY_COUNT = 3;
+const RESERVED_ENTRY_SHARE = 0.8;
+/** The best text match stays in the result if it exceeds this share of the best entry's score. */
+const RESERVED_TEXT_SHARE = 1.1;
+/** Below this share of the best entry's score, a text match is not worth an entry's position. */
+const MIN_TEXT_SHARE = 0.2;
 /** The weights of an article's scores. The score of its entry has weight 1. */
-const WEIGHTS_WITH_ENTRY = { text: 0.2 };
-const WEIGHTS_WITHOUT_ENTRY = { text: 0.5, feedback: 0.045, topEntry: 0.42, neighbour: 0.28 };
+const WEIGHTS_WITH_ENTRY = { text: 0.3 };
+const WEIGHTS_WITHOUT_ENTRY = { text: 0.7, feedback: 0.045, topEntry: 0.33, neighbour: 0.28 };
 /** The share of an entry's score that passes from one article to the next. */
 const NEIGHBOUR_DECAY = 0.97;
 /** What the official text typically adds, for an entry whose act is not downloaded. */
-const MISSING_TEXT_FACTOR = 1.1;
+const MISSING_TEXT_FACTOR = 1.15;
 
 /** Merges the entries of matches and the articles of downloaded acts into one ranking. */
 export function rankArticles(
@@ -37,21 +47,36 @@ export function rankArticles(
     return { articleIds, weightsByTerm: new Map(), isWeakMatch: matches.isWeakMatch };
   }
 
+  const topEntryScore = Math.max(...matches.scores);
+  const entryCandidates = selectTopIndexes(matches.scores, limit).flatMap(entryIndex => {
+    const entry = firstCollection.entries[entryIndex];
+    return entry ? { id: entry.id, act: entry.act, score: matches.scores[entryIndex] ?? 0 } : [];
+  });
   const results = collections.map(collection => {
     const scores = scoreArticles(collection, matches, language);
-    return { ...scores, candidates: selectCandidates(collection, scores, matches.scores, limit) };
+    const combinedScores = combineScores(collection, scores, matches.scores);
+    return {
+      ...scores,
+      candidates: selectCandidates(collection.acts, combinedScores, limit),
+      textCandidates: selectCandidates(collection.acts, scores.textScores, 1),
+    };
   });
   const downloadedActIds = collections.flatMap(({ acts }) => acts.map(act => act.version.actId));
-  const otherCandidates = firstCollection.entries.flatMap(({ id, act }, entryIndex) =>
-    entryIds.includes(id) && !downloadedActIds.includes(act)
-      ? { id, score: MISSING_TEXT_FACTOR * (matches.scores[entryIndex] ?? 0) }
-      : [],
-  );
+  const otherCandidates = entryCandidates
+    .filter(({ act }) => !downloadedActIds.includes(act))
+    .map(({ id, score }) => ({ id, score: MISSING_TEXT_FACTOR * score }));
   const rankedIds = [...otherCandidates, ...results.flatMap(result => result.candidates)]
     .sort((first, second) => second.score - first.score)
     .map(candidate => candidate.id);
 
-  const reservedIds = matches.isWeakMatch ? [] : entryIds.slice(0, RESERVED_ENTRY_COUNT);
+  const reservedIds = [
+    ...entryCandidates
+      .slice(0, matches.isWeakMatch ? 0 : RESERVED_ENTRY_COUNT)
+      .filter(({ score }) => score >= RESERVED_ENTRY_SHARE * topEntryScore),
+    ...results
+      .flatMap(result => result.textCandidates)
+      .filter(({ score }) => score > RESERVED_TEXT_SHARE * topEntryScore),
+  ].map(candidate => candidate.id);
   const selectedIds = [...new Set([...citedIds, ...reservedIds, ...rankedIds])].slice(0, limit);
   const orderedIds = [...new Set([...citedIds, ...rankedIds, ...reservedIds])];
   return {
@@ -61,47 +86,65 @@ export function rankArticles(
   };
 }
 
+/** scores has one value per article of acts, in their order. */
 function selectCandidates(
+  acts: readonly IndexedAct[],
+  scores: Float64Array,
+  limit: number,
+): Candidate[] {
+  const topIndexes = selectTopIndexes(scores, limit);
+  const candidates: Candidate[] = [];
+  let firstIndex = 0;
+  for (const { articles } of acts) {
+    for (const index of topIndexes) {
+      const article = articles[index - firstIndex];
+      if (article) candidates.push({ id: formatArticleId(article), score: scores[index] ?? 0 });
+    }
+    firstIndex += articles.length;
+  }
+  return candidates;
+}
+
+function combineScores(
   { acts, entries }: ActCollection,
   { textScores, feedbackScores }: ArticleScores,
   entryScores: readonly number[],
-  limit: number,
-): { id: string; score: number }[] {
+): Float64Array {
   const topEntryScore = Math.max(...entryScores);
-  const scores: number[] = [];
+  const scores = new Float64Array(textScores.length);
+  let firstIndex = 0;
   for (const act of acts) {
-    const ownScores = listEntryIndexes(act, entries).map(entryIndex => entryScores[entryIndex]);
+    const ownScores = listEntryIndexes(act, entries).map(entryIndex =>
+      entryIndex === undefined ? undefined : entryScores[entryIndex],
+    );
     const neighbourScores = spreadScores(ownScores);
     ownScores.forEach((ownScore, articleIndex) => {
-      const textScore = textScores[scores.length] ?? 0;
-      if (ownScore !== undefined) scores.push(ownScore + WEIGHTS_WITH_ENTRY.text * textScore);
-      else if (textScore === 0) scores.push(0);
-      else {
-        scores.push(
+      const index = firstIndex + articleIndex;
+      const textScore = textScores[index] ?? 0;
+      if (ownScore !== undefined) {
+        scores[index] = ownScore + WEIGHTS_WITH_ENTRY.text * textScore;
+      } else if (textScore > MIN_TEXT_SHARE * topEntryScore) {
+        scores[index] =
           WEIGHTS_WITHOUT_ENTRY.text * textScore +
-            WEIGHTS_WITHOUT_ENTRY.feedback * (feedbackScores[scores.length] ?? 0) +
-            WEIGHTS_WITHOUT_ENTRY.topEntry * topEntryScore +
-            WEIGHTS_WITHOUT_ENTRY.neighbour * (neighbourScores[articleIndex] ?? 0),
-        );
+          WEIGHTS_WITHOUT_ENTRY.feedback * (feedbackScores[index] ?? 0) +
+          WEIGHTS_WITHOUT_ENTRY.topEntry * topEntryScore +
+          WEIGHTS_WITHOUT_ENTRY.neighbour * (neighbourScores[articleIndex] ?? 0);
       }
     });
+    firstIndex += ownScores.length;
   }
-  const articles = acts.flatMap(act => act.articles);
-  return selectTopIndexes(scores, limit).flatMap(index => {
-    const article = articles[index];
-    return article ? { id: formatArticleId(article), score: scores[index] ?? 0 } : [];
-  });
+  return scores;
 }
 
 /** Entries have the same order in every language, so an act's indexes never change. */
-const entryIndexesByAct = new WeakMap<IndexedAct, number[]>();
+const entryIndexesByAct = new WeakMap<IndexedAct, (number | undefined)[]>();
 
-/** Returns the index of each article's entry, or -1 for an article without one. */
-function listEntryIndexes(act: IndexedAct, entries: readonly LawEntry[]): number[] {
+/** Returns the index of each article's entry, or undefined for an article without one. */
+function listEntryIndexes(act: IndexedAct, entries: readonly LawEntry[]): (number | undefined)[] {
   const cachedIndexes = entryIndexesByAct.get(act);
   if (cachedIndexes) return cachedIndexes;
   const indexesById = new Map(entries.map((entry, entryIndex) => [entry.id, entryIndex]));
-  const entryIndexes = act.articles.map(article => indexesById.get(formatArticleId(article)) ?? -1);
+  const entryIndexes = act.articles.map(article => indexesById.get(formatArticleId(article)));
   entryIndexesByAct.set(act, entryIndexes);
   return entryIndexes;
 }

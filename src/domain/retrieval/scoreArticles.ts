@@ -34,7 +34,7 @@ const ASSOCIATION_WEIGHT = 0.7;
 const FOREIGN_WORD_WEIGHT = 0.2;
 const FEEDBACK_ENTRY_COUNT = 5;
 const FEEDBACK_EXPONENT = 3;
-const MIN_NORMALIZED_SCORE = 2;
+const MIN_NORMALIZED_SCORE = 1.7;
 
 export function scoreArticles(
   collection: ActCollection,

@@ -113,28 +113,40 @@ export function scoreIndexes(
   const scores = new Float64Array(indexes.reduce((sum, index) => sum + index.documentCount, 0));
   let maxPossibleScore = 0;
   for (const [term, queryWeight] of queryWeightsByTerm) {
-    const matches = indexes.map(index => ({ index, termIndex: findTermIndex(index.terms, term) }));
-    const documentFrequency = matches.reduce(
-      (sum, { index, termIndex }) => sum + (index.documentFrequencies[termIndex] ?? 0),
-      0,
-    );
+    const { postingLists, documentFrequency } = findPostingLists(indexes, term);
     const termWeight = queryWeight * Math.log((scores.length + 1) / (documentFrequency + 0.5));
     maxPossibleScore += termWeight;
 
-    let firstDocumentIndex = 0;
-    for (const { index, termIndex } of matches) {
-      const gaps = index.postingGaps[termIndex] ?? '';
-      const weights = index.postingWeights[termIndex] ?? '';
+    for (const { gaps, weights, firstDocumentIndex } of postingLists) {
       let documentIndex = firstDocumentIndex;
       for (let postingIndex = 0; postingIndex < gaps.length; postingIndex++) {
         documentIndex += gaps.charCodeAt(postingIndex) - CHARACTER_OFFSET;
         const weight = (weights.charCodeAt(postingIndex) - CHARACTER_OFFSET) / MAX_WEIGHT;
         scores[documentIndex] = (scores[documentIndex] ?? 0) + termWeight * weight;
       }
-      firstDocumentIndex += index.documentCount;
     }
   }
   return { scores, maxPossibleScore };
+}
+
+function findPostingLists(indexes: readonly SearchIndex[], term: string) {
+  const postingLists: { gaps: string; weights: string; firstDocumentIndex: number }[] = [];
+  let documentFrequency = 0;
+  let firstDocumentIndex = 0;
+  for (const index of indexes) {
+    const termIndex = findTermIndex(index.terms, term);
+    if (termIndex !== -1) {
+      documentFrequency += index.documentFrequencies[termIndex] ?? 0;
+      const gaps = index.postingGaps[termIndex] ?? '';
+      postingLists.push({
+        gaps,
+        weights: index.postingWeights[termIndex] ?? '',
+        firstDocumentIndex,
+      });
+    }
+    firstDocumentIndex += index.documentCount;
+  }
+  return { postingLists, documentFrequency };
 }
 
 /** Returns the indexes of the highest positive scores, at most limit, in descending order. */
@@ -155,7 +167,7 @@ function findTermIndex(sortedTerms: readonly string[], term: string): number {
   let startIndex = 0;
   let endIndex = sortedTerms.length;
   while (startIndex < endIndex) {
-    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    const middleIndex = (startIndex + endIndex) >>> 1;
     if ((sortedTerms[middleIndex] ?? '') < term) startIndex = middleIndex + 1;
     else endIndex = middleIndex;
   }

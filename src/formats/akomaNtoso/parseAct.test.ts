@@ -30,8 +30,8 @@ describe('parseArticles', () => {
     ['joins table cells', '<table><tr><td><p>A</p></td><td/><td>B</td></tr></table>', 'A | B'],
     [
       'indents a nested list',
-      `<blockList><listIntroduction>If:</listIntroduction><item><num>a. </num><p>A</p>
-        <blockList><item><num>1. </num><p>B</p></item></blockList></item></blockList>`,
+      `<blockList><listIntroduction>If:</listIntroduction><item><num>a. </num>
+        <blockList><listIntroduction>A</listIntroduction><item><num>1. </num><p>B</p></item></blockList></item></blockList>`,
       'If:\na. A\n  1. B',
     ],
   ])('%s', (_name, contentXml, text) => {

@@ -56,12 +56,13 @@ function readNodeLines(node: XmlNode): string[] {
   }
 }
 
-function readItemLines(item: TNode): string[] {
-  const children = selectElements(item.children);
-  const listIndex = children.findIndex(child => child.tagName === 'blockList');
-  if (listIndex === -1) return [readInlineText(children)];
-  const nestedLines = readLines(children.slice(listIndex)).map(line => LIST_INDENT + line);
-  return [readInlineText(children.slice(0, listIndex)), ...nestedLines];
+function readItemLines({ children }: TNode): string[] {
+  if (selectElements(children, 'blockList').length === 0) return [readInlineText(children)];
+  const label = readInlineText(selectElements(children, 'num'));
+  const [introduction = '', ...nestedLines] = readLines(
+    selectElements(children).filter(child => child.tagName !== 'num'),
+  );
+  return [`${label} ${introduction}`.trim(), ...nestedLines.map(line => LIST_INDENT + line)];
 }
 
 function readTableRow(row: TNode): string {
