@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEADLINE_TITLES } from '../../../content/calculators/deadlineTitles';
 import type { Deadline, DeadlineResult } from '../../domain/calculators/calculateDeadline';
@@ -31,28 +32,39 @@ interface DeadlineResultViewProps<Result = DeadlineResult> {
   result: Result;
   /** The letter that a saved deadline links to. */
   documentId?: string;
+  /** Follows the last day and precedes the steps of the calculation. */
+  children?: ReactNode;
 }
 
 /** Shows a result of calculateDeadline: the last day, the button that saves it, steps and articles. */
-export function DeadlineResultView({ result, ...props }: DeadlineResultViewProps) {
+export function DeadlineResultView({ result, children, ...props }: DeadlineResultViewProps) {
   const { t } = useTranslation('deadlines');
   switch (result.status) {
     case 'unsupported':
-      return <RefusalNotice reason={result.reason} />;
+      return (
+        <Column gap="xl">
+          <RefusalNotice reason={result.reason} />
+          {children}
+        </Column>
+      );
     case 'notServed':
       return (
-        <Column>
-          <Text role="heading" variant="title">
-            {t('notServed.title')}
-          </Text>
-          <Text>{t('notServed.text')}</Text>
-          <ArticleChips articleIds={result.articleIds} />
+        <Column gap="xl">
+          <Column>
+            <Text role="heading" variant="title">
+              {t('notServed.title')}
+            </Text>
+            <Text>{t('notServed.text')}</Text>
+            <ArticleChips articleIds={result.articleIds} />
+          </Column>
+          {children}
         </Column>
       );
     case 'valid':
       return (
         <Column gap="xl">
           <DeadlineSummary {...props} result={result} />
+          {children}
           <ExplanationView calculatorId="deadline" explanation={result} />
         </Column>
       );
@@ -74,7 +86,7 @@ function DeadlineSummary({ deadlineType, result, documentId }: DeadlineResultVie
         note={hasPassed ? undefined : formatDaysLeft(t, today, dueDate)}
       />
       {hasPassed ? (
-        <PassedNotice deadlineType={deadlineType} isEarliest={isEarliest} />
+        <PassedNotice deadlineType={deadlineType} result={result} />
       ) : (
         <Text>{t(`delivery.${delivery}.text`)}</Text>
       )}
@@ -91,19 +103,16 @@ function DeadlineSummary({ deadlineType, result, documentId }: DeadlineResultVie
   );
 }
 
-function PassedNotice({
-  deadlineType,
-  isEarliest,
-}: {
-  deadlineType: DeadlineType;
-  isEarliest: boolean;
-}) {
+function PassedNotice({ deadlineType, result }: DeadlineResultViewProps<Deadline>) {
   const { t } = useTranslation('deadlines');
-  const articleId = RESTORATION_ARTICLE_IDS[deadlineType];
+  // SchKG 179 III excludes restoration in an enforcement of a bill of exchange.
+  const articleId = result.articleIds.includes('SchKG 179')
+    ? undefined
+    : RESTORATION_ARTICLE_IDS[deadlineType];
   return (
     <Banner
       tone="error"
-      title={isEarliest ? t('passed.possiblyTitle') : t('passed.title')}
+      title={result.isEarliest ? t('passed.possiblyTitle') : t('passed.title')}
       text={articleId ? t('passed.restoration') : t('passed.advice')}
     >
       {articleId && <ArticleChips articleIds={[articleId]} />}

@@ -114,7 +114,7 @@ export function checkReceiptValues({
   attemptDate,
   firstCollectionDate,
   collectedDate,
-}: ReceiptValues): RuleIssue[] {
+}: Omit<ReceiptValues, 'cantonalHolidays'>): RuleIssue[] {
   return [
     ...checkDateOrder('firstCollectionDate', firstCollectionDate, attemptDate),
     ...checkDateOrder('collectedDate', collectedDate, attemptDate),

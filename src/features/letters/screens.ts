@@ -1,5 +1,11 @@
 import type { LettersRoute } from '../../navigation/routes/letters';
-import type { ScreenRegistry } from '../../navigation/screenRegistry';
+import { createLazyScreen, type ScreenRegistry } from '../../navigation/screenRegistry';
 
-// SKELETON: write `export const lettersScreens: ScreenRegistry<LettersRoute> = { name: createLazyScreen(() => import('./XScreen'), 'XScreen') }`
-export const lettersScreens = {} as ScreenRegistry<LettersRoute>;
+export const lettersScreens: ScreenRegistry<LettersRoute> = {
+  letterAssistant: createLazyScreen(
+    () => import('./LetterAssistantScreen'),
+    'LetterAssistantScreen',
+  ),
+  letterText: createLazyScreen(() => import('./LetterTextScreen'), 'LetterTextScreen'),
+  letterResult: createLazyScreen(() => import('./LetterResultScreen'), 'LetterResultScreen'),
+};

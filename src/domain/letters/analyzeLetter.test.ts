@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import { getLetterText } from '../../../test/support/letters';
+import { addDays, formatDate } from '../calendarDate';
+import { analyzeLetter } from './analyzeLetter';
+import { findSpecialCase } from './findSpecialCase';
+import { getEmploymentEndDate } from './letterDeadline';
+import { LETTER_TYPES } from './letterTypes';
+import { MAX_LETTER_LENGTH } from './parseLetterText';
+
+const getDetails = (text: string) => analyzeLetter(text).details;
+const dateArbitrary = fc
+  .integer({ min: 0, max: 1500 })
+  .map(dayCount => addDays('2025-01-01', dayCount));
+
+describe('the date of the letter', () => {
+  test.each([
+    'Bern, 1. März 2027',
+    'Bern, den l. Marz 2O27',
+    'Bern 01.03.27',
+    'Genève, le ler mars 2027',
+    'Lugano, 1° rnarzo 2027',
+    'Datum\n2027-03-01',
+    'Strafbefehl vom 1. März 2027',
+  ])('is read from %j', text => {
+    expect(getDetails(text).letterDate).toBe('2027-03-01');
+  });
+
+  test.each([
+    'Geburtsdatum: 12.03.2020',
+    'Muster Hans, 12.03.1985',
+    'Fälligkeitsdatum: 31.03.2027',
+    'Ihr Schreiben vom 22. Februar 2027',
+    'Abgabe: Mittwoch, 31. März 2027',
+  ])('is not taken from %j', line => {
+    expect(getDetails(`${line}\n\nVerfügung vom 1. März 2027`).letterDate).toBe('2027-03-01');
+  });
+
+  test('is missing if the only date is a due date', () => {
+    expect(getDetails('Zahlbar bis 31.03.2027').letterDate).toBeUndefined();
+  });
+
+  test('is the earlier of two datelines', () => {
+    fc.assert(
+      fc.property(dateArbitrary, dateArbitrary, (first, second) => {
+        const text = `Bern, ${formatDate(first)}\n\nThun, ${formatDate(second)}`;
+        expect(getDetails(text).letterDate).toBe([first, second].sort()[0]);
+      }),
+    );
+  });
+});
+
+describe('the date of service', () => {
+  test('is read from the certificate of service', () => {
+    expect(getDetails('Bern, 1.3.2027\n\nZugestellt am 04.03.2027').serviceDate).toBe('2027-03-04');
+  });
+
+  test.each([
+    'Die Mahnung wurde am 04.02.2027 zugestellt.',
+    'Die Wohnung ist bis 31.03.2027 zu übergeben.',
+    'Die Wohnung ist am 31.03.2027 zu übergeben.',
+    'La remise des clés aura lieu le 31 mars 2027.',
+    'Le certificat vous sera remis le 31 mars 2027.',
+  ])('is not taken from %j', sentence => {
+    expect(getDetails(`Bern, 1.3.2027\n\n${sentence}`).serviceDate).toBeUndefined();
+  });
+});
+
+describe('the end of employment', () => {
+  test.each([
+    ['a date', 'Wir kündigen per 31. Mai 2027.', '2027-05-31'],
+    ['a month end', 'Nous résilions le contrat pour fin mai 2027.', '2027-05-31'],
+    ['a date without a year', 'Wir kündigen per 31. Mai.', '2027-05-31'],
+    ['a period', 'Wir kündigen mit einer Frist von zwei Monaten auf Monatsende.', '2027-05-31'],
+    ['immediate effect', 'Wir kündigen fristlos.', '2027-03-10'],
+    [
+      'only the end of insurance',
+      'Wir kündigen. Die Versicherung endet am 1. Juli 2027.',
+      '2027-03-10',
+    ],
+    ['a misread year', 'Wir kündigen per 31. Mai 2077.', '2027-03-10'],
+  ])('of a notice with %s is the earliest possible', (_description, sentence, expectedDate) => {
+    expect(getEmploymentEndDate(analyzeLetter(`Bern, 10.3.2027\n\n${sentence}`))).toBe(
+      expectedDate,
+    );
+  });
+});
+
+describe('details', () => {
+  test.each([
+    ['de-payment-order-served', 'caseNumber', '226041877'],
+    ['fr-penalty-fare', 'caseNumber', 'PE26.014482'],
+    ['it-payment-order-served', 'creditor', 'Garage Ceresio SA'],
+    ['it-payment-order-served', 'language', 'it'],
+    ['de-collector-items', 'totalCents', 36_965],
+    ['de-rent-increase-form', 'rentCents', { oldValue: 180_000, newValue: 187_200 }],
+    ['fr-rent-increase-form', 'rentCents', { oldValue: 152_000, newValue: 159_600 }],
+    ['fr-rent-form-checkboxes', 'rentCents', { oldValue: 160_000, newValue: 168_000 }],
+    ['de-rent-increase-form', 'referenceRate', { oldValue: 1.25, newValue: 1.5 }],
+    ['de-rent-increase-form', 'priceIndex', { oldValue: 104.6, newValue: 107.2 }],
+    ['de-lease-termination-form', 'premises', '2½-Zimmer-Wohnung, Landstrasse 77'],
+    ['de-premium-policy', 'premiumYear', 2027],
+    ['de-tax-discretionary', 'taxYear', 2025],
+  ] as const)('%s has its %s', (letterId, key, expected) => {
+    expect(getDetails(getLetterText(letterId))[key]).toEqual(expected);
+  });
+
+  test('the sender is found below the addressee', () => {
+    const { sender } = getDetails(
+      'Frau\nAna Muster\nWeg 1\n3000 Bern\n\nBetreibungsamt Zürich 4\nHohlstrasse 35\n8004 Zürich',
+    );
+    expect(sender).toMatchObject({
+      name: 'Betreibungsamt Zürich 4',
+      street: 'Hohlstrasse',
+      buildingNumber: '35',
+      postalCode: '8004',
+    });
+  });
+
+  test('the creditor is not taken for the sender', () => {
+    expect(
+      getDetails('Zahlungsbefehl\nGläubiger: Muster AG, Weg 1, 3000 Bern').sender,
+    ).toBeUndefined();
+  });
+
+  test('an agency is not taken for the landlord', () => {
+    expect(getDetails(getLetterText('de-rent-increase-letter')).landlord).toBeUndefined();
+  });
+
+  test('the items of a demand exclude its total', () => {
+    expect(getDetails(getLetterText('de-collector-items')).claimItems).toEqual([
+      { itemType: 'principal', amountCents: 18_990 },
+      { itemType: 'interest', amountCents: 475 },
+      { itemType: 'damage', amountCents: 14_500 },
+      { itemType: 'otherFee', amountCents: 3000 },
+    ]);
+  });
+});
+
+test.each([
+  ['de-order-bill-of-exchange', 'billOfExchange'],
+  ['de-order-with-back-page', undefined],
+  ['fr-disability-refusal', 'courtAppeal'],
+  ['de-tax-objection-ruling', 'courtAppeal'],
+  ['de-rent-arrears-warning', 'rentArrears'],
+  ['fr-dismissal-insurer-employer', undefined],
+])('the special case of %s is %s', (letterId, expected) => {
+  const analysis = analyzeLetter(getLetterText(letterId));
+  expect(findSpecialCase(analysis, analysis.letterType)).toBe(expected);
+});
+
+test('text after MAX_LETTER_LENGTH is ignored', () => {
+  expect(
+    getDetails(`${'Text\n'.repeat(MAX_LETTER_LENGTH)}Bern, 1.3.2027`).letterDate,
+  ).toBeUndefined();
+});
+
+test('any text yields a letter type', () => {
+  const fragments = getLetterText('de-rent-increase-form').split(/(?= )/);
+  const fragment = fc.oneof(fc.constantFrom('\n', ...fragments), fc.string({ unit: 'binary' }));
+  fc.assert(
+    fc.property(fc.array(fragment, { size: 'medium' }), parts => {
+      expect(LETTER_TYPES).toContain(analyzeLetter(parts.join('')).letterType);
+    }),
+  );
+});

@@ -1,0 +1,154 @@
+import { addDays, type CalendarDate, countDaysBetween } from '../calendarDate';
+import { type DateMention, findDates, getEarliestDate } from './findDates';
+import { compilePattern } from './normalizeOcrText';
+import type { LetterText } from './parseLetterText';
+
+/** A decision can be dated some days before its dispatch or its cover letter. */
+const MAX_DISPATCH_DELAY_DAY_COUNT = 14;
+const MAX_LABEL_LENGTH = 30;
+const MAX_SERVICE_DELAY_DAY_COUNT = 120;
+/** A candidate this much older than another one is an unlabelled birth or contract date. */
+const MAX_CANDIDATE_AGE_DAY_COUNT = 10 * 365;
+
+const SERVICE_LABEL_PATTERN = compilePattern(
+  /(zugestellt|ausgehändigt|übergeben|zustellung|zustelldatum|zustellungsdatum|zustellbescheinigung)\b[^\d]{0,60}$/,
+  /\b(notifiée?|remise?|date de (la )?notification|notificat[oa]|consegnat[oa]|data (di|della) notifica\w*)\b[^\d]{0,60}$/,
+  /\b(notification|notificazione|notifica) ?(:|le|il|date:?|data:?) ?$/,
+);
+const SERVICE_SUFFIX_PATTERN = compilePattern(/^[^\d.]{0,50}\b(zugestellt|ausgehändigt|übergeben)/);
+/** A future handover, or that of keys or premises, would make the deadline too late. */
+const OTHER_HANDOVER_PATTERN = compilePattern(
+  /\b(wird|werden|muss|zu übergeben|schlüssel|wohnung|mietobjekt)\b|zeugnis/,
+  /\b(sera|seront|aura|devr\w+|doi\w+|clés|locaux|logement|appartement|sarà|saranno|dovr\w+|deve|chiavi|appartamento)\b/,
+);
+const TIME_LIMIT_PATTERN = compilePattern(
+  /\b(bis|spätestens|innert|gilt|jusqu'au|avant|plus tard|d'ici|réputé|entro)\b[^\d]{0,25}$/,
+);
+const OTHER_EVENT_PATTERN = compilePattern(
+  /(\bgeb\b|geboren|geburt|fällig|verfall|zahlbar|beginn|eintritt|termin\b|tatzeit|tatort|begangen|(unfall|tat|schaden|vertrags|liefer)datum)[^\d]{0,20}$/,
+  /(\bnée? le|naissance|échéance|des faits|dei fatti|\bnat[oa] (il|a)\b|nascita|scadenza|infra[cz]t?ion)[^\d]{0,20}$/,
+  /\b(per|pour|auf|ab|dès|à|alla|dalla) (la |das |folgendes )?dat(um|e|a)[ :]*$/,
+);
+const ISSUE_LABEL_PATTERN = compilePattern(
+  /\b((ausstell(ungs)?|brief|druck|versand|verfügungs|eröffnungs|veranlagungs|entscheid)?datum( der (verfügung|eröffnung|ausstellung))?|(ausgestellt|erstellt|erlassen|versandt|eröffnet|versand)( am)?)[ :.]*$/,
+  /\b(date( d'(émission|envoi|expédition|établissement)| de (la )?décision)?|(établie?|émise?|expédiée?|rendue?|fait)( à [a-z -]+,?)? le)[ :.]*$/,
+  /((?<!in )\bdata( (di |d'|della )(emissione|intimazione|spedizione|invio|decisione))?|(emess|intimat|allestit)[oa] (il|in data))[ :.]*$/,
+);
+const PLACE_PATTERN = compilePattern(/[a-z).] ?[,;] ?((den|am|le|1e|ce|il|i1|1l|11|lì) |[l1]')?$/);
+const APPOINTMENT_PATTERN = compilePattern(
+  /(^|[^,] )((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same|lune|marte|mercole|giove|vener)di|dimanche|sabato|domenica),? (den |le )?$/,
+);
+const TITLE_REFERENCE =
+  /(\w*verfügung|\w*entscheid|veranlagung|strafbefehl|zahlungsbefehl|décisione?|ordonnance pénale|commandement de payer|decreto d'accusa|precetto esecutivo)\b.{0,40} (vom |du |del |dell')$/;
+const TITLE_REFERENCE_PATTERN = compilePattern(TITLE_REFERENCE);
+const OWN_TITLE_PATTERN = compilePattern(
+  new RegExp(`^${TITLE_REFERENCE.source}`),
+  /(rechnungsdatum|date de (la )?facture|data (della )?fattura)[ :]*$/,
+);
+const TOWN_PATTERN = compilePattern(/^(\d{4} )?(st\. )?[a-z-]+\.? ((den|le|il) )?$/);
+const SHORT_PREFIX_PATTERN = /^(\d{4} )?([a-z.-]+ ){0,3}$/;
+const PREPOSITION_PATTERN = compilePattern(
+  /\b(vom|per|ab|am|seit|zum|auf|du|au|dès|depuis|pour|reçue?|dal|del|al|ricevut[ao])\b/,
+);
+
+interface LineDate extends DateMention {
+  /** The prefix, preceded by previousLine if it is at most a preposition. */
+  label: string;
+  previousLine: string;
+}
+
+const endsLine = ({ suffix }: LineDate) => /^ ?($|[./|(–-])/.test(suffix);
+
+/** Matches "Bern, 5. Mai 2027", "Bern 5.5.27" and a date that stands alone without a label above it. */
+function isDateline(mention: LineDate): boolean {
+  const { prefix, label, previousLine } = mention;
+  const standsAlone = prefix === '' && /^$|^\d{4} /.test(previousLine);
+  return (
+    endsLine(mention) &&
+    (standsAlone ||
+      PLACE_PATTERN.test(label) ||
+      (TOWN_PATTERN.test(prefix) && !PREPOSITION_PATTERN.test(prefix)))
+  );
+}
+
+function isOtherEvent({ prefix, label, previousLine }: LineDate): boolean {
+  const isUnderEventLabel =
+    !/\d/.test(previousLine) &&
+    OTHER_EVENT_PATTERN.test(previousLine) &&
+    previousLine.length <= MAX_LABEL_LENGTH;
+  return isUnderEventLabel || OTHER_EVENT_PATTERN.test(label) || TIME_LIMIT_PATTERN.test(prefix);
+}
+
+/** The ways in which a letter states its own date, the most reliable first. */
+const LETTER_DATE_PREDICATES: ((mention: LineDate) => boolean)[] = [
+  mention => ISSUE_LABEL_PATTERN.test(mention.label) || isDateline(mention),
+  mention => OWN_TITLE_PATTERN.test(mention.label),
+  mention => PLACE_PATTERN.test(mention.prefix),
+  mention => SHORT_PREFIX_PATTERN.test(mention.prefix) && !PREPOSITION_PATTERN.test(mention.prefix),
+  mention => TITLE_REFERENCE_PATTERN.test(mention.prefix),
+];
+
+export interface LetterDates {
+  letterDate?: CalendarDate;
+  /** The day of service that the letter itself certifies. */
+  serviceDate?: CalendarDate;
+}
+
+/** Among equally likely dates, returns the earliest, so that a deadline is never too late. */
+export function findLetterDates(letter: LetterText): LetterDates {
+  const mentions = listLineDates(letter).filter(mention => !isOtherEvent(mention));
+  const letterDate = selectLetterDate(
+    mentions.filter(
+      mention => !isServiceDate(mention) && !APPOINTMENT_PATTERN.test(mention.prefix),
+    ),
+  );
+  const serviceDates = mentions
+    .filter(isServiceDate)
+    .filter(
+      ({ date }) =>
+        !letterDate ||
+        (date >= letterDate && date <= addDays(letterDate, MAX_SERVICE_DELAY_DAY_COUNT)),
+    );
+  return { letterDate, serviceDate: getEarliestDate(serviceDates) };
+}
+
+function listLineDates({ lines }: LetterText): LineDate[] {
+  return lines.flatMap((line, index) => {
+    const previousLine = lines[index - 1]?.foldedText ?? '';
+    return findDates(line).map(mention => ({
+      ...mention,
+      previousLine,
+      label: /^([a-z]{2,3} )?$/.test(mention.prefix)
+        ? `${previousLine} ${mention.prefix}`
+        : mention.prefix,
+    }));
+  });
+}
+
+function isServiceDate({ label, prefix, suffix }: LineDate): boolean {
+  if (OTHER_HANDOVER_PATTERN.test(`${prefix} ${suffix}`)) return false;
+  return SERVICE_LABEL_PATTERN.test(label) || SERVICE_SUFFIX_PATTERN.test(suffix);
+}
+
+function selectLetterDate(mentions: LineDate[]): CalendarDate | undefined {
+  const candidates = mentions.filter(mention =>
+    LETTER_DATE_PREDICATES.some(isMatch => isMatch(mention)),
+  );
+  const latestDate = candidates
+    .map(({ date }) => date)
+    .sort()
+    .pop();
+  if (!latestDate) return undefined;
+  const recentCandidates = candidates.filter(
+    ({ date }) => countDaysBetween(date, latestDate) < MAX_CANDIDATE_AGE_DAY_COUNT,
+  );
+  const [likeliestDate = latestDate] = LETTER_DATE_PREDICATES.flatMap(
+    isMatch => getEarliestDate(recentCandidates.filter(isMatch)) ?? [],
+  );
+  const minDate = addDays(likeliestDate, -MAX_DISPATCH_DELAY_DAY_COUNT);
+  return getEarliestDate(
+    recentCandidates.filter(
+      mention => mention.date === likeliestDate || (mention.date >= minDate && endsLine(mention)),
+    ),
+  );
+}
