@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'marked',
   'nanoid',
   'numfmt',
+  'pptxgenjs',
   'qr',
   'txml',
 ];
