@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { logError } from '../common/useErrorReporter';
+import { logError } from '../common/logError';
 import { selectLanguage } from '../domain/language';
 import { createI18n } from '../i18n/createI18n';
 import { openServices } from '../services/openServices';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../navigation/useNavigation';
 import { useServices } from '../services/useServices';
 import { useDialogs } from '../ui/dialogs/useDialogs';
-import { logError } from './useErrorReporter';
+import { logError } from './logError';
 
 const AUTOSAVE_DELAY_MS = 500;
 

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InferenceError } from '../inference/InferenceError';
 import { useDialogs } from '../ui/dialogs/useDialogs';
+import { logError } from './logError';
 
 /** Returns a function that tells the user that an action failed and what to try. */
 export function useErrorReporter(): (error: unknown) => void {
@@ -16,9 +17,4 @@ export function useErrorReporter(): (error: unknown) => void {
     },
     [dialogs, t],
   );
-}
-
-/** Logs the type and stack of error. Its message is left out, because it can quote user text. */
-export function logError(error: unknown): void {
-  console.warn(error instanceof Error ? error.stack?.replace(error.message, '') : typeof error);
 }

@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { listDeadlines, saveDeadline, type SavedDeadline } from '../../src/database/deadlines';
 import { createDocument } from '../../src/database/documents';
 import { createTestPorts } from '../support/createTestPorts';
-import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 
 const DAY_MS = 86_400_000;
@@ -24,7 +23,7 @@ async function renderAppWithDeadline() {
 async function openDeadlineMenu() {
   await pressButton(/^Tax objection/);
   await screen.findByRole('heading', { name: 'My deadlines' });
-  await pressButtonInAct('Tax objection, Post by 18.01.2027');
+  await pressButton('Tax objection, Post by 18.01.2027');
 }
 
 async function fillNewDeadline() {
@@ -52,7 +51,7 @@ test('a deadline added by hand survives a relaunch', async () => {
   const ports = createTestPorts();
   await renderApp(ports);
   await fillNewDeadline();
-  await pressButtonInAct('Save');
+  await pressButton('Save');
   await screen.findByText('82 days left');
   screen.unmount();
   await launchApp(ports);
@@ -64,7 +63,7 @@ test('a save that fails on a full disk keeps the typed text', async () => {
   await fillNewDeadline();
   jest.spyOn(database, 'applyChanges').mockRejectedValueOnce(new Error('SQLITE_FULL'));
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  await pressButtonInAct('Save');
+  await pressButton('Save');
   await pressButton('OK');
   expect(await screen.findByDisplayValue('Tax return')).toBeOnTheScreen();
 });
@@ -72,16 +71,16 @@ test('a save that fails on a full disk keeps the typed text', async () => {
 test('a deadline can be marked as done', async () => {
   await renderAppWithDeadline();
   await openDeadlineMenu();
-  await pressButtonInAct('Mark as done');
+  await pressButton('Mark as done');
   expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
 
 test('a deadline is deleted after confirmation', async () => {
   const { services } = await renderAppWithDeadline();
   await openDeadlineMenu();
-  await pressButtonInAct('Delete');
+  await pressButton('Delete');
   await screen.findByText('Delete “Tax objection”?');
-  await pressButtonInAct('Delete');
+  await pressButton('Delete');
   await screen.findByText('No deadlines saved');
   expect(await listDeadlines(services.database)).toEqual([]);
 });
@@ -89,7 +88,7 @@ test('a deadline is deleted after confirmation', async () => {
 test('a deadline is passed to the calendar', async () => {
   const { ports } = await renderAppWithDeadline();
   await openDeadlineMenu();
-  await pressButtonInAct('Add to calendar');
+  await pressButton('Add to calendar');
   await waitFor(() =>
     expect(ports.systemActions.calendarEvents).toMatchObject([
       { title: 'Last day: Tax objection', date: '2027-01-18' },

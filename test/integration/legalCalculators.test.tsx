@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listDeadlines } from '../../src/database/deadlines';
 import { createTestPorts } from '../support/createTestPorts';
-import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
 
 const HANDED_OVER = 'Handed to me or someone in my household';
@@ -15,7 +14,7 @@ async function openCalculator(name: RegExp) {
 
 async function selectOption(label: RegExp, option: string) {
   await pressButton(label);
-  await pressButtonInAct(option);
+  await pressButton(option);
 }
 
 async function calculatePaymentOrder(receiptMethod: string, dateLabel: string, date: string) {
@@ -23,7 +22,7 @@ async function calculatePaymentOrder(receiptMethod: string, dateLabel: string, d
   await selectOption(/^What do you need to do/, 'Object to a payment order');
   await selectOption(/^How did the letter arrive/, receiptMethod);
   await fillField(dateLabel, date);
-  await pressButtonInAct('Calculate');
+  await pressButton('Calculate');
   return services;
 }
 
@@ -34,7 +33,7 @@ test('a result explains its steps', async () => {
 
 test('a calculated deadline can be saved', async () => {
   const { database } = await calculatePaymentOrder(HANDED_OVER, 'Day it arrived', '6.1.27');
-  await pressButtonInAct('Save deadline');
+  await pressButton('Save deadline');
   await screen.findByRole('button', { name: 'Add to calendar' });
   expect(await listDeadlines(database)).toMatchObject([
     { title: 'Object to a payment order', dueDate: '2027-01-18', delivery: 'post' },
@@ -60,7 +59,7 @@ test('a passed deadline points to restoration', async () => {
 test('a case outside the rules is refused with the reason', async () => {
   await openCalculator(/^Inheritance shares/);
   await fillField('Date of death', '31.12.22');
-  await pressButtonInAct('Calculate');
+  await pressButton('Calculate');
   expect(await screen.findByText(/^For a death before 2023/)).toBeOnTheScreen();
 });
 
@@ -72,6 +71,6 @@ test('a result says that a rate past its validity may be outdated', async () => 
   await pressButton(/^Rent check/);
   await fillField(/^Monthly rent/, '2000');
   await fillField('Rent last fixed on', '1.4.24');
-  await pressButtonInAct('Calculate');
+  await pressButton('Calculate');
   expect(await screen.findByText(/^This result may be outdated/)).toBeOnTheScreen();
 });

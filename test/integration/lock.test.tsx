@@ -11,7 +11,6 @@ import {
   suspendApp,
 } from '../support/lock';
 import { completeOnboarding } from '../support/onboarding';
-import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 import { readUserData } from '../support/userData';
 
@@ -165,7 +164,7 @@ describe('erasing for a forgotten password', () => {
   async function confirmErasure(confirmationText = 'DELETE') {
     await pressButton('Forgot your password?');
     await fillField('Type DELETE to confirm', confirmationText);
-    await pressButtonInAct('Erase and start again');
+    await pressButton('Erase and start again');
   }
 
   test('needs the word DELETE', async () => {

@@ -6,7 +6,6 @@ import type { Services } from '../../src/services/Services';
 import { COLORS } from '../../src/ui/theme';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
 import { PASSWORD, renderUnlockedApp, submitPassword, suspendApp } from '../support/lock';
-import { pressButtonInAct } from '../support/pressButtonInAct';
 import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 import { readUserData } from '../support/userData';
 
@@ -26,7 +25,7 @@ async function openSettings(): Promise<Services> {
 
 async function exportAllData() {
   await pressButton('Export all data');
-  await pressButtonInAct('Create ZIP file');
+  await pressButton('Create ZIP file');
   await pressButton('Save or share');
   await waitFor(() => expect(ports.systemActions.sharedFiles).toHaveLength(1));
   return ports.systemActions.sharedFiles[0];
@@ -116,7 +115,7 @@ describe('data', () => {
     await renderUnlockedApp(ports);
     await openTab('Settings');
     await pressButton('Export all data');
-    await pressButtonInAct('Create ZIP file');
+    await pressButton('Create ZIP file');
     await submitPassword(PASSWORD, 'Continue');
     expect(await screen.findByRole('button', { name: 'Save or share' })).toBeVisible();
   });

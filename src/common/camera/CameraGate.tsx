@@ -7,7 +7,7 @@ import { useServices } from '../../services/useServices';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SCREEN_MARGIN } from '../../ui/theme';
-import { logError } from '../useErrorReporter';
+import { logError } from '../logError';
 import { useTask } from '../useTask';
 
 interface CameraGateProps {

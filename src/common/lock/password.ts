@@ -2,7 +2,7 @@ import { type FailedUnlocks, getRemainingRetryDelayMs } from '../../domain/lock/
 import { isEqualInConstantTime, normalizePassword } from '../../domain/lock/passwordRules';
 import type { Cryptography } from '../../ports/Cryptography';
 import type { Services } from '../../services/Services';
-import { logError } from '../useErrorReporter';
+import { logError } from '../logError';
 
 /** Changing this value invalidates every stored passwordHash. */
 const PBKDF2_ITERATION_COUNT = 600_000;

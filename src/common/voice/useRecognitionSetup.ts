@@ -4,7 +4,7 @@ import { selectLocale, SPEECH_LOCALES } from '../../domain/speech/locales';
 import type { RecognitionMode } from '../../ports/VoicePorts';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
-import { logError } from '../useErrorReporter';
+import { logError } from '../logError';
 import { useVoiceAlerts } from './useVoiceAlerts';
 
 /**

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { logError } from '../../common/useErrorReporter';
+import { logError } from '../../common/logError';
 import { FocusContext } from '../../navigation/useNavigation';
 import { useServices, useSetting } from '../../services/useServices';
 import { DialogProvider } from '../../ui/dialogs/DialogProvider';

@@ -4,7 +4,7 @@ import { DocumentLoader } from '../../common/documents/DocumentLoader';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
 import { useTextActions } from '../../common/pdf/useTextActions';
 import { useAsyncValue } from '../../common/useAsyncValue';
-import { logError } from '../../common/useErrorReporter';
+import { logError } from '../../common/logError';
 import { useFileExport } from '../../common/useFileExport';
 import type { DocumentSummary } from '../../database/documents';
 import type { OpenedPdf } from '../../domain/pdf/OpenedPdf';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { logError } from '../../common/useErrorReporter';
+import { logError } from '../../common/logError';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';

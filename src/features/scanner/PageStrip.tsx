@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Image, Pressable, StyleSheet } from 'react-native';
-import { logError } from '../../common/useErrorReporter';
+import { logError } from '../../common/logError';
 import type { ScanPage } from '../../domain/scanning/scan';
 import { useServices } from '../../services/useServices';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';

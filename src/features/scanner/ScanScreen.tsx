@@ -5,7 +5,7 @@ import { useAccess } from '../../common/access/useAccess';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
 import { useTextActions } from '../../common/pdf/useTextActions';
 import { useCopyText } from '../../common/useCopyText';
-import { logError } from '../../common/useErrorReporter';
+import { logError } from '../../common/logError';
 import { useFileExport } from '../../common/useFileExport';
 import { useTask } from '../../common/useTask';
 import { getPageText, isRecognized } from '../../domain/scanning/scan';

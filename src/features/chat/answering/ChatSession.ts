@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ExpertId } from '../../../../content/experts/experts';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import {
   conversationsTable,
   createMessage,

@@ -1,4 +1,4 @@
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import type { Message } from '../../../database/conversations';
 import { InferenceError } from '../../../inference/InferenceError';
 import type { GenerationResult } from '../../../inference/LanguageModel';

@@ -4,7 +4,7 @@ import { DOCUMENT_ICONS } from '../../../common/documents/DocumentList';
 import { usePdfImport } from '../../../common/documents/usePdfImport';
 import { usePageTask } from '../../../common/pdf/usePageTask';
 import { usePdfFailureMessage } from '../../../common/pdf/usePdfFailureMessage';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import { queryDocuments } from '../../../database/documents';
 import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
 import { useServices } from '../../../services/useServices';

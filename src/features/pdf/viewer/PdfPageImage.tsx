@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { getImageSize } from '../../../common/pdf/pageImages';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
 import type { Size } from '../../../domain/scanning/geometry';
 import { useServices } from '../../../services/useServices';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAccess } from '../../../common/access/useAccess';
 import { useAutosave } from '../../../common/useAutosave';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import { useUndoableState } from '../../../common/useUndoableState';
 import type { StoredDocument } from '../../../database/documents';
 import { movePage } from '../../../domain/pdf/pagePlan';

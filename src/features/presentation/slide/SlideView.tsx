@@ -1,6 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import { layOutSlideText } from '../../../domain/presentation/layOutText';
 import type { Slide, ThemeId } from '../../../domain/presentation/Presentation';
 import {

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentLoader } from '../../../common/documents/DocumentLoader';
 import { useAsyncValue } from '../../../common/useAsyncValue';
-import { logError } from '../../../common/useErrorReporter';
+import { logError } from '../../../common/logError';
 import type { StoredDocument } from '../../../database/documents';
 import { useServices } from '../../../services/useServices';
 import { Banner } from '../../../ui/Banner';
