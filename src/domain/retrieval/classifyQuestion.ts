@@ -10,6 +10,8 @@ const MAX_FOLLOW_UP_WORD_COUNT = 2;
 const MAX_COMPARED_WORD_COUNT = 30;
 /** The number of the previous question's best entries whose words make up its subject. */
 const SUBJECT_ENTRY_COUNT = 20;
+/** One occurrence in an entry's own text reaches this; a word of a related entry does not. */
+const MIN_WORD_SCORE_SHARE = 0.22;
 const MAX_UNRELATED_WORD_SHARE = 0.5;
 
 const FOLLOW_UP_PATTERNS: Record<Language, RegExp> = {
@@ -23,10 +25,10 @@ const FOLLOW_UP_PATTERNS: Record<Language, RegExp> = {
 
 /** The beginnings of folded words that refer to the last answer, as in "Explain more simply". */
 const CLARIFICATION_PATTERNS: Record<Language, RegExp> = {
-  de: /^(erklar|beispiel|genau|einfach|ausfuhrlich|mehr|wirklich|sicher$|bedeut|heisst|wieso|weiter)/,
-  en: /^(expla|example|exact|simpl|detail|elaborat|more|really|sure|mean|tell|give|next)/,
-  fr: /^(expli|exemple|exact|simpl|detail|precis|plus|vraiment|signifi|dire|ensuite)/,
-  it: /^(spieg|esempio|esatt|semplic|dettagl|meglio|piu|davvero|sicur|signific|cio$|poi)/,
+  de: /^(erklar|beispiel|genau|einfach|ausfuhrlich|mehr|wirklich|stimmt|sicher$|bedeut|heisst|wieso|weiter)/,
+  en: /^(expla|example|exact|simpl|detail|elaborat|more|really|true|correct|sure|mean|tell|give|next)/,
+  fr: /^(expli|exemple|exact|simpl|detail|precis|plus|vrai|signifi|dire|ensuite)/,
+  it: /^(spieg|esempio|esatt|semplic|dettagl|meglio|piu|davvero|vero$|sicur|signific|cio$|poi)/,
   ru: /^(объясн|поясн|пример|например|точно|проще|подробн|правда|значит|дальше)/,
   'sr-Latn': /^(objasn|pojasn|primer|tacno|jednostavn|detaljn|stvarno|sigurn|znaci|dalje)/,
 };
@@ -46,8 +48,9 @@ export function classifyQuestion(
 
   const entryIndexes = selectTopIndexes(previous.scores, SUBJECT_ENTRY_COUNT);
   const sharedWords = topicWords.filter(word => {
-    const { scores } = scoreDocuments(index, new Map([[getStemTerm(word), 1]]));
-    return entryIndexes.some(entryIndex => scores[entryIndex] !== 0);
+    const { scores, maxPossibleScore } = scoreDocuments(index, new Map([[getStemTerm(word), 1]]));
+    const minScore = MIN_WORD_SCORE_SHARE * maxPossibleScore;
+    return entryIndexes.some(entryIndex => (scores[entryIndex] ?? 0) >= minScore);
   });
   const sharedWordShare = sharedWords.length / topicWords.length;
   if (sharedWordShare === 1 && topicWords.length <= MAX_FOLLOW_UP_WORD_COUNT) return 'follow-up';

@@ -99,7 +99,7 @@ function getPreviousWeight(
   previous: EntryScores,
   kind: QuestionKind,
 ): number {
-  if (kind === 'new-subject') return 0;
+  if (kind === 'new-subject' && current.isWeakMatch) return 0;
   const isFollowUp = kind === 'follow-up';
   if (current.topScore === 0 || (isFollowUp && current.isWeakMatch)) return 1;
   const scale = Math.min(1, current.topScore / previous.topScore);

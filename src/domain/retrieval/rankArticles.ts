@@ -20,19 +20,19 @@ interface Candidate {
 }
 
 /** Up to this many entries stay in the result, if they reach this share of the best entry's score. */
-const RESERVED_ENTRY_COUNT = 3;
+const RESERVED_ENTRY_COUNT = 4;
 const RESERVED_ENTRY_SHARE = 0.8;
 /** The best text match stays in the result if it exceeds this share of the best entry's score. */
 const RESERVED_TEXT_SHARE = 1.1;
 /** Below this share of the best entry's score, a text match is not worth an entry's position. */
 const MIN_TEXT_SHARE = 0.2;
 /** The weights of an article's scores. The score of its entry has weight 1. */
-const WEIGHTS_WITH_ENTRY = { text: 0.3 };
-const WEIGHTS_WITHOUT_ENTRY = { text: 0.7, feedback: 0.045, topEntry: 0.33, neighbour: 0.28 };
+const WEIGHTS_WITH_ENTRY = { text: 0.2 };
+const WEIGHTS_WITHOUT_ENTRY = { text: 0.8, feedback: 0.04, topEntry: 0.22, neighbour: 0.27 };
 /** The share of an entry's score that passes from one article to the next. */
 const NEIGHBOUR_DECAY = 0.97;
 /** What the official text typically adds, for an entry whose act is not downloaded. */
-const MISSING_TEXT_FACTOR = 1.15;
+const MISSING_TEXT_FACTOR = 1.1;
 
 /** Merges the entries of matches and the articles of downloaded acts into one ranking. */
 export function rankArticles(
