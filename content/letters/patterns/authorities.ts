@@ -22,8 +22,8 @@ export const TAX_ASSESSMENT: TypePatterns = {
     /vous êtes taxé|éléments imposables.{0,40}(fixés|arrêtés)/,
     /(è|viene) tassat|elementi imponibili.{0,40}(stabilit|accertat)/,
   ),
-  hint: compilePattern(
-    /(diese|vorliegende) (veranlagung|einschätzung)|(cette|présente) taxation|(questa|presente) tassazione/,
+  selfReference: compilePattern(
+    /(diese|vorliegende|gegen die) (veranlagung|einschätzung)|(cette|présente|contre la) (décision de )?taxation|(questa|presente|contro la) (decisione di )?tassazione/,
   ),
   issuer: compilePattern(TAX_OFFICE),
   remedy: THIRTY_DAY_REMEDY,
@@ -49,8 +49,8 @@ export const SOCIAL_INSURANCE_DECISION: TypePatterns = {
     /wir verfügen(?! über)|verfügen wir(?! über)|wird verfügt|anspruchsberechtigung eingestellt/,
     /droit à l'indemnité.{0,40}suspendu|nous décidons|sospes[oa] dal diritto|decidiamo/,
   ),
-  hint: compilePattern(
-    /(diese|vorliegende) verfügung|(cette|présente|questa) décision|\b52 (atsg|lpga)/,
+  selfReference: compilePattern(
+    /(diese|vorliegende|gegen die) verfügung|(cette|présente|questa|contr[eo] la) décision|\b52 (atsg|lpga)/,
   ),
   issuer: compilePattern(
     SOCIAL_INSURER,
@@ -79,6 +79,9 @@ export const PENALTY_ORDER: TypePatterns = {
     /wird (\w+ ){0,2}bestraft|wird.{0,60}(busse|geldstrafe).{0,80}(bestraft|verurteilt)|schuldig (gesprochen|erklärt|befunden)|ist schuldig/,
     /(reconnue?|déclarée?) coupable|condamnée?\b.{0,60}(peine|amende)/,
     /(ritenut|dichiarat)[oa] (autore |autrice )?colpevole|condanna\w*.{0,60}(pena|multa)/,
+  ),
+  selfReference: compilePattern(
+    /(diese[mnr]|vorliegende\w?|gegen den) strafbefehl|(cette|présente) ordonnance pénale|(questo|presente) decreto d'accusa/,
   ),
   issuer: compilePattern(
     /(staats|jugend|bundes)anwaltschaft|statthalteramt|stadtrichter|übertretungsstraf/,

@@ -13,7 +13,7 @@ export const PAYMENT_ORDER: TypePatterns = {
     /(débit\w+ est|vous êtes) sommé.{0,160}frais de (la )?poursuite/,
     /(ingiun|diffidat|invitat|intima).{0,160}spese (d'|di )?esecu/,
   ),
-  hint: compilePattern(
+  selfReference: compilePattern(
     /(diese[mnrs]|vorliegende\w|ausstellung( des)?) zahlungsbefehl|(présent|frais du) commandement|(presente|spese del) precetto/,
   ),
   issuer: compilePattern(ENFORCEMENT_OFFICE),

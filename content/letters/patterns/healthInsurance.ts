@@ -9,8 +9,8 @@ export const HEALTH_PREMIUM_NOTICE: TypePatterns = {
   ),
   statement: compilePattern(
     /neuen? \w*prämie|prämie.{0,80}(steigt|erhöht sich|sinkt|beträgt (neu|ab))|(steigt|erhöht sich|sinkt|januar 20\d\d).{0,40}prämie/,
-    /nouvelles? primes?|prime.{0,80}(passe|augmente|s'élèvera)|janvier 20\d\d.{0,40}prime/,
-    /nuov[oi] premi|premio.{0,80}(passa|passerà|aumenta|aumenterà|ammonterà)|gennaio 20\d\d.{0,40}premio/,
+    /nouvelles? primes?|prime.{0,80}(passe|augmente|s'élèvera|sera de)|janvier 20\d\d.{0,40}prime/,
+    /nuov[oi] premi|premio.{0,80}(passa|passerà|aumenta|aumenterà|ammonterà|sarà di)|gennaio 20\d\d.{0,40}premio/,
   ),
   hint: compilePattern(
     /prämien? (für )?(das jahr )?20\d\d|(versicherer|kasse).{0,30}wechseln|kündigungsrecht|genehmigte\w* \w*prämie|prämie.{0,60}genehmigt/,
@@ -26,10 +26,12 @@ export const HEALTH_PREMIUM_NOTICE: TypePatterns = {
     /assicurazione (di )?base|cure medico|(cassa|assicurazione|assicuratore) malat|\bufsp\b/,
   ),
   conflictingTitle: compilePattern(
-    /^(betreff: )?[^:]*(?<!be)rechnung\b|mahnung|prämienverbilligung|offerte|kündigungsbestätigung|ihrer kündigung/,
-    /facture|décompte|rappel|sommation|subside|\boffre\b|votre résiliation/,
-    /fattura|conteggio|richiamo|sollecito|sussidio|offerta|sua disdetta/,
+    /^(betreff: )?[^:]*(?<!be)rechnung\b|mahnung|prämienverbilligung|offerte|kündigungsbestätigung|(ihrer|bestätigung der) kündigung/,
+    /facture|décompte|rappel|sommation|subside|\boffre\b|(votre|confirmation de( la)?) résiliation/,
+    /fattura|conteggio|richiamo|sollecito|sussidio|offerta|(sua|conferma d\w+) disdetta/,
     /^(?!.*(grundvers|kvg|lamal|base))(?!.*\d\.\d\d\b).*(prämi|prime|premi).*(zusatzversicherung|complémentaire|complementar)/,
   ),
-  conflictingStatement: compilePattern(/rechnungsbetrag|zahlbar bis|payable jusqu|pagabile entro/),
+  conflictingStatement: compilePattern(
+    /rechnungsbetrag|(zahlbar bis|payable jusqu'au|pagabile entro il) \d+\.\d/,
+  ),
 };

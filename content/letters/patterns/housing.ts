@@ -20,6 +20,7 @@ export const RENT_INCREASE: TypePatterns = {
     /(aument|adegu)(iamo|are) .{0,40}(pigione|affitto|canone)|(pigione|affitto|canone).{0,80}(aument(a|erà)|pass(a|erà) da|portat[ao] (da|a))/,
   ),
   hint: compilePattern(
+    /\b269 ?d\b|(miet(e|zins)|loyer|pigione).{0,120}\b(von|de|da) (chf|fr\.) ?[\d' .–-]+(auf|à) (chf|fr)/,
     /mietzinserhöhung|(erhöhung|aufschlag) (von|um) (chf|fr|\d)|miet(e|zins).{0,60}\b(neu|statt|anstatt|bisher)\b|neue[nr]? (netto)?miet(e|zins)\b/,
     /(hausse|majoration|augmentation) d\w+ (votre )?(loyer|chf|fr\b|\d)|loyer.{0,80}(au lieu de|désormais)|nouveau loyer/,
     /aumento d\w+ (pigione|canone|chf|fr\b|\d)|(pigione|affitto|canone).{0,80}(anziché|invece d)|nuov[ao] (pigione|canone)/,
@@ -36,6 +37,7 @@ export const RENT_INCREASE: TypePatterns = {
   ),
   conflictingStatement: compilePattern(
     /(senken wir|wir senken|reduzieren wir|reduziert sich|sinkt).{0,40}miet|miet(e|zins) (sinkt|reduziert sich|bleibt (\w+ )?unverändert)/,
+    /(gewähren|accordons|concediamo|accordiamo).{0,50}(senkung|reduktion|baisse|réduction|riduzione)|mietzins.{0,120}(gesenkt|herabgesetzt|zu senken)/,
     /loyer (net |mensuel )*((est|sera) (réduit|abaissé|diminué)|(reste|demeure) inchangé)/,
     /pigione (netta |mensile )*((è|sarà|viene) ridotta|(resta|rimane) invariata)/,
   ),

@@ -7,10 +7,11 @@ export const TERMINATION_HINT = compilePattern(
   /disdi(ciamo|co|re)\b|(interromp|sciogli|terminare|rescind|porre fine|porre termine).{0,30}(rapporto|contratto)|(notifi|comunic|conferm|alleg|trasmett|inoltr).{0,50}disdetta/,
 );
 
-/** Answers the reader's own notice, or ends another kind of contract. */
+/** Answers the reader's own notice, withdraws one, or ends another kind of contract. */
 export const OTHER_TERMINATION = compilePattern(
   /\b(ihre|deine)[rs]? (wohnungs)?kündigung\w*.{0,60}(\bvom \d|erhalten|kenntnis)|(bestätig|erhalt|eingang|dank).{0,50}\b(ihre|deine)[rs]? (wohnungs)?kündigung/,
   /(accus|reçu|confirm|acte|bonne note|suite).{0,50}votre (lettre de |courrier de )?(résiliation|démission)/,
   /(conferm|ricev|atto).{0,50}(sua|vostra|sue) (lettera di )?(disdetta|dimissioni)/,
+  /(ziehen?|nehmen?).{0,40}kündigung.{0,40}zurück|(retirons|annulons|ritiriamo|revochiamo).{0,30}(congé|résiliation|licenci|disdetta|licenzia)/,
   /(kündigen|résili\w+|disdi\w+) (\w+ ){0,3}\w*(abonnement|abbonamento|mitgliedschaft)/,
 );

@@ -11,13 +11,13 @@ const WEIGHTS = {
   remedy: 3,
   issuer: 2,
   laterTitle: 2,
-  conflict: -8,
+  conflict: -10,
 };
 const MAX_TOPIC_SCORE = 3;
 const MIN_SCORE = 6;
 
-/** "Mahnung vom 3. Mai" above the subject does not make the letter a reminder. */
-const EARLIER_LETTER_PATTERN = / (vom|du|del) \d/;
+/** "Mahnung vom 3. Mai" or "nach Mahnung" in a heading does not make the letter a reminder. */
+const EARLIER_LETTER_PATTERN = / (vom|du|del) \d| (nach|trotz|après|malgré|dopo) (?!Art)/;
 const KNOWN_TYPES = LETTER_TYPES.filter(letterType => letterType !== 'other');
 
 export function classifyLetter(letter: LetterText): LetterType {
@@ -26,7 +26,7 @@ export function classifyLetter(letter: LetterText): LetterType {
     letterType,
     ...scoreType(letter, TYPE_PATTERNS[letterType], subjectIndex),
   }))
-    .filter(({ score, topicWordCount }) => score >= MIN_SCORE && topicWordCount > 0)
+    .filter(({ score }) => score >= MIN_SCORE)
     .sort(
       (first, second) => second.score - first.score || second.topicWordCount - first.topicWordCount,
     );
@@ -46,45 +46,52 @@ function findSubjectIndex(headings: TextSegment[]): number {
   return index < 0 ? headings.length : index;
 }
 
-function scoreType(
-  { headings, sentences }: LetterText,
-  patterns: TypePatterns,
-  subjectIndex: number,
-) {
+function scoreType(letter: LetterText, patterns: TypePatterns, subjectIndex: number) {
+  const { headings, sentences } = letter;
   const foldedText = sentences.map(sentence => sentence.foldedText).join(' ');
-  const titleIndex = headings.findIndex(heading => isAsserted(heading, patterns.title));
-  const leadingHeadings = headings
-    .slice(0, (titleIndex < 0 ? subjectIndex : titleIndex) + 1)
-    .filter(({ text }) => !EARLIER_LETTER_PATTERN.test(text));
-  const hasStatement = (pattern?: RegExp) =>
-    pattern && sentences.some(sentence => isAsserted(sentence, pattern));
   const topicWordCount = new Set(foldedText.match(new RegExp(patterns.topic, 'g'))).size;
-  const evidence = [
-    {
-      weight: titleIndex <= subjectIndex ? WEIGHTS.subject : WEIGHTS.laterTitle,
-      isPresent: titleIndex >= 0,
-    },
-    { weight: WEIGHTS.statement, isPresent: hasStatement(patterns.statement) },
-    {
-      weight: WEIGHTS.hint,
-      isPresent: !hasStatement(patterns.statement) && hasStatement(patterns.hint),
-    },
-    { weight: WEIGHTS.remedy, isPresent: patterns.remedy?.test(foldedText) },
-    {
-      weight: WEIGHTS.issuer,
-      isPresent: headings.some(heading => patterns.issuer?.test(heading.foldedText)),
-    },
-    {
-      weight: WEIGHTS.conflict,
-      isPresent: leadingHeadings.some(heading => isAffirmed(heading, patterns.conflictingTitle)),
-    },
-    { weight: WEIGHTS.conflict, isPresent: startsWithConflict(sentences, patterns) },
-  ];
-  const evidenceScore = evidence.reduce(
-    (sum, { weight, isPresent }) => (isPresent ? sum + weight : sum),
-    0,
+  if (topicWordCount === 0) return { score: 0, topicWordCount };
+
+  const titleIndex = headings.findIndex(heading => isAsserted(heading, patterns.title));
+  const actScore = scoreTitle(titleIndex, subjectIndex) + scoreStatements(sentences, patterns);
+  const isOnlyDeniedOrThreatened =
+    actScore === 0 &&
+    patterns.title.test(foldedText) &&
+    !sentences.some(sentence => isAsserted(sentence, patterns.title));
+  if (isOnlyDeniedOrThreatened) return { score: 0, topicWordCount };
+
+  const leadingHeadings = headings.slice(0, (titleIndex < 0 ? subjectIndex : titleIndex) + 1);
+  const hasIssuer = headings.some(heading => patterns.issuer?.test(heading.foldedText));
+  const score =
+    actScore +
+    Math.min(topicWordCount, MAX_TOPIC_SCORE) +
+    (hasIssuer ? WEIGHTS.issuer : 0) +
+    (patterns.remedy?.test(foldedText) ? WEIGHTS.remedy : 0) +
+    (hasConflictingTitle(leadingHeadings, patterns) ? WEIGHTS.conflict : 0) +
+    (startsWithConflict(sentences, patterns) ? WEIGHTS.conflict : 0);
+  return { score, topicWordCount };
+}
+
+function scoreTitle(titleIndex: number, subjectIndex: number): number {
+  if (titleIndex < 0) return 0;
+  return titleIndex <= subjectIndex ? WEIGHTS.subject : WEIGHTS.laterTitle;
+}
+
+function scoreStatements(
+  sentences: TextSegment[],
+  { statement, hint, selfReference }: TypePatterns,
+): number {
+  if (sentences.some(sentence => isAsserted(sentence, statement))) return WEIGHTS.statement;
+  const hasHint = sentences.some(
+    sentence => (hint && isAsserted(sentence, hint)) || selfReference?.test(sentence.foldedText),
   );
-  return { score: evidenceScore + Math.min(topicWordCount, MAX_TOPIC_SCORE), topicWordCount };
+  return hasHint ? WEIGHTS.hint : 0;
+}
+
+function hasConflictingTitle(headings: TextSegment[], { conflictingTitle }: TypePatterns): boolean {
+  return headings.some(
+    heading => isAffirmed(heading, conflictingTitle) && !EARLIER_LETTER_PATTERN.test(heading.text),
+  );
 }
 
 /** A conflicting statement after the act itself is an aside, and does not count. */

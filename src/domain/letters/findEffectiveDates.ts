@@ -3,7 +3,7 @@ import { addDays, addMonths, type CalendarDate } from '../calendarDate';
 import { findDates, findYearlessDates, getEarliestDate } from './findDates';
 import { isAsserted } from './isAsserted';
 import { compilePattern } from './normalizeOcrText';
-import { type LetterText, type TextSegment } from './parseLetterText';
+import { filterSegments, type LetterText, type TextSegment } from './parseLetterText';
 
 const NOTICE_PATTERN = compilePattern(
   /kündig|\blösen?\b|auflös|aufzulösen|aufgelöst|beenden|vertragsende|mietende|trennen|(verhältnis|vertrag|anstellung) endet|endet .{0,20}(verhältnis|vertrag|anstellung)/,
@@ -11,10 +11,13 @@ const NOTICE_PATTERN = compilePattern(
   /disd[ie]|licenzia|sciogli|sciolt|rescind|interromp|preavviso|(porre|poniamo) fine|(contratto|lavoro) (termin|cess)/,
 );
 const END_PATTERN = compilePattern(
-  /\bendet|beendigung|austritt|ende des|\bfin\b|termin|achèv|\bcess|\bfine\b/,
+  /\bendet|beendigung|austritt|ende des|\bfin\b|termin|\bterme\b|achèv|\bcess|\bfine\b/,
+);
+const LAST_WORKING_DAY_PATTERN = compilePattern(
+  /letzter arbeitstag|dernier jour de travail|ultimo giorno di lavoro/,
 );
 const END_PREFIX_PATTERN = compilePattern(
-  /(\b(per|auf|bis|zum|am|dem|pour|au|le|il|al|del|du|dal|effet|à)|:) (den |das |le |la |il )?(\w+(tag|woch|di|manche|bato|menica),? (den )?)?$/,
+  /(\b(per|auf|bis|zum|am|dem|der|pour|au|le|il|al|del|du|dal|effet|à)|:) (den |das |le |la |il )?(\w+(tag|woch|di|manche|bato|menica),? (den )?)?$/,
 );
 const OTHER_PURPOSE_PATTERN = compilePattern(
   /(?<!(?:läuft|dauert|court|decorre) )\b(bis|spätestens|beginnt|jusqu'au|avant|d'ici|commence|débute|entro|fino|inizia)( \w+)? $/,
@@ -60,7 +63,15 @@ export function findStatedEndDate(
   letter: LetterText,
   letterDate?: CalendarDate,
 ): CalendarDate | undefined {
-  return findFutureDate(selectNoticeSentences(letter), END_PREFIX_PATTERN, letterDate);
+  // The last working day comes second, because leave can put it before the end.
+  return (
+    findFutureDate(selectNoticeSentences(letter), END_PREFIX_PATTERN, letterDate) ??
+    findFutureDate(
+      filterSegments(letter.sentences, LAST_WORKING_DAY_PATTERN),
+      END_PREFIX_PATTERN,
+      letterDate,
+    )
+  );
 }
 
 function selectNoticeSentences({ sentences }: LetterText): TextSegment[] {

@@ -26,7 +26,7 @@ const TIME_LIMIT_PATTERN = compilePattern(
 );
 const OTHER_EVENT_PATTERN = compilePattern(
   /(\bgeb\b|geboren|geburt|fällig|verfall|zahlbar|beginn|eintritt|termin\b|tatzeit|tatort|begangen|(unfall|tat|schaden|vertrags|liefer)datum)[^\d]{0,20}$/,
-  /(\bnée? le|naissance|échéance|des faits|dei fatti|\bnat[oa] (il|a)\b|nascita|scadenza|infra[cz]t?ion)[^\d]{0,20}$/,
+  /(\bnée? le|naissance|échéance|des faits|\bcommis(e|es)?\b|\bcommess[aeio]\b|dei fatti|\bnat[oa] (il|a)\b|nascita|scadenza|infra[cz]t?ion)[^\d]{0,20}$/,
   /\b(per|pour|auf|ab|dès|à|alla|dalla) (la |das |folgendes )?dat(um|e|a)[ :]*$/,
 );
 const ISSUE_LABEL_PATTERN = compilePattern(
@@ -61,7 +61,9 @@ const endsLine = ({ suffix }: LineDate) => /^ ?($|[./|(–-])/.test(suffix);
 
 /** Matches "Bern, 5. Mai 2027", "Bern 5.5.27" and a date that stands alone without a label above it. */
 function isDateline(mention: LineDate): boolean {
-  const { prefix, label, previousLine } = mention;
+  const { prefix, suffix, label, previousLine } = mention;
+  const endsSentence = suffix.startsWith('.') && /[a-z ]{25}, (\w+ )?$/.test(prefix);
+  if (endsSentence) return false;
   const standsAlone = prefix === '' && /^$|^\d{4} /.test(previousLine);
   return (
     endsLine(mention) &&

@@ -2,7 +2,7 @@ import { compilePattern } from './normalizeOcrText';
 import type { TextSegment } from './parseLetterText';
 
 const HYPOTHESIS_PATTERN = compilePattern(
-  /\b(falls|sollten?|wenn|sofern|andernfalls|anderenfalls|ansonsten|sonst|könnten?|müssten|wären|drohen|droht|erwägen|geplant|kann|sie können|können sie|voraussichtlich|allfällig\w*)\b/,
+  /\b(falls|sollten?|wenn|sofern|andernfalls|anderenfalls|ansonsten|sonst|drohen|droht|erwägen|geplant|kann|sie können|können sie|voraussichtlich|allfällig\w*)\b/,
   /behalten (wir )?uns|wiederholungsfall|bei (weiteren|erneute|unbenütztem|ausbleiben|nichtbezahlung)|\bvor (der |dem )?(kündigung|inkasso|übergabe|zahlungsbefehl)/,
   /\bsi (vous|le|la|les|ce|cette|ces|cela|tel|votre|aucun|nous)\b|à défaut|faute de quoi|\bsinon\b|en cas d|passé ce délai|nous réserv|\b(pourr[aieo]|vous pouvez|peut\b|cas échéant|serions|serons|devrions|devrons|verrons|verrions|envisage|éventuel)/,
   /\bse (non|il|lei|entro|ciò|dovess\w+|tale)\b|qualora|altrimenti|in caso (di|contrario)|in difetto|ci riserviamo|\b(potr[àe]|può\b|sarem|dovrem|vedrem|eventuale)/,
@@ -10,6 +10,8 @@ const HYPOTHESIS_PATTERN = compilePattern(
   /\b\w+(erons|drons|ttrons|rions)\b.{0,120}(résili|licenci|congé|recouvr)/,
   /\b\w+rem+o\b.{0,120}(disd[ie]|licenzia|sciogli|incasso)/,
 );
+/** Tested before folding, which would make these equal to the past tense. */
+const SUBJUNCTIVE_PATTERN = /\b(könnten?|müssten?|wären?|würden?|sähen)\b/i;
 const PRECEDING_NEGATION_PATTERN = compilePattern(
   /\b(kein\w*|nicht|weder|verzicht\w*|ne|pas|aucune?|renon\w+|non|nessun\w*|alcun[a]?|rinunci\w+)\b[^,;:]{0,35}$/,
 );
@@ -31,5 +33,9 @@ export function isAffirmed({ foldedText }: TextSegment, pattern: RegExp): boolea
 
 /** Returns true if segment states pattern as a fact: not negated, threatened or conditional. */
 export function isAsserted(segment: TextSegment, pattern: RegExp): boolean {
-  return isAffirmed(segment, pattern) && !HYPOTHESIS_PATTERN.test(segment.foldedText);
+  return (
+    isAffirmed(segment, pattern) &&
+    !HYPOTHESIS_PATTERN.test(segment.foldedText) &&
+    !SUBJUNCTIVE_PATTERN.test(segment.text)
+  );
 }

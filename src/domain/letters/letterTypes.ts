@@ -36,6 +36,8 @@ export interface TypePatterns {
   statement: RegExp;
   /** Wording that suggests the act, and needs more support than a statement. */
   hint?: RegExp;
+  /** The letter calls itself by the title, often in a conditional sentence: "diese Verfügung". */
+  selfReference?: RegExp;
   /** The kind of sender, in the letterhead. */
   issuer?: RegExp;
   /** The instructions for an objection. */
