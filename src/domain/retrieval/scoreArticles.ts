@@ -32,6 +32,8 @@ const MAX_ASSOCIATED_WORD_COUNT = 24;
 const ASSOCIATION_WEIGHT = 0.7;
 /** Numbers and borrowed terms also match a text in another language. */
 const FOREIGN_WORD_WEIGHT = 0.2;
+/** Terms below this weight have the longest posting lists and barely change the ranking. */
+const MIN_TERM_WEIGHT = 0.2;
 const FEEDBACK_ENTRY_COUNT = 5;
 const FEEDBACK_EXPONENT = 3;
 const MIN_NORMALIZED_SCORE = 1.7;
@@ -43,7 +45,11 @@ export function scoreArticles(
 ): ArticleScores {
   const indexes = collection.acts.map(act => act.index);
   const weightsByTerm = splitWeightedWords(expandWords(collection, words, questionLanguage));
-  const { scores: textScores, maxPossibleScore } = scoreIndexes(indexes, weightsByTerm);
+  const { scores: textScores, maxPossibleScore } = scoreIndexes(
+    indexes,
+    weightsByTerm,
+    MIN_TERM_WEIGHT,
+  );
   const [topIndex = 0] = selectTopIndexes(textScores, 1);
   return {
     textScores,

@@ -105,10 +105,14 @@ export function scoreDocuments(
   return scoreIndexes([index], queryWeightsByTerm);
 }
 
-/** Scores several indexes as one collection, whose documents are in the order of indexes. */
+/**
+ * Scores several indexes as one collection, whose documents are in the order of indexes. It skips
+ * a term whose query weight times IDF is below minTermWeight.
+ */
 export function scoreIndexes(
   indexes: readonly SearchIndex[],
   queryWeightsByTerm: ReadonlyMap<string, number>,
+  minTermWeight = 0,
 ): DocumentScores {
   const scores = new Float64Array(indexes.reduce((sum, index) => sum + index.documentCount, 0));
   let maxPossibleScore = 0;
@@ -116,6 +120,7 @@ export function scoreIndexes(
     const { postingLists, documentFrequency } = findPostingLists(indexes, term);
     const termWeight = queryWeight * Math.log((scores.length + 1) / (documentFrequency + 0.5));
     maxPossibleScore += termWeight;
+    if (termWeight < minTermWeight) continue;
 
     for (const { gaps, weights, firstDocumentIndex } of postingLists) {
       let documentIndex = firstDocumentIndex;
