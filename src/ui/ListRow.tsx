@@ -4,7 +4,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { DISABLED_OPACITY, SPACING, useColors } from './theme';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -28,7 +31,7 @@ export function ListRow(props: ListRowProps) {
         <Pressable
           role={role}
           aria-checked={props['aria-checked']}
-          aria-label={subtitle ? `${title}, ${subtitle}` : title}
+          aria-label={props['aria-label'] ?? (subtitle ? `${title}, ${subtitle}` : title)}
           disabled={isDisabled}
           onPress={() => onPress()}
           style={({ pressed }) => [styles.content, (pressed || isDisabled) && styles.dimmed]}
