@@ -7,6 +7,7 @@ import {
   SAMPLE_DATE,
 } from '../../scripts/templates/loadSamples';
 import { createSampleInvoice } from '../../scripts/templates/sampleInvoice';
+import { getPagePath } from '../../src/common/pdf/scanStorage';
 import {
   createRecording,
   getPartPath,
@@ -21,11 +22,13 @@ import {
 import { loadInvoice, saveInvoice } from '../../src/database/invoices';
 import type { FormInputs } from '../../src/domain/forms/FormDefinition';
 import { createPresentation, createSlide } from '../../src/domain/presentation/Presentation';
+import { EMPTY_SCAN } from '../../src/domain/scanning/scan';
 import { createWorkbook } from '../../src/domain/spreadsheet/Workbook';
 import { loadTemplate } from '../../src/domain/templates/catalog';
 import { createSpreadsheet } from '../../src/features/spreadsheet/spreadsheetStorage';
 import { renderDocx } from '../../src/formats/docx/renderDocx';
 import { createTestStorage } from '../support/createTestStorage';
+import { drawPageImage } from '../support/drawPageImage';
 import { openFiles, readSharedText, waitForSharedFile } from '../support/files';
 import { readPdfText } from '../support/readPdfText';
 import { fillField, pressButton } from '../support/renderApp';
@@ -131,7 +134,6 @@ describe('import', () => {
 describe('sharing', () => {
   test.each([
     ['pdf', 'File.pdf'],
-    ['scan', 'File.pdf'],
     ['docx', 'File.docx'],
     ['transcript', 'File.aac'],
   ] as const)('sends the stored file of kind %s as %s', async (kind, expectedName) => {
@@ -169,10 +171,21 @@ describe('sharing', () => {
     expect(await screen.findByRole('button', { name: 'Show preview' })).toBeOnTheScreen();
   });
 
-  test('offers to open a scan whose PDF is outdated', async () => {
-    await openFiles([SCAN]);
+  test('sends a corrected scan as a PDF with the correction', async () => {
+    const page = {
+      fileName: 'page.jpg',
+      width: 1240,
+      height: 1754,
+      lines: [],
+      correctedText: 'CHF 430.00',
+    };
+    const { systemActions } = await openFiles(
+      [{ ...SCAN, formData: { ...EMPTY_SCAN, pages: [page] } }],
+      async ({ fileSystem }) =>
+        fileSystem.writeFile(getPagePath('scan', page), await drawPageImage('')),
+    );
     await shareOnlyFile();
-    expect(await screen.findByText('Open this file to share it')).toBeOnTheScreen();
+    expect(await readSharedText(systemActions, readPdfText)).toBe('CHF 430.00');
   });
 
   test('marks a shared draft invoice as open', async () => {

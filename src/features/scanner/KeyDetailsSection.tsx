@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { extractKeyDetails } from './extractKeyDetails';
-import { type ScanDocument, updateScan } from './scanStorage';
+import { type ScanDocument, updateScan } from '../../common/pdf/scanStorage';
 
 export function KeyDetailsSection({ document }: { document: ScanDocument }) {
   const { t } = useTranslation('scanner');

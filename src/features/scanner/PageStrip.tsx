@@ -5,7 +5,7 @@ import { logError } from '../../common/logError';
 import type { ScanPage } from '../../domain/scanning/scan';
 import { useServices } from '../../services/useServices';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
-import { getPagePath } from './scanStorage';
+import { getPagePath } from '../../common/pdf/scanStorage';
 
 /** Fills its parent. */
 export function PageImage({ documentId, page }: { documentId: string; page: ScanPage }) {

@@ -23,7 +23,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { KeyDetailsSection } from './KeyDetailsSection';
 import { PageStrip } from './PageStrip';
-import { ensureScanPdf, type ScanDocument } from './scanStorage';
+import { ensureScanPdf, type ScanDocument } from '../../common/pdf/scanStorage';
 import { useScanDocument } from './useScanDocument';
 
 export function ScanScreen({ documentId }: { documentId: string }) {

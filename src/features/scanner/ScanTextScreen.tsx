@@ -11,7 +11,7 @@ import { useServices } from '../../services/useServices';
 import { Button } from '../../ui/Button';
 import { FixedScreen } from '../../ui/Screen';
 import { SCREEN_MARGIN, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
-import { updateScan } from './scanStorage';
+import { updateScan } from '../../common/pdf/scanStorage';
 
 interface ScanTextScreenProps {
   documentId: string;

@@ -9,7 +9,7 @@ import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { SCREEN_MARGIN, SPACING, useColors } from '../../ui/theme';
 import { PageImage } from './PageStrip';
 import { deleteScanPage, rotateScanPage } from './scanPages';
-import { updateScan } from './scanStorage';
+import { updateScan } from '../../common/pdf/scanStorage';
 
 interface SelectedPageProps {
   documentId: string;

@@ -5,7 +5,7 @@ import { DOCUMENTS_DIRECTORY } from '../../database/documents';
 import type { RotationDegrees } from '../../domain/scanning/geometry';
 import { MAX_IMAGE_SIDE_LENGTH } from '../../ports/ScanningPorts';
 import { addScanPage, deleteScanPage, recognizeScan, rotateScanPage } from './scanPages';
-import { ensureScanPdf, getScan, updateScan } from './scanStorage';
+import { ensureScanPdf, getScan, updateScan } from '../../common/pdf/scanStorage';
 
 const documentId = 'scan';
 let services: Awaited<ReturnType<typeof createPdfServices>>;

@@ -14,7 +14,13 @@ import {
 } from '../../domain/scanning/recognizedText';
 import { type Scan, type ScanPage, updatePage } from '../../domain/scanning/scan';
 import { type ImageFile, MAX_IMAGE_SIDE_LENGTH } from '../../ports/ScanningPorts';
-import { ensureScanPdf, findScan, getPagePath, getScan, updateScan } from './scanStorage';
+import {
+  ensureScanPdf,
+  findScan,
+  getPagePath,
+  getScan,
+  updateScan,
+} from '../../common/pdf/scanStorage';
 
 /** title and script apply if the scan does not exist yet. */
 export interface ScanTarget {

@@ -92,8 +92,16 @@ export function useDocumentSharing(): DocumentSharing {
     if (templateId !== null) return shareFormDocument(document, templateId);
     switch (document.kind) {
       case 'pdf':
-      case 'scan':
         return shareStoredFile(document, 'pdf');
+      case 'scan':
+        return exportFile(async () => {
+          const { ensureScanPdf } = await import('../../../common/pdf/scanStorage');
+          return {
+            title,
+            extension: 'pdf',
+            sourcePath: await ensureScanPdf(services, document.id),
+          };
+        });
       case 'docx':
         return shareStoredFile(document, 'docx');
       case 'note':

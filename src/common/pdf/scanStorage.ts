@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { getImageSize, type PdfServices } from '../../common/pdf/pageImages';
+import { getImageSize, type PdfServices } from './pageImages';
 import type { AppDatabase } from '../../database/AppDatabase';
 import {
   type DocumentSummary,
