@@ -1,10 +1,14 @@
+// The entry of debug builds on a phone, which need neither store products nor a backend.
+import { restoreBundleLoader } from './restoreBundleLoader';
+
 import 'expo';
 import { createNativePorts } from '../src/adapters/createNativePorts';
 import { registerApp } from '../src/app/registerApp';
 import { FakeEntitlementService } from './fakes/FakeEntitlementService';
 import { FakeWeatherSource } from './fakes/FakeWeatherSource';
 
-// The entry of debug builds on a phone, which need neither store products nor a backend.
+restoreBundleLoader();
+
 const nativePorts = createNativePorts();
 
 registerApp({
