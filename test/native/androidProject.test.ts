@@ -14,6 +14,7 @@ function getPermissionName({ attributes }: TNode): string {
 
 const permissions = findElements(MANIFEST_PATH, 'uses-permission');
 const applicationAttributes = findElements(MANIFEST_PATH, 'application')[0]?.attributes;
+const activityAttributes = findElements(MANIFEST_PATH, 'activity')[0]?.attributes;
 
 test('requests only the permissions that a feature needs', () => {
   const requestedPermissions = permissions.filter(
@@ -62,6 +63,17 @@ test.each(['cloud-backup', 'device-transfer'])('excludes every storage domain fr
 
 test('leaves predictive back off, with which Back would close the app', () => {
   expect(applicationAttributes?.['android:enableOnBackInvokedCallback']).toBe('false');
+});
+
+test.each(['fontScale', 'locale', 'orientation', 'uiMode'])(
+  'keeps the activity when %s changes',
+  name => {
+    expect(activityAttributes?.['android:configChanges']?.split('|')).toContain(name);
+  },
+);
+
+test('uses a launch mode that keeps a payment sheet open', () => {
+  expect(activityAttributes?.['android:launchMode']).toBe('singleTop');
 });
 
 test('can see the speech recognition services', () => {

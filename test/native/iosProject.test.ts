@@ -29,6 +29,11 @@ test.each(LANGUAGES)('includes the permission texts for %s in the Xcode project'
   expect(projectText).toContain(`SwissLegalAI/${language}.lproj/InfoPlist.strings`);
 });
 
+test('defines every object that the Xcode project refers to', () => {
+  const definedIds = projectText.match(/(?<=^\t\t)[0-9A-F]{24}/gm);
+  expect(new Set(projectText.match(/\b[0-9A-F]{24}\b/g))).toEqual(new Set(definedIds));
+});
+
 test('allows cleartext connections only on the local network', () => {
   expect(infoPlist.NSAppTransportSecurity).toEqual({
     NSAllowsArbitraryLoads: false,
