@@ -1,6 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import DeviceInfo from 'react-native-device-info';
 import { fromByteArray } from 'react-native-quick-base64';
 import { type FileSystem, TEMPORARY_DIRECTORY } from '../ports/FileSystem';
 import { systemModule } from './systemModule';
@@ -52,7 +53,9 @@ async function listFiles(directory: string): Promise<string[]> {
 }
 
 async function clearCacheDirectory(absolutePath: string): Promise<void> {
-  const names = await fs.ls(absolutePath);
+  // The entry named after the bundle id holds iOS's compiled Metal shaders and Vision models, which
+  // would otherwise be compiled again after every launch.
+  const names = (await fs.ls(absolutePath)).filter(name => name !== DeviceInfo.getBundleId());
   // iOS keeps entries of its own here that an app may not remove.
   await Promise.allSettled(names.map(name => fs.unlink(`${absolutePath}/${name}`)));
 }

@@ -13,9 +13,11 @@ export const sqliteDriver: DatabaseDriver = {
     return adapter;
   },
 
-  // Zeroes the bytes of every replaced or deleted row. The setting lasts for the connection.
+  // Zeroes the bytes of every replaced or deleted row. SQLite applies this to the connection that
+  // prepares it, and Android's pool prepares every statement except SELECT on the writing one.
   configureConnection: database => runPragma(database, 'secure_delete = on'),
 
+  // Has no effect on iOS, where WatermelonDB uses a rollback journal that each commit deletes.
   purgeDeletedRows: database => runPragma(database, 'wal_checkpoint(truncate)'),
 };
 

@@ -22,7 +22,8 @@ const SILENCE_LEVEL_DB = -55;
 /** ADTS needs no final write. After a kill, an M4A file has no index and a WAV header no length. */
 const RECORDER_OPTIONS = {
   extension: '.aac',
-  directory: 'document' as const,
+  // Holds the file until moveOpenFile. iOS would back up a file left in its document directory.
+  directory: Platform.OS === 'ios' ? ('cache' as const) : ('document' as const),
   sampleRate: RECORDING_SAMPLE_RATE_HZ,
   numberOfChannels: 1,
   bitRate: 32_000,
@@ -79,11 +80,15 @@ function waitUntilEnded(
       if (isFinished) resolve();
     });
     timer = setInterval(() => {
-      const { isRecording, durationMillis, metering = SILENCE_LEVEL_DB } = recorder.getStatus();
-      const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_LEVEL_DB));
-      if (durationMillis > 0) onProgress({ durationSec: durationMillis / 1000, level });
-      // A call pauses the recorder on iOS. In the background, expo-audio may still resume it.
-      if (!isRecording && AppState.currentState === 'active') resolve();
+      // On iOS, getStatus().isRecording stays true after the system has paused the recorder.
+      if (recorder.isRecording) {
+        const { durationMillis, metering = SILENCE_LEVEL_DB } = recorder.getStatus();
+        const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_LEVEL_DB));
+        onProgress({ durationSec: durationMillis / 1000, level });
+      } else if (AppState.currentState === 'active') {
+        // In the background, expo-audio may still resume the recorder.
+        resolve();
+      }
     }, POLL_INTERVAL_MS);
   }).finally(() => clearInterval(timer));
 }
