@@ -38,6 +38,8 @@ export function TextField({
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
+        // Neither platform announces the error's role="alert", so the input carries the text too.
+        accessibilityHint={error ?? hint}
         placeholderTextColor={colors.secondaryText}
         {...KEYBOARDS[keyboard]}
         {...inputProps}

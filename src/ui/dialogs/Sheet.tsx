@@ -8,6 +8,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING, useColors } from '../theme';
 import { useBackPress } from '../useBackPress';
 import { useUiPrimitives } from '../useUiPrimitives';
 import type { DialogTexts } from './useDialogs';
+import { useInitialKeyboardHeight } from './useInitialKeyboardHeight';
 
 interface SheetProps extends DialogTexts {
   onDismiss: () => void;
@@ -19,12 +20,23 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps) {
   const { useSafeAreaInsets } = useUiPrimitives();
   const insets = useSafeAreaInsets();
   const colors = useColors();
+  const initialKeyboardHeight = useInitialKeyboardHeight();
   useBackPress(onDismiss);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, by which the sheet is already padded.
+      keyboardVerticalOffset={-insets.bottom}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: colors.scrim,
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingLeft: insets.left,
+        },
+      ]}
     >
       <Pressable aria-hidden onPress={onDismiss} style={styles.backdrop} />
       <View
@@ -33,7 +45,7 @@ export function Sheet({ title, message, onDismiss, children }: SheetProps) {
           {
             backgroundColor: colors.background,
             borderColor: colors.divider,
-            paddingBottom: insets.bottom,
+            paddingBottom: insets.bottom + initialKeyboardHeight,
           },
         ]}
       >
