@@ -1,4 +1,4 @@
-import 'expo';
+import './src/adapters/polyfills';
 import { createNativeEntitlementService } from './src/adapters/createNativeEntitlementService';
 import { createNativePorts } from './src/adapters/createNativePorts';
 import { registerApp } from './src/app/registerApp';
