@@ -9,11 +9,13 @@ import {
   getRowCount,
 } from '../spreadsheet/cellRange';
 import { type Cell, getCell, getSheet, getUsedRange, type Workbook } from '../spreadsheet/Workbook';
-import { DependencyGraph, getCellKey } from './DependencyGraph';
+import { type AreaEntry, DependencyGraph, getCellKey } from './DependencyGraph';
 import { evaluateToValue } from './evaluateExpression';
 import type { CellAddress, CellReader, EvaluationContext } from './EvaluationContext';
 import { findChangedCells } from './findChangedCells';
+import { filterNumbers, sumNumbers } from './functions/collectNumbers';
 import { createMatrix, getBroadcastElement, getWidth } from './matrix';
+import { addNumbers } from './operators';
 import { type Expression, parseFormula } from './parseFormula';
 import { type Area, CIRCULAR, type Matrix, type Scalar, Uncalculated, UNSUPPORTED } from './values';
 
@@ -90,15 +92,26 @@ export class Calculation implements CellReader {
         this.readCell(sheetIndex, top + rowOffset, left + columnOffset),
       );
     }
-    const entry = this.graph.getAreaEntry(area);
-    const dependant = this.pendingNodes.at(-1);
-    if (dependant) entry.dependants.add(dependant);
-    entry.values ??= createMatrix(
-      getRowCount(area),
-      getColumnCount(area),
-      (rowOffset, columnOffset) => this.getValue(sheetIndex, top + rowOffset, left + columnOffset),
-    );
+    const entry = this.addAreaDependency(area);
+    entry.values ??= this.getValues(area);
     return entry.values;
+  }
+
+  sumArea(unclippedArea: Area): number {
+    const area = this.clipArea(unclippedArea);
+    if (getCellCount(area) <= MAX_SMALL_AREA_CELL_COUNT)
+      return sumNumbers(filterNumbers(this.readArea(area).flat()));
+    const entry = this.addAreaDependency(area);
+    if (entry.sum === undefined) {
+      // A running total such as SUM(A$1:A9) adds one row to the sum of the formula above it.
+      const previousSum = this.graph.findAreaSum({ ...area, bottom: area.bottom - 1 });
+      const remainingArea = previousSum === undefined ? area : { ...area, top: area.bottom };
+      entry.sum = filterNumbers(this.getValues(remainingArea).flat()).reduce(
+        addNumbers,
+        previousSum ?? 0,
+      );
+    }
+    return entry.sum;
   }
 
   clipArea(area: Area): Area {
@@ -110,6 +123,19 @@ export class Calculation implements CellReader {
       bottom: isTall ? Math.min(area.bottom, area.top + this.extent.bottom + 1) : area.bottom,
       right: isWide ? Math.min(area.right, area.left + this.extent.right + 1) : area.right,
     };
+  }
+
+  private addAreaDependency(area: Area): AreaEntry<FormulaNode> {
+    const entry = this.graph.getAreaEntry(area);
+    const dependant = this.pendingNodes.at(-1);
+    if (dependant) entry.dependants.add(dependant);
+    return entry;
+  }
+
+  private getValues(area: Area): Matrix {
+    return createMatrix(getRowCount(area), getColumnCount(area), (rowOffset, columnOffset) =>
+      this.getValue(area.sheetIndex, area.top + rowOffset, area.left + columnOffset),
+    );
   }
 
   private getValue(sheetIndex: number, rowIndex: number, columnIndex: number): Scalar {

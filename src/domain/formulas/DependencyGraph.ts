@@ -2,15 +2,20 @@ import { containsCell, MAX_COLUMN_INDEX, MAX_ROW_INDEX } from '../spreadsheet/ce
 import type { CellAddress } from './EvaluationContext';
 import type { Area, Matrix } from './values';
 
-interface AreaEntry<Dependant> {
+/** values and sum are shared by all formulas that read the area, until one of its cells changes. */
+export interface AreaEntry<Dependant> {
   area: Area;
   dependants: Set<Dependant>;
-  /** Shared by all formulas that read the area, until one of its cells changes. */
   values?: Matrix;
+  sum?: number;
 }
 
 export function getCellKey(sheetIndex: number, rowIndex: number, columnIndex: number): number {
   return (sheetIndex * (MAX_COLUMN_INDEX + 1) + columnIndex) * (MAX_ROW_INDEX + 1) + rowIndex;
+}
+
+function getAreaKey({ sheetIndex, top, left, bottom, right }: Area): string {
+  return `${sheetIndex},${top},${left},${bottom},${right}`;
 }
 
 /** Records which formulas read which cells and areas. */
@@ -24,8 +29,12 @@ export class DependencyGraph<Dependant> {
     else this.dependantsByCell.set(cellKey, new Set<Dependant>().add(dependant));
   }
 
+  findAreaSum(area: Area): number | undefined {
+    return this.areaEntries.get(getAreaKey(area))?.sum;
+  }
+
   getAreaEntry(area: Area): AreaEntry<Dependant> {
-    const key = `${area.sheetIndex},${area.top},${area.left},${area.bottom},${area.right}`;
+    const key = getAreaKey(area);
     const entry = this.areaEntries.get(key) ?? { area, dependants: new Set() };
     this.areaEntries.set(key, entry);
     return entry;

@@ -6,11 +6,13 @@ export interface CellAddress extends CellPosition {
   sheetIndex: number;
 }
 
-/** Both read methods record a dependency, and throw Uncalculated for a cell without a value. */
+/** Reading or summing records a dependency, and throws Uncalculated for a cell without a value. */
 export interface CellReader {
   readCell(sheetIndex: number, rowIndex: number, columnIndex: number): Scalar;
   /** Returns the values of clipArea(area). */
   readArea(area: Area): Matrix;
+  /** Returns the sum of the numbers in area, or throws its first error value. */
+  sumArea(area: Area): number;
   /** Shortens whole rows and columns to the part that can hold values. */
   clipArea(area: Area): Area;
 }

@@ -59,6 +59,24 @@ test('an edit does not recalculate an unrelated formula', () => {
   expect(calculate(enterCells({ B1: '2' }, workbook)).getResult(0, 0, 0)).toBe(before);
 });
 
+test.each(['=1.1+2.2-3.3', '=0.3-0.1-0.2', '=SUM(1234.55;0.1;0.1)-1234.75'])(
+  '%s is exactly zero',
+  formula => {
+    expect(getResultAt(enterCells({ A1: formula }), 'A1')).toBe(0);
+  },
+);
+
+test('running totals follow an edit in the middle of their column', () => {
+  const calculate = createCalculator(TIME_MS);
+  const workbook = createRows(100, row => [{ value: 1 }, { formula: `SUM(A$1:A${row})` }]);
+  const listTotals = ({ getResult }: CalculatedWorkbook) =>
+    Array.from({ length: 100 }, (_, rowIndex) => getResult(0, rowIndex, 1));
+  listTotals(calculate(workbook));
+  expect(listTotals(calculate(enterCells({ A51: '0' }, workbook)))).toEqual(
+    Array.from({ length: 100 }, (_, rowIndex) => (rowIndex < 50 ? rowIndex + 1 : rowIndex)),
+  );
+});
+
 test('incremental results equal those of a full calculation after any edits', () => {
   const addresses = ['A1', 'A2', 'A3', 'B1', 'B2', 'B40', 'C1'];
   const address = fc.constantFrom(...addresses);
@@ -70,6 +88,8 @@ test('incremental results equal those of a full calculation after any edits', ()
       '2',
       '=SUM(B:B)',
       '=SUM(A1:A3)',
+      '=SUM(B1:B39)',
+      '=SUM(B1:B40)',
       '=COUNT(A1:A50)',
       '=OFFSET(A1;B1;0)',
     ),

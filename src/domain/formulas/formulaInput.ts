@@ -5,6 +5,7 @@ import { replaceTokens } from './rewriteReferences';
 
 /** Strings, quoted sheet names, array constants and table references keep their punctuation. */
 const VERBATIM_SEGMENT = /("[^"]*"|(?<!\d)'(?:[^']|'')+'!|\{[^}]*\}|\[(?:[^[\]]|\[[^\]]*\])*\])/;
+const FUNCTION_NAME = /[\p{L}_][\p{L}\w.]*(?=\()/gu;
 const VARIABLE_PREFIX = '_xlpm.';
 
 function mapSyntax(formula: string, mapSegment: (segment: string) => string): string {
@@ -14,6 +15,17 @@ function mapSyntax(formula: string, mapSegment: (segment: string) => string): st
     .join('');
 }
 
+/** A comma outside all parentheses separates no arguments. */
+function hasTopLevelComma(syntax: string): boolean {
+  let depth = 0;
+  for (const character of syntax) {
+    if (character === '(') depth += 1;
+    else if (character === ')') depth -= 1;
+    else if (character === ',' && depth === 0) return true;
+  }
+  return false;
+}
+
 function normalizePunctuation(input: string): string {
   // Phone keyboards replace straight quotation marks while the user types.
   const text = mapSyntax(input, segment => segment.replace(/[“”„«»]/g, '"').replace(/[‘’]/g, "'"));
@@ -21,7 +33,8 @@ function normalizePunctuation(input: string): string {
     .split(VERBATIM_SEGMENT)
     .filter((_, index) => index % 2 === 0)
     .join('');
-  const isCommaDecimal = syntax.includes(';') || !/\w\(/.test(syntax);
+  const isCommaDecimal =
+    syntax.includes(';') || !syntax.match(FUNCTION_NAME) || hasTopLevelComma(syntax);
   const unclosedCount = syntax.split('(').length - syntax.split(')').length;
   const normalized = mapSyntax(text, segment => {
     const ungrouped = segment.replace(/(\d)'(?=\d{3})/g, '$1');
@@ -33,8 +46,12 @@ function normalizePunctuation(input: string): string {
   return normalized + ')'.repeat(Math.max(unclosedCount, 0));
 }
 
+/** Runs before the tokenizer, which accepts only ASCII letters in a function name. */
+function normalizeFunctionNames(formula: string): string {
+  return mapSyntax(formula, segment => segment.replace(FUNCTION_NAME, getStoredFunctionName));
+}
+
 function normalizeToken(token: Token, tableName: string | undefined): string {
-  if (token.type === tokenTypes.FUNCTION) return getStoredFunctionName(token.value);
   if (isRange(token)) return token.value.replace(/[^!]+$/, address => address.toUpperCase());
   const reference = token.type === tokenTypes.REF_STRUCT ? parseStructRef(token.value) : undefined;
   return reference
@@ -89,9 +106,8 @@ export interface FormulaInput {
  * invalid. tableName is the table that contains the cell.
  */
 export function parseFormulaInput(input: string, tableName?: string): FormulaInput | null {
-  const formula = replaceTokens(normalizePunctuation(input.trim()), token =>
-    normalizeToken(token, tableName),
-  );
+  const text = normalizeFunctionNames(normalizePunctuation(input.trim()));
+  const formula = replaceTokens(text, token => normalizeToken(token, tableName));
   const expression = formula.startsWith('=') ? null : parseFormula(formula);
   if (!expression) return null;
   const isArrayFormula = listSubexpressions(expression).some(

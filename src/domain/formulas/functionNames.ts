@@ -1,20 +1,20 @@
-/** English names with their German, French and Italian ones, for the most common functions. */
+/** English names with their German, French, Italian and Russian ones, for the most common functions. */
 const LOCAL_NAMES: Record<string, string[]> = {
-  SUM: ['SUMME', 'SOMME', 'SOMMA'],
-  AVERAGE: ['MITTELWERT', 'MOYENNE', 'MEDIA'],
-  COUNT: ['ANZAHL', 'NB', 'CONTA.NUMERI'],
-  COUNTA: ['ANZAHL2', 'NBVAL', 'CONTA.VALORI'],
-  COUNTIF: ['ZÄHLENWENN', 'NB.SI', 'CONTA.SE'],
-  SUMIF: ['SUMMEWENN', 'SOMME.SI', 'SOMMA.SE'],
-  IF: ['WENN', 'SI', 'SE'],
-  IFERROR: ['WENNFEHLER', 'SIERREUR', 'SE.ERRORE'],
-  AND: ['UND', 'ET', 'E'],
-  OR: ['ODER', 'OU', 'O'],
-  ROUND: ['RUNDEN', 'ARRONDI', 'ARROTONDA'],
-  MROUND: ['VRUNDEN', 'ARRONDI.AU.MULTIPLE', 'ARROTONDA.MULTIPLO'],
-  VLOOKUP: ['SVERWEIS', 'RECHERCHEV', 'CERCA.VERT'],
-  TODAY: ['HEUTE', 'AUJOURDHUI', 'OGGI'],
-  DATE: ['DATUM', 'DATA'],
+  SUM: ['SUMME', 'SOMME', 'SOMMA', 'СУММ'],
+  AVERAGE: ['MITTELWERT', 'MOYENNE', 'MEDIA', 'СРЗНАЧ'],
+  COUNT: ['ANZAHL', 'NB', 'CONTA.NUMERI', 'СЧЁТ'],
+  COUNTA: ['ANZAHL2', 'NBVAL', 'CONTA.VALORI', 'СЧЁТЗ'],
+  COUNTIF: ['ZÄHLENWENN', 'NB.SI', 'CONTA.SE', 'СЧЁТЕСЛИ'],
+  SUMIF: ['SUMMEWENN', 'SOMME.SI', 'SOMMA.SE', 'СУММЕСЛИ'],
+  IF: ['WENN', 'SI', 'SE', 'ЕСЛИ'],
+  IFERROR: ['WENNFEHLER', 'SIERREUR', 'SE.ERRORE', 'ЕСЛИОШИБКА'],
+  AND: ['UND', 'ET', 'E', 'И'],
+  OR: ['ODER', 'OU', 'O', 'ИЛИ'],
+  ROUND: ['RUNDEN', 'ARRONDI', 'ARROTONDA', 'ОКРУГЛ'],
+  MROUND: ['VRUNDEN', 'ARRONDI.AU.MULTIPLE', 'ARROTONDA.MULTIPLO', 'ОКРУГЛТ'],
+  VLOOKUP: ['SVERWEIS', 'RECHERCHEV', 'CERCA.VERT', 'ВПР'],
+  TODAY: ['HEUTE', 'AUJOURDHUI', 'OGGI', 'СЕГОДНЯ'],
+  DATE: ['DATUM', 'DATA', 'ДАТА'],
 };
 
 /** Supported functions that Excel reads from a file only with a prefix ([MS-XLSX] 2.2.2). */

@@ -1,5 +1,6 @@
 import type { Scalar } from '../formulas/values';
 import type { CellRange, Shift } from './cellRange';
+import type { CellColors } from './colors';
 
 /** XLSX attributes that the app does not edit and writes back unchanged. */
 export type SourceAttributes = Readonly<Record<string, string | null>>;
@@ -75,8 +76,8 @@ export interface DefinedName {
   attributes?: SourceAttributes;
 }
 
-export interface CellStyle {
-  /** The style in the source file that supplies colours, borders and everything else. */
+export interface CellStyle extends CellColors {
+  /** The style in the source file that supplies borders and everything else. */
   sourceIndex: number;
   numberFormat: string;
   isBold: boolean;

@@ -16,7 +16,7 @@ import { type CsvContent, readCsv } from '../../formats/csv/readCsv';
 import { readXlsx } from '../../formats/xlsx/readXlsx';
 import { hasOfficeSignature } from '../../formats/officeXml/unzipParts';
 import { writeXlsx } from '../../formats/xlsx/writeXlsx';
-import type { XlsxParts } from '../../formats/xlsx/XlsxPackage';
+import type { PackageParts } from '../../formats/officeXml/OfficePackage';
 import type { Cryptography } from '../../ports/Cryptography';
 import type { PickedFile } from '../../ports/SystemActions';
 
@@ -60,7 +60,7 @@ export async function saveSpreadsheet(
   storage: DocumentStorage,
   { id, filePath }: Pick<DocumentSummary, 'id' | 'filePath'>,
   calculated: CalculatedWorkbook,
-  sourceParts: XlsxParts,
+  sourceParts: PackageParts,
 ): Promise<void> {
   // The editor also saves when it closes after its document was deleted.
   if ((await storage.database.findRow(documentsTable, id)) === null) return;

@@ -7,7 +7,7 @@ export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsh
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 
 /** The message never quotes the file's content. */
-export class InvalidXlsxError extends Error {}
+export class InvalidPackageError extends Error {}
 
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -28,13 +28,13 @@ export function parseXml(text: string): XmlElement {
       selfClosingTags: [],
     });
   } catch {
-    throw new InvalidXlsxError('A part is not well-formed XML');
+    throw new InvalidPackageError('A part is not well-formed XML');
   }
   const root = nodes.filter(isElement).find(node => !node.tagName.startsWith('?'));
-  if (!root) throw new InvalidXlsxError('A part has no root element');
+  if (!root) throw new InvalidPackageError('A part has no root element');
   // txml accepts a document that ends early.
   if (!root.selfClosed && text.lastIndexOf(`</${root.tagName}>`) < 0)
-    throw new InvalidXlsxError('A part is truncated');
+    throw new InvalidPackageError('A part is truncated');
   removeSpreadsheetPrefix(root);
   return root;
 }

@@ -6,8 +6,14 @@ import {
 } from '../../domain/presentation/Presentation';
 import type { MasterName } from '../../domain/presentation/slideMasters';
 import { type UnzipFailure, unzipParts } from '../officeXml/unzipParts';
-import { findChild, findChildren, getLocalName, InvalidXlsxError, isTrue } from '../officeXml/xml';
-import { XlsxPackage as OfficePackage } from '../xlsx/XlsxPackage';
+import {
+  findChild,
+  findChildren,
+  getLocalName,
+  InvalidPackageError,
+  isTrue,
+} from '../officeXml/xml';
+import { OfficePackage } from '../officeXml/OfficePackage';
 import { InvalidZipError } from '../zip/zipFormat';
 import { listOmissions, OMISSION_KINDS, type OmissionKind } from './listOmissions';
 import { readShapes, type TextShape } from './readShapes';
@@ -39,7 +45,7 @@ export async function readPptx(bytes: Uint8Array): Promise<PptxContent | PptxFai
     const parts = await unzipParts(bytes, MAX_XML_BYTE_COUNT, path => XML_PATH_PATTERN.test(path));
     return 'error' in parts ? parts : readPackage(new OfficePackage(parts));
   } catch (error) {
-    if (error instanceof InvalidZipError || error instanceof InvalidXlsxError)
+    if (error instanceof InvalidZipError || error instanceof InvalidPackageError)
       return { error: 'damaged' };
     throw error;
   }

@@ -10,18 +10,18 @@ import { findChartPaths } from './charts';
 import { shiftAnchors, shiftIndex, shiftNoteShapes } from './shiftAnchors';
 import { mapRuleRanges, rewriteFormulas, shiftRangeElements } from './shiftRangeElements';
 import { readSheetEntries } from './workbookPart';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import { findChild, findChildren, findDescendants } from '../officeXml/xml';
 
 /** Replays the edits on the parts that the workbook model does not hold, in their original order. */
 export function applyReferenceChanges(
-  xlsx: XlsxPackage,
+  xlsx: OfficePackage,
   changes: readonly ReferenceChange[],
 ): void {
   if (changes.length === 0) return;
   for (const { name, partPath } of readSheetEntries(xlsx))
     applyToSheet(xlsx, partPath, name, changes);
-  for (const path of xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'pivotCacheDefinition')) {
+  for (const path of xlsx.findTargetPaths(xlsx.getMainPartPath(), 'pivotCacheDefinition')) {
     for (const { attributes } of findDescendants(xlsx.editXml(path), 'worksheetSource')) {
       for (const change of changes) applyToPivotSource(attributes, change);
     }
@@ -29,7 +29,7 @@ export function applyReferenceChanges(
 }
 
 function applyToSheet(
-  xlsx: XlsxPackage,
+  xlsx: OfficePackage,
   sheetPath: string,
   sourceName: string,
   changes: readonly ReferenceChange[],
@@ -57,7 +57,7 @@ function applyToSheet(
   }
 }
 
-function shiftSheetParts(xlsx: XlsxPackage, sheetPath: string, shift: Shift): void {
+function shiftSheetParts(xlsx: OfficePackage, sheetPath: string, shift: Shift): void {
   for (const path of [sheetPath, ...xlsx.findTargetPaths(sheetPath, 'comments', 'threadedComment')])
     shiftRangeElements(xlsx.editXml(path), shift);
   for (const path of [sheetPath, ...xlsx.findTargetPaths(sheetPath, 'drawing')])

@@ -1,7 +1,7 @@
 import type { CalculatedWorkbook } from '../../domain/formulas/createCalculator';
 import { toText } from '../../domain/formulas/coercion';
 import { FormulaError, type Scalar, Uncalculated } from '../../domain/formulas/values';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import {
   createElement,
   encodeXstring,
@@ -14,7 +14,7 @@ import {
   type XmlElement,
 } from '../officeXml/xml';
 
-export function findChartPaths(xlsx: XlsxPackage, sheetPath: string): string[] {
+export function findChartPaths(xlsx: OfficePackage, sheetPath: string): string[] {
   return xlsx
     .findTargetPaths(sheetPath, 'drawing')
     .flatMap(path => xlsx.findTargetPaths(path, 'chart'));

@@ -15,7 +15,7 @@ import {
   decodeXstring,
   findChildren,
   getText,
-  InvalidXlsxError,
+  InvalidPackageError,
   isTrue,
   type XmlElement,
 } from '../officeXml/xml';
@@ -66,7 +66,7 @@ export function readRows(
 
 function assertOnSheet(rowIndex: number, columnIndex: number): void {
   if (!Number.isInteger(rowIndex) || !containsCell(SHEET_RANGE, rowIndex, columnIndex)) {
-    throw new InvalidXlsxError(
+    throw new InvalidPackageError(
       `rowIndex=${rowIndex}, columnIndex=${columnIndex} is outside the sheet`,
     );
   }
@@ -122,7 +122,7 @@ function readValue(
   switch (type) {
     case 's': {
       const item = sharedStrings[Number(text)];
-      if (!item) throw new InvalidXlsxError('A cell refers to a missing shared string');
+      if (!item) throw new InvalidPackageError('A cell refers to a missing shared string');
       return { ...item };
     }
     case 'b':
@@ -133,7 +133,7 @@ function readValue(
       return { value: parseLiteral(text.replace(/(\.\d+)?Z?$/, '')).value };
     default: {
       const value = Number(text);
-      if (!Number.isFinite(value)) throw new InvalidXlsxError('A numeric cell holds no number');
+      if (!Number.isFinite(value)) throw new InvalidPackageError('A numeric cell holds no number');
       return { value };
     }
   }
@@ -157,7 +157,7 @@ function readFormula(
   if (type !== 'shared' || !groupIndex) return { formula };
   if (formula === '') {
     const getFormula = state.sharedFormulas.get(groupIndex);
-    if (!getFormula) throw new InvalidXlsxError('A cell refers to a missing shared formula');
+    if (!getFormula) throw new InvalidPackageError('A cell refers to a missing shared formula');
     return { formula: getFormula(rowIndex, columnIndex) };
   }
   const moveFormula = createFormulaMover(formula);

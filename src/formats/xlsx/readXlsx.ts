@@ -17,11 +17,11 @@ import { readStyles } from './styles';
 import { readTable } from './tableParts';
 import { unzipParts } from '../officeXml/unzipParts';
 import { readDefinedNames, readSheetEntries, type SheetEntry } from './workbookPart';
-import { CONTENT_TYPES_PATH, XlsxPackage, type XlsxParts } from './XlsxPackage';
+import { CONTENT_TYPES_PATH, OfficePackage, type PackageParts } from '../officeXml/OfficePackage';
 import {
   findChild,
   findChildren,
-  InvalidXlsxError,
+  InvalidPackageError,
   isTrue,
   SPREADSHEET_NAMESPACE,
 } from '../officeXml/xml';
@@ -29,7 +29,7 @@ import {
 export interface XlsxContent {
   workbook: Workbook;
   /** The file without its cells. writeXlsx puts the cells back and keeps everything else. */
-  sourceParts: XlsxParts;
+  sourceParts: PackageParts;
 }
 
 export interface ReadOptions {
@@ -53,7 +53,7 @@ export async function readXlsx(
   try {
     const parts = await unzipParts(bytes, limits.uncompressedByteCount);
     if ('error' in parts) return parts;
-    const xlsx = new XlsxPackage(parts);
+    const xlsx = new OfficePackage(parts);
     if (!parts.has(CONTENT_TYPES_PATH) || !isSupportedWorkbook(xlsx))
       return { error: 'unsupported-format' };
     if (countCellElements(xlsx) > limits.cellCount) return { error: 'too-many-cells' };
@@ -65,33 +65,33 @@ export async function readXlsx(
     if (arrayCellCount > limits.cellCount) return { error: 'too-many-cells' };
     return { workbook: markArrayMembers(workbook), sourceParts: xlsx.getParts() };
   } catch (error) {
-    if (error instanceof InvalidZipError || error instanceof InvalidXlsxError)
+    if (error instanceof InvalidZipError || error instanceof InvalidPackageError)
       return { error: 'damaged' };
     throw error;
   }
 }
 
 /** The namespace excludes Strict Open XML, to which the writer could not add parts. */
-function isSupportedWorkbook(xlsx: XlsxPackage): boolean {
+function isSupportedWorkbook(xlsx: OfficePackage): boolean {
   return (
     xlsx.readText(CONTENT_TYPES_PATH).includes(WORKBOOK_CONTENT_TYPE) &&
-    xlsx.readText(xlsx.getWorkbookPath()).includes(SPREADSHEET_NAMESPACE)
+    xlsx.readText(xlsx.getMainPartPath()).includes(SPREADSHEET_NAMESPACE)
   );
 }
 
 /** Parses the parts that only saving needs, so that their damage shows before the user edits. */
-function assertSavable(xlsx: XlsxPackage): void {
+function assertSavable(xlsx: OfficePackage): void {
   const sheetPartPaths = readSheetEntries(xlsx).flatMap(({ partPath }) => [
     ...xlsx.findTargetPaths(partPath, 'drawing', 'comments', 'threadedComment', 'pivotTable'),
     ...findChartPaths(xlsx, partPath),
   ]);
-  const pivotCachePaths = xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'pivotCacheDefinition');
+  const pivotCachePaths = xlsx.findTargetPaths(xlsx.getMainPartPath(), 'pivotCacheDefinition');
   for (const path of [CONTENT_TYPES_PATH, ...sheetPartPaths, ...pivotCachePaths])
     xlsx.readXml(path);
 }
 
 /** Counts without parsing, so that an oversized workbook is refused quickly. */
-function countCellElements(xlsx: XlsxPackage): number {
+function countCellElements(xlsx: OfficePackage): number {
   return readSheetEntries(xlsx).reduce(
     (count, { partPath }) =>
       count + (xlsx.readText(partPath).match(/[<:]c [rst]=|<c>/g)?.length ?? 0),
@@ -99,8 +99,11 @@ function countCellElements(xlsx: XlsxPackage): number {
   );
 }
 
-function readWorkbook(xlsx: XlsxPackage, onCachedResult: ReadOptions['onCachedResult']): Workbook {
-  const root = xlsx.readXml(xlsx.getWorkbookPath());
+function readWorkbook(
+  xlsx: OfficePackage,
+  onCachedResult: ReadOptions['onCachedResult'],
+): Workbook {
+  const root = xlsx.readXml(xlsx.getMainPartPath());
   const sharedStrings = takeSharedStrings(xlsx);
   const sheets = readSheetEntries(xlsx).map((entry, sheetIndex) =>
     readSheet(xlsx, entry, sharedStrings, (rowIndex, columnIndex, result) =>
@@ -108,7 +111,7 @@ function readWorkbook(xlsx: XlsxPackage, onCachedResult: ReadOptions['onCachedRe
     ),
   );
   if (sheets.every(sheet => sheet.isHidden))
-    throw new InvalidXlsxError('The workbook has no visible worksheet');
+    throw new InvalidPackageError('The workbook has no visible worksheet');
   return {
     sheets,
     names: readDefinedNames(root),
@@ -119,7 +122,7 @@ function readWorkbook(xlsx: XlsxPackage, onCachedResult: ReadOptions['onCachedRe
 }
 
 function readSheet(
-  xlsx: XlsxPackage,
+  xlsx: OfficePackage,
   entry: SheetEntry,
   sharedStrings: StringItem[],
   onCachedResult: CachedResultListener,
@@ -128,13 +131,13 @@ function readSheet(
   if (!entry.isWorksheet) return { ...createSheet(name), partPath, isHidden: true };
   const root = xlsx.editXml(partPath);
   const sheetData = findChild(root, 'sheetData');
-  if (!sheetData) throw new InvalidXlsxError('A worksheet has no sheetData element');
+  if (!sheetData) throw new InvalidPackageError('A worksheet has no sheetData element');
   const { rows, arrayRanges } = readRows(sheetData, sharedStrings, onCachedResult);
   sheetData.children = [];
 
   const tablePaths = xlsx.findTargetPaths(partPath, 'table');
   if (tablePaths.length < findChildren(findChild(root, 'tableParts'), 'tablePart').length)
-    throw new InvalidXlsxError('The relationship of a table is missing');
+    throw new InvalidPackageError('The relationship of a table is missing');
   return {
     name,
     partPath,

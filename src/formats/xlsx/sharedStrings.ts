@@ -1,5 +1,5 @@
 import type { Cell } from '../../domain/spreadsheet/Workbook';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import {
   decodeXstring,
   encodeXstring,
@@ -13,6 +13,7 @@ import {
   XML_DECLARATION,
   type XmlElement,
 } from '../officeXml/xml';
+import { addWorkbookPart } from './addWorkbookPart';
 
 export type StringItem = Pick<Cell, 'value' | 'richTextXml'>;
 
@@ -32,8 +33,8 @@ export function readStringItem(item: XmlElement): StringItem {
 }
 
 /** Reads the shared strings and empties their part, which saving rebuilds. */
-export function takeSharedStrings(xlsx: XlsxPackage): StringItem[] {
-  const [path] = xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'sharedStrings');
+export function takeSharedStrings(xlsx: OfficePackage): StringItem[] {
+  const [path] = xlsx.findTargetPaths(xlsx.getMainPartPath(), 'sharedStrings');
   if (path === undefined) return [];
   const items = findChildren(xlsx.readXml(path), 'si').map(readStringItem);
   xlsx.writeText(path, '');
@@ -51,10 +52,10 @@ export class SharedStringTable {
     return index;
   }
 
-  writePart(xlsx: XlsxPackage): void {
+  writePart(xlsx: OfficePackage): void {
     const path =
-      xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'sharedStrings')[0] ??
-      xlsx.addWorkbookPart('sharedStrings', '').targetPath;
+      xlsx.findTargetPaths(xlsx.getMainPartPath(), 'sharedStrings')[0] ??
+      addWorkbookPart(xlsx, 'sharedStrings', '').targetPath;
     const items = [...this.indexesByXml.keys()].map(xml => `<si>${xml}</si>`);
     xlsx.writeText(
       path,

@@ -1,7 +1,7 @@
 import { getFormatFromId, isValidFormat } from 'numfmt';
 import { NUMBER_FORMATS } from '../../domain/spreadsheet/numberFormats';
 import { type CellStyle, DEFAULT_STYLE } from '../../domain/spreadsheet/Workbook';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import {
   createElement,
   findChild,
@@ -13,6 +13,8 @@ import {
   SPREADSHEET_NAMESPACE,
   type XmlElement,
 } from '../officeXml/xml';
+import { addWorkbookPart } from './addWorkbookPart';
+import { createColorReader } from './colors';
 
 /** Built-in formats that follow the reader's regional settings, as Swiss Excel shows them. */
 const REGIONAL_FORMATS: Record<string, string> = {
@@ -37,14 +39,16 @@ const BLANK_STYLES_XML = [
   '</styleSheet>',
 ].join('');
 
-function findStylesPath(xlsx: XlsxPackage): string | undefined {
-  return xlsx.findTargetPaths(xlsx.getWorkbookPath(), 'styles')[0];
+function findStylesPath(xlsx: OfficePackage): string | undefined {
+  return xlsx.findTargetPaths(xlsx.getMainPartPath(), 'styles')[0];
 }
 
-export function readStyles(xlsx: XlsxPackage): CellStyle[] {
+export function readStyles(xlsx: OfficePackage): CellStyle[] {
   const path = findStylesPath(xlsx);
   const root = path === undefined ? undefined : xlsx.readXml(path);
   const fonts = findChildren(findChild(root, 'fonts'), 'font');
+  const fills = findChildren(findChild(root, 'fills'), 'fill');
+  const readColor = createColorReader(xlsx);
   const customFormats = new Map(
     findChildren(findChild(root, 'numFmts'), 'numFmt').map(({ attributes }) => [
       attributes.numFmtId,
@@ -58,7 +62,10 @@ export function readStyles(xlsx: XlsxPackage): CellStyle[] {
         customFormats.get(formatId) ??
         REGIONAL_FORMATS[formatId] ??
         getFormatFromId(Number(formatId));
-      const bold = findChild(fonts[Number(xf.attributes.fontId ?? 0)], 'b');
+      const font = fonts[Number(xf.attributes.fontId ?? 0)];
+      const bold = findChild(font, 'b');
+      const pattern = findChild(fills[Number(xf.attributes.fillId ?? 0)], 'patternFill');
+      const isSolid = pattern?.attributes.patternType === 'solid';
       const horizontal = findChild(xf, 'alignment')?.attributes.horizontal;
       return {
         sourceIndex,
@@ -66,6 +73,8 @@ export function readStyles(xlsx: XlsxPackage): CellStyle[] {
           code && isValidFormat(code) && !/^general$/i.test(code) ? code : NUMBER_FORMATS.general,
         isBold: bold !== undefined && isTrue(bold.attributes.val ?? '1'),
         alignment: ALIGNMENTS.find(alignment => alignment === horizontal),
+        fillColor: isSolid ? readColor(findChild(pattern, 'fgColor')) : undefined,
+        fontColor: readColor(findChild(font, 'color')),
       };
     },
   );
@@ -73,8 +82,8 @@ export function readStyles(xlsx: XlsxPackage): CellStyle[] {
 }
 
 /** Appends the styles that were added since the file was read, each as a copy of its source. */
-export function writeStyles(xlsx: XlsxPackage, styles: readonly CellStyle[]): void {
-  const path = findStylesPath(xlsx) ?? xlsx.addWorkbookPart('styles', BLANK_STYLES_XML).targetPath;
+export function writeStyles(xlsx: OfficePackage, styles: readonly CellStyle[]): void {
+  const path = findStylesPath(xlsx) ?? addWorkbookPart(xlsx, 'styles', BLANK_STYLES_XML).targetPath;
   const addedStyles = styles.filter((style, index) => style.sourceIndex !== index);
   if (addedStyles.length === 0) return;
 

@@ -1,18 +1,18 @@
 import { formatRange, getColumnCount, parseRange } from '../../domain/spreadsheet/cellRange';
 import { getCell, type Sheet, type Table } from '../../domain/spreadsheet/Workbook';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import {
   createElement,
   decodeXstring,
   encodeXstring,
   findChild,
   findChildren,
-  InvalidXlsxError,
+  InvalidPackageError,
   removeChildren,
   type XmlElement,
 } from '../officeXml/xml';
 
-export function readTable(xlsx: XlsxPackage, partPath: string): Table {
+export function readTable(xlsx: OfficePackage, partPath: string): Table {
   const root = xlsx.readXml(partPath);
   const { displayName, name, ref, headerRowCount, totalsRowCount } = root.attributes;
   const range = parseRange(ref ?? '');
@@ -23,7 +23,7 @@ export function readTable(xlsx: XlsxPackage, partPath: string): Table {
     }),
   );
   if (!range || getColumnCount(range) !== columns.length)
-    throw new InvalidXlsxError('The range of a table does not match its columns');
+    throw new InvalidPackageError('The range of a table does not match its columns');
   return {
     name: displayName ?? name ?? '',
     partPath,
@@ -34,7 +34,7 @@ export function readTable(xlsx: XlsxPackage, partPath: string): Table {
   };
 }
 
-export function writeTable(xlsx: XlsxPackage, sheet: Sheet, table: Table): void {
+export function writeTable(xlsx: OfficePackage, sheet: Sheet, table: Table): void {
   const root = xlsx.editXml(table.partPath);
   const ref = formatRange(table.range);
   const autoFilter = findChild(root, 'autoFilter');

@@ -1,6 +1,6 @@
 import type { DefinedName, Workbook } from '../../domain/spreadsheet/Workbook';
 import { DEFAULT_COLUMN_WIDTH } from '../../domain/spreadsheet/styleCells';
-import { RELATIONSHIP_NAMESPACE, type XlsxPackage } from './XlsxPackage';
+import { RELATIONSHIP_NAMESPACE, type OfficePackage } from '../officeXml/OfficePackage';
 import {
   createElement,
   decodeXstring,
@@ -10,11 +10,12 @@ import {
   findDescendants,
   findOrInsertChild,
   getText,
-  InvalidXlsxError,
+  InvalidPackageError,
   removeChildren,
   SPREADSHEET_NAMESPACE,
   type XmlElement,
 } from '../officeXml/xml';
+import { addWorkbookPart } from './addWorkbookPart';
 
 export interface SheetEntry {
   name: string;
@@ -25,15 +26,15 @@ export interface SheetEntry {
 
 const BLANK_WORKSHEET_XML = `<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><dimension ref="A1"/><sheetFormatPr defaultColWidth="${DEFAULT_COLUMN_WIDTH}" defaultRowHeight="15"/><sheetData/></worksheet>`;
 
-export function readSheetEntries(xlsx: XlsxPackage): SheetEntry[] {
-  const workbookPath = xlsx.getWorkbookPath();
+export function readSheetEntries(xlsx: OfficePackage): SheetEntry[] {
+  const workbookPath = xlsx.getMainPartPath();
   const relationships = xlsx.listRelationships(workbookPath);
   return findChildren(findChild(xlsx.readXml(workbookPath), 'sheets'), 'sheet').map(element => {
     const relationshipId = Object.entries(element.attributes).find(([name]) =>
       name.endsWith(':id'),
     )?.[1];
     const relationship = relationships.find(({ id }) => id === relationshipId);
-    if (!relationship) throw new InvalidXlsxError('The part of a sheet is missing');
+    if (!relationship) throw new InvalidPackageError('The part of a sheet is missing');
     return {
       name: decodeXstring(element.attributes.name ?? ''),
       partPath: relationship.targetPath,
@@ -56,14 +57,14 @@ export function readDefinedNames(root: XmlElement): DefinedName[] {
 }
 
 /** Writes the sheet list, names and calculation settings. */
-export function writeWorkbookPart(xlsx: XlsxPackage, workbook: Workbook): void {
-  const workbookPath = xlsx.getWorkbookPath();
+export function writeWorkbookPart(xlsx: OfficePackage, workbook: Workbook): void {
+  const workbookPath = xlsx.getMainPartPath();
   const root = xlsx.editXml(workbookPath);
   writeSheetList(xlsx, root, workbook);
   writeDefinedNames(root, workbook.names);
 
   // Excel rebuilds the calculation chain, and reports an outdated one as damage.
-  for (const path of xlsx.findTargetPaths(workbookPath, 'calcChain')) xlsx.removeWorkbookPart(path);
+  for (const path of xlsx.findTargetPaths(workbookPath, 'calcChain')) xlsx.removePart(path);
   findOrInsertChild(root, 'calcPr', [
     'sheets',
     'functionGroups',
@@ -77,7 +78,7 @@ export function writeWorkbookPart(xlsx: XlsxPackage, workbook: Workbook): void {
   }
 }
 
-function writeSheetList(xlsx: XlsxPackage, root: XmlElement, workbook: Workbook): void {
+function writeSheetList(xlsx: OfficePackage, root: XmlElement, workbook: Workbook): void {
   const sourceEntries = readSheetEntries(xlsx);
   const maxSheetId = Math.max(
     0,
@@ -93,7 +94,7 @@ function writeSheetList(xlsx: XlsxPackage, root: XmlElement, workbook: Workbook)
   findOrInsertChild(root, 'sheets', []).children = entries.map(({ element }) => element);
 
   for (const deletedEntry of sourceEntries.filter(entry => !entries.includes(entry))) {
-    xlsx.removeWorkbookPart(deletedEntry.partPath);
+    xlsx.removePart(deletedEntry.partPath);
   }
   for (const { attributes } of findDescendants(root, 'workbookView')) {
     const activeIndex = entries.findIndex(
@@ -107,10 +108,10 @@ function writeSheetList(xlsx: XlsxPackage, root: XmlElement, workbook: Workbook)
 }
 
 function addWorksheet(
-  xlsx: XlsxPackage,
+  xlsx: OfficePackage,
   sheetId: number,
 ): Pick<SheetEntry, 'partPath' | 'element'> {
-  const { id, targetPath } = xlsx.addWorkbookPart('worksheet', BLANK_WORKSHEET_XML);
+  const { id, targetPath } = addWorkbookPart(xlsx, 'worksheet', BLANK_WORKSHEET_XML);
   return {
     partPath: targetPath,
     element: createElement('sheet', { 'xmlns:r': RELATIONSHIP_NAMESPACE, sheetId, 'r:id': id }),

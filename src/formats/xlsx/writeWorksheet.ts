@@ -10,7 +10,7 @@ import { type Cell, getSheet, getUsedRange, type Sheet } from '../../domain/spre
 import { createColumnElements } from './columns';
 import type { SharedStringTable } from './sharedStrings';
 import { writeTable } from './tableParts';
-import type { XlsxPackage } from './XlsxPackage';
+import type { OfficePackage } from '../officeXml/OfficePackage';
 import {
   createElement,
   encodeXstring,
@@ -25,7 +25,7 @@ import {
 const EMPTY_SHEET_DATA = '<sheetData/>';
 
 export function writeWorksheet(
-  xlsx: XlsxPackage,
+  xlsx: OfficePackage,
   partPath: string,
   calculated: CalculatedWorkbook,
   sheetIndex: number,

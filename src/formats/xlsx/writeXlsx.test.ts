@@ -21,14 +21,14 @@ import { styleCells } from '../../domain/spreadsheet/styleCells';
 import type { Workbook } from '../../domain/spreadsheet/Workbook';
 import { readXlsx } from './readXlsx';
 import { writeXlsx } from './writeXlsx';
-import type { XlsxParts } from './XlsxPackage';
+import type { PackageParts } from '../officeXml/OfficePackage';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 const CHART = 'xl/charts/chart1.xml';
 const TABLE = 'xl/tables/table1.xml';
 
 let budget: Workbook;
-let sourceParts: XlsxParts;
+let sourceParts: PackageParts;
 
 beforeAll(async () => {
   ({ workbook: budget, sourceParts } = requireSuccess(await readXlsx(createBudgetXlsx())));

@@ -7,17 +7,17 @@ import { writeStyles } from './styles';
 import { readSheetEntries, writeWorkbookPart } from './workbookPart';
 import { writeWorksheet } from './writeWorksheet';
 import {
-  CONTENT_TYPE_PREFIX,
   CONTENT_TYPES_PATH,
   RELATIONSHIP_NAMESPACE,
-  XlsxPackage,
-  type XlsxParts,
-} from './XlsxPackage';
+  OfficePackage,
+  type PackageParts,
+} from '../officeXml/OfficePackage';
+import { CONTENT_TYPE_PREFIX } from './addWorkbookPart';
 import { SPREADSHEET_NAMESPACE, XML_DECLARATION } from '../officeXml/xml';
 
 export interface WriteOptions {
   /** From readXlsx. A new workbook has none. */
-  sourceParts?: XlsxParts;
+  sourceParts?: PackageParts;
   /** Compression takes most of the time to save, so autosave omits it. */
   isCompressed?: boolean;
 }
@@ -31,7 +31,7 @@ const BLANK_PARTS = {
   'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships"/>`,
 };
 
-function createBlankParts(): XlsxParts {
+function createBlankParts(): PackageParts {
   return new Map(
     Object.entries(BLANK_PARTS).map(([path, xml]) => [path, strToU8(XML_DECLARATION + xml)]),
   );
@@ -43,7 +43,7 @@ export function writeXlsx(
   { sourceParts = createBlankParts(), isCompressed = true }: WriteOptions = {},
 ): Uint8Array {
   const { workbook } = calculated;
-  const xlsx = new XlsxPackage(sourceParts);
+  const xlsx = new OfficePackage(sourceParts);
   applyReferenceChanges(xlsx, workbook.referenceChanges);
   writeWorkbookPart(xlsx, workbook);
   writeStyles(xlsx, workbook.styles);

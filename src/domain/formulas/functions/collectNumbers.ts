@@ -34,14 +34,11 @@ export function sumNumbers(numbers: readonly number[]): number {
   return numbers.reduce(addNumbers, 0);
 }
 
-// A column of shares sums the same cached range in every row.
-const sumsByValues = new WeakMap<readonly Scalar[], number>();
-const MIN_CACHED_VALUE_COUNT = 100;
-
 export function sumArgument(call: FunctionCall, index: number): number {
-  const values = call.getValues(index);
-  if (isScalarArgument(call, index)) return sumNumbers(values.map(toNumber));
-  const sum = sumsByValues.get(values) ?? sumNumbers(filterNumbers(values));
-  if (values.length >= MIN_CACHED_VALUE_COUNT) sumsByValues.set(values, sum);
-  return sum;
+  const operand = call.getOperand(index, true);
+  return sumNumbers(
+    isReference(operand)
+      ? operand.areas.map(area => call.context.reader.sumArea(area))
+      : collectNumbers(call, [index]),
+  );
 }

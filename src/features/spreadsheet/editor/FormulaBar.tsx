@@ -33,6 +33,7 @@ export function FormulaBar({ editor, input }: { editor: Editor; input: FormulaIn
         selection={input.requestedCaret}
         enterKeyHint="next"
         submitBehavior="submit"
+        blurOnSubmit={false}
         onChangeText={input.handleTextChange}
         onSelectionChange={event => input.handleCaretChange(event.nativeEvent.selection)}
         onSubmitEditing={input.commitAndMoveDown}

@@ -4,15 +4,16 @@ import { useFileExport } from '../../../common/useFileExport';
 import type { DocumentSummary } from '../../../database/documents';
 import { writeCsv } from '../../../formats/csv/writeCsv';
 import { writeXlsx } from '../../../formats/xlsx/writeXlsx';
-import type { XlsxParts } from '../../../formats/xlsx/XlsxPackage';
+import type { PackageParts } from '../../../formats/officeXml/OfficePackage';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { IconButton } from '../../../ui/IconButton';
+import { UndoButtons } from '../../../ui/UndoButtons';
 import type { Editor } from './useEditor';
 
 interface HeaderActionsProps {
   editor: Editor;
   document: DocumentSummary;
-  sourceParts: XlsxParts;
+  sourceParts: PackageParts;
 }
 
 export function HeaderActions({ editor, document, sourceParts }: HeaderActionsProps) {
@@ -47,19 +48,13 @@ export function HeaderActions({ editor, document, sourceParts }: HeaderActionsPr
   }
 
   // An export or an undo would bypass text that is still being typed.
+  const canEdit = !hasDraft && !editor.isReadOnly;
   return (
     <>
-      <IconButton
-        icon="undo-2"
-        label={t('common:undo')}
-        isDisabled={hasDraft || editor.isReadOnly || !history.canUndo}
-        onPress={history.undoChange}
-      />
-      <IconButton
-        icon="redo-2"
-        label={t('common:redo')}
-        isDisabled={hasDraft || editor.isReadOnly || !history.canRedo}
-        onPress={history.redoChange}
+      <UndoButtons
+        {...history}
+        canUndo={canEdit && history.canUndo}
+        canRedo={canEdit && history.canRedo}
       />
       <IconButton
         icon="share"

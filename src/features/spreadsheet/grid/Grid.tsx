@@ -185,7 +185,7 @@ export function Grid({ calculated, sheetIndex, selection, onPress, onLongPress }
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  overlay: { position: 'absolute', pointerEvents: 'none' },
+  overlay: { position: 'absolute', zIndex: 2, pointerEvents: 'none' },
   tint: { opacity: 0.08 },
   outline: { borderWidth: 2 },
 });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { CellPosition } from '../../../domain/spreadsheet/cellRange';
+import { type CellColors, getDisplayColors } from '../../../domain/spreadsheet/colors';
 import { Text } from '../../../ui/Text';
 import { type ColorName, SPACING, useColors } from '../../../ui/theme';
 import type { CellView } from './listCellViews';
@@ -21,6 +22,10 @@ interface GridCellProps extends CellView {
 export const GridCell = memo(function GridCell(props: GridCellProps) {
   const { left, top, width, height, rowIndex, columnIndex, text, kind, onPress } = props;
   const colors = useColors();
+  const isMarked = kind === 'error' || kind === 'uncalculated';
+  const { fillColor, fontColor }: CellColors = isMarked
+    ? {}
+    : getDisplayColors(props, colors.background);
   return (
     <Pressable
       role="button"
@@ -29,7 +34,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
       onLongPress={() => onPress({ rowIndex, columnIndex }, true)}
       style={[
         styles.cell,
-        { left, top, width, height, borderColor: colors.divider },
+        { left, top, width, height, borderColor: colors.divider, backgroundColor: fillColor },
+        props.textWidth > width && styles.overflowing,
         kind === 'uncalculated' && { backgroundColor: colors.warningSurface },
       ]}
     >
@@ -48,6 +54,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
               textAlign: props.alignment,
               fontWeight: props.isBold ? '700' : '400',
             },
+            fontColor !== undefined && { color: fontColor },
           ]}
         >
           {text}
@@ -65,6 +72,8 @@ const styles = StyleSheet.create({
     borderRightWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  /** Keeps the text above the fill of the empty cells that it overflows into. */
+  overflowing: { zIndex: 1 },
   marker: { position: 'absolute', top: 0, left: 0, width: 6, height: 6 },
   text: { paddingHorizontal: SPACING.xs, fontVariant: ['tabular-nums'], pointerEvents: 'none' },
 });

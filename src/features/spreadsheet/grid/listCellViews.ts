@@ -7,13 +7,14 @@ import {
   formatPosition,
   intersectRanges,
 } from '../../../domain/spreadsheet/cellRange';
+import type { CellColors } from '../../../domain/spreadsheet/colors';
 import { formatResult, isNumericText } from '../../../domain/spreadsheet/formatResult';
 import { getCellStyle } from '../../../domain/spreadsheet/styleCells';
 import { getCell, getSheet, hasContent } from '../../../domain/spreadsheet/Workbook';
 import { type Frame, getFrame, type GridLayout, listVisibleIndexes } from './gridLayout';
 
 /** Holds only primitives, so that an unchanged cell does not render again. */
-export interface CellView extends Frame {
+export interface CellView extends Frame, CellColors {
   address: string;
   rowIndex: number;
   columnIndex: number;
@@ -72,6 +73,8 @@ export function listCellViews(
       kind: getKind(result),
       alignment,
       isBold: style.isBold,
+      fillColor: style.fillColor,
+      fontColor: style.fontColor,
       isNumericText: isNumericText(getCell(sheet, rowIndex, columnIndex)),
     };
   }

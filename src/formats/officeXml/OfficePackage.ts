@@ -3,16 +3,16 @@ import { createUniqueName } from '../../domain/spreadsheet/Workbook';
 import {
   createElement,
   findChildren,
-  InvalidXlsxError,
+  InvalidPackageError,
   parseXml,
   removeChildren,
   serializeXml,
   XML_DECLARATION,
   type XmlElement,
-} from '../officeXml/xml';
+} from './xml';
 
-/** The files inside an XLSX, by path. */
-export type XlsxParts = ReadonlyMap<string, Uint8Array>;
+/** The files inside an XLSX or PPTX, by path. */
+export type PackageParts = ReadonlyMap<string, Uint8Array>;
 
 export interface Relationship {
   id: string;
@@ -21,10 +21,16 @@ export interface Relationship {
   targetPath: string;
 }
 
+interface NewPart extends Pick<Relationship, 'type'> {
+  /** The part's path, relative to the main part. */
+  target: string;
+  contentType: string;
+  xml: string;
+}
+
 export const CONTENT_TYPES_PATH = '[Content_Types].xml';
 export const RELATIONSHIP_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-export const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
 /** Without these parts, cells would show wrong values. */
 const REQUIRED_PART_TYPES = ['styles', 'table'];
@@ -43,19 +49,19 @@ function resolveTarget(partPath: string, target: string): string {
   return segments.join('/');
 }
 
-/** A working copy of an XLSX's parts. A part that is never edited keeps its exact bytes. */
-export class XlsxPackage {
+/** A working copy of a package's parts. A part that is never edited keeps its exact bytes. */
+export class OfficePackage {
   private readonly parts: Map<string, Uint8Array>;
   private readonly editedRoots = new Map<string, XmlElement>();
 
-  constructor(parts: XlsxParts) {
+  constructor(parts: PackageParts) {
     this.parts = new Map(parts);
   }
 
-  getWorkbookPath(): string {
+  getMainPartPath(): string {
     const [path] = this.findTargetPaths('', 'officeDocument');
     if (path === undefined)
-      throw new InvalidXlsxError('The package has no officeDocument relationship');
+      throw new InvalidPackageError('The package has no officeDocument relationship');
     return path;
   }
 
@@ -63,7 +69,7 @@ export class XlsxPackage {
     const editedRoot = this.editedRoots.get(path);
     if (editedRoot) return XML_DECLARATION + serializeXml(editedRoot);
     const bytes = this.parts.get(path);
-    if (!bytes) throw new InvalidXlsxError('A required part is missing');
+    if (!bytes) throw new InvalidPackageError('A required part is missing');
     return strFromU8(bytes);
   }
 
@@ -96,7 +102,7 @@ export class XlsxPackage {
       .filter(({ type, targetPath }) => {
         const hasTarget = this.parts.has(targetPath);
         if (!hasTarget && REQUIRED_PART_TYPES.includes(type))
-          throw new InvalidXlsxError(`A part of type=${type} is missing`);
+          throw new InvalidPackageError(`A part of type=${type} is missing`);
         return hasTarget;
       });
   }
@@ -107,17 +113,18 @@ export class XlsxPackage {
       .map(({ targetPath }) => targetPath);
   }
 
-  /** Adds a part beside the workbook part, with its content type and relationship. */
-  addWorkbookPart(type: 'worksheet' | 'sharedStrings' | 'styles', xml: string): Relationship {
-    const workbookPath = this.getWorkbookPath();
-    const baseName = type === 'worksheet' ? 'worksheets/sheet' : type;
-    let suffix = type === 'worksheet' ? 1 : 0;
-    const getTarget = () => `${baseName}${suffix || ''}.xml`;
-    while (this.parts.has(resolveTarget(workbookPath, getTarget()))) suffix += 1;
-    const targetPath = resolveTarget(workbookPath, getTarget());
+  /** target is relative to the main part. */
+  hasTarget(target: string): boolean {
+    return this.parts.has(resolveTarget(this.getMainPartPath(), target));
+  }
+
+  /** Adds a part with its content type and a relationship from the main part. */
+  addPart({ type, target, contentType, xml }: NewPart): Relationship {
+    const mainPath = this.getMainPartPath();
+    const targetPath = resolveTarget(mainPath, target);
     this.writeText(targetPath, XML_DECLARATION + xml);
 
-    const relationships = this.editXml(getRelationshipsPath(workbookPath));
+    const relationships = this.editXml(getRelationshipsPath(mainPath));
     const id = createUniqueName(
       'rId',
       findChildren(relationships, 'Relationship').map(({ attributes }) => attributes.Id ?? ''),
@@ -126,25 +133,26 @@ export class XlsxPackage {
       createElement('Relationship', {
         Id: id,
         Type: `${RELATIONSHIP_NAMESPACE}/${type}`,
-        Target: getTarget(),
+        Target: target,
       }),
     );
+    this.removeContentType(targetPath);
     this.editXml(CONTENT_TYPES_PATH).children.push(
       createElement('Override', {
         PartName: `/${targetPath}`,
-        ContentType: `${CONTENT_TYPE_PREFIX}.${type}+xml`,
+        ContentType: contentType,
       }),
     );
     return { id, type, targetPath };
   }
 
-  /** Removes a part of the workbook, and the parts that only it refers to. */
-  removeWorkbookPart(targetPath: string): void {
-    const workbookPath = this.getWorkbookPath();
+  /** Removes a part that the main part refers to, and the parts that only it refers to. */
+  removePart(targetPath: string): void {
+    const mainPath = this.getMainPartPath();
     const dependentPaths = this.listReachablePaths(targetPath);
     removeChildren(
-      this.editXml(getRelationshipsPath(workbookPath)),
-      ({ attributes }) => resolveTarget(workbookPath, attributes.Target ?? '') === targetPath,
+      this.editXml(getRelationshipsPath(mainPath)),
+      ({ attributes }) => resolveTarget(mainPath, attributes.Target ?? '') === targetPath,
     );
     const keptPaths = this.listReachablePaths('');
     const removedPaths = [...dependentPaths]
@@ -153,16 +161,20 @@ export class XlsxPackage {
     for (const path of removedPaths) {
       this.parts.delete(path);
       this.editedRoots.delete(path);
-      removeChildren(
-        this.editXml(CONTENT_TYPES_PATH),
-        ({ attributes }) => attributes.PartName === `/${path}`,
-      );
+      this.removeContentType(path);
     }
   }
 
-  getParts(): XlsxParts {
+  getParts(): PackageParts {
     for (const path of [...this.editedRoots.keys()]) this.writeText(path, this.readText(path));
     return this.parts;
+  }
+
+  private removeContentType(path: string): void {
+    removeChildren(
+      this.editXml(CONTENT_TYPES_PATH),
+      ({ attributes }) => attributes.PartName === `/${path}`,
+    );
   }
 
   private listReachablePaths(startPath: string): Set<string> {
