@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importDirectionRule } from './scripts/lint/importDirectionRule.mjs';
+import missingApis from './scripts/lint/missingHermesApis.json' with { type: 'json' };
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const APP_FILES = ['index.ts', '{src,content}/**/*.{ts,tsx}'];
@@ -11,28 +12,8 @@ const APP_FILES = ['index.ts', '{src,content}/**/*.{ts,tsx}'];
 const NATIVE_LIBRARIES = '^(expo|llama\\.rn|@react-native-community/|react-native-(?!tab-view$))';
 
 const HERMES_MESSAGE = 'Hermes lacks this API, which tests on Node do not notice.';
-const MISSING_GLOBALS = [
-  'Buffer',
-  'crypto',
-  'document',
-  'localStorage',
-  'process',
-  'WebAssembly',
-  'window',
-  'Worker',
-];
-const MISSING_METHODS = [
-  'toSorted',
-  'toBase64',
-  'fromBase64',
-  'toHex',
-  'fromAsync',
-  'throwIfAborted',
-];
-const MISSING_STATIC_MEMBERS = {
-  AbortSignal: ['any', 'timeout'],
-  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'],
-};
+/** React Native defines these, but without most members that their types declare. */
+const INCOMPLETE_GLOBALS = ['navigator', 'process', 'window'];
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'build', 'generated']),
@@ -71,14 +52,21 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Only an entry point selects an implementation.' },
-        ...MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
+        ...[...missingApis.globals, ...INCOMPLETE_GLOBALS].map(name => ({
+          name,
+          message: HERMES_MESSAGE,
+        })),
       ],
       'no-restricted-properties': [
         'error',
-        ...MISSING_METHODS.map(property => ({ property, message: HERMES_MESSAGE })),
-        ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+        ...missingApis.methods.map(property => ({ property, message: HERMES_MESSAGE })),
+        ...Object.entries(missingApis.staticMembers).flatMap(([object, properties]) =>
           properties.map(property => ({ object, property, message: HERMES_MESSAGE })),
         ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
       ],
       'no-restricted-imports': [
         'error',

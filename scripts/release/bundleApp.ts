@@ -1,44 +1,35 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { join, relative, sep } from 'node:path';
+import { rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Bundle, createBundle } from './createBundle';
+import { findDeferredSources } from './findDeferredSources';
 import { findDevelopmentSources } from './findDevelopmentSources';
+import { runBundle, runBundleEagerly } from './runBundle';
+import { runSmokeTests } from './runSmokeTests';
 
 const OUTPUT_DIRECTORY = 'build/release';
+const SMOKE_TEST_ENTRY_PATH = 'scripts/release/smokeTests/index.ts';
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Runs Metro with the options of the native release builds and returns the bundle's path. */
-function createBundle(platform: string): string {
-  const platformDirectory = join(OUTPUT_DIRECTORY, platform);
-  const bundlePath = join(platformDirectory, 'index.bundle');
-  mkdirSync(platformDirectory, { recursive: true });
-  const options = [
-    `--platform=${platform}`,
-    '--entry-file=index.ts',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${platformDirectory}`,
-  ];
-  execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...options], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  return bundlePath;
+function assertEmpty(items: readonly string[], message: string): void {
+  if (items.length > 0) throw new Error(`${message}:\n${items.join('\n')}`);
 }
 
-function checkBundleSources(bundlePath: string): void {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
-  };
-  const sourcePaths = sources.map(path => relative('.', path).replaceAll(sep, '/'));
-  const developmentSources = findDevelopmentSources(sourcePaths);
-  if (developmentSources.length > 0) {
-    throw new Error(`${bundlePath} contains development code: ${developmentSources.join(', ')}`);
-  }
+function checkAppBundle(bundle: Bundle): void {
+  assertEmpty(
+    findDevelopmentSources(bundle.modulePaths),
+    `${bundle.path} contains development code`,
+  );
+  assertEmpty(
+    findDeferredSources(runBundle(bundle).evaluatedPaths),
+    'The static imports of index.ts reach modules that only import() may load',
+  );
+  // On a phone, a module that throws as it loads terminates the app, even behind import().
+  runBundleEagerly(bundle);
 }
 
 function compileBytecode(bundlePath: string): string {
@@ -54,11 +45,32 @@ function compileBytecode(bundlePath: string): string {
   return bytecodePath;
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-for (const platform of ['ios', 'android']) {
-  const bundlePath = createBundle(platform);
-  checkBundleSources(bundlePath);
-  const bytecodePath = compileBytecode(bundlePath);
-  const sizeMb = statSync(bytecodePath).size / 1e6;
-  console.log(`${platform}: ${sizeMb.toFixed(1)} MB of Hermes bytecode in ${bytecodePath}`);
+async function checkSmokeTestBundle(): Promise<void> {
+  const bundle = createBundle({
+    entryPath: SMOKE_TEST_ENTRY_PATH,
+    platform: 'android',
+    outputDirectory: join(OUTPUT_DIRECTORY, 'smokeTests'),
+  });
+  const entry = runBundle(bundle).requireModule(SMOKE_TEST_ENTRY_PATH);
+  const { SMOKE_TESTS } = entry as typeof import('./smokeTests');
+  assertEmpty(await runSmokeTests(SMOKE_TESTS), 'Smoke tests failed');
+  console.log(`${SMOKE_TESTS.length} smoke tests passed with the globals of a phone`);
 }
+
+async function main(): Promise<void> {
+  // If a smoke test never settles, the event loop empties and Node exits with this code.
+  process.exitCode = 1;
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  for (const platform of ['ios', 'android'] as const) {
+    const outputDirectory = join(OUTPUT_DIRECTORY, platform);
+    const bundle = createBundle({ entryPath: 'index.ts', platform, outputDirectory });
+    checkAppBundle(bundle);
+    const bytecodePath = compileBytecode(bundle.path);
+    const sizeMb = statSync(bytecodePath).size / 1e6;
+    console.log(`${platform}: ${sizeMb.toFixed(1)} MB of Hermes bytecode in ${bytecodePath}`);
+  }
+  await checkSmokeTestBundle();
+  process.exitCode = 0;
+}
+
+void main();

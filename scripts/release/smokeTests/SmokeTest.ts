@@ -1,0 +1,5 @@
+export interface SmokeTest {
+  name: string;
+  getActual(): Promise<unknown>;
+  expected: unknown;
+}
