@@ -8,7 +8,7 @@ import { createTestPorts, type TestPorts } from '../support/createTestPorts';
 import { drawPageImage } from '../support/drawPageImage';
 import { getLetterText } from '../support/letters';
 import { readPdfText } from '../support/readPdfText';
-import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 
 jest.setTimeout(180_000);
 
@@ -125,6 +125,34 @@ test('a rent increase opens the rent check with the old rent', async () => {
   expect(await screen.findByDisplayValue('1’800.00')).toBeOnTheScreen();
 });
 
+test('the rent check passes the details of the letter on to the challenge', async () => {
+  await openResult(getLetterText('de-rent-increase-form'));
+  await pressButton('Check the amount');
+  await fillField('Rent last fixed on', '1.4.22');
+  await pressButton('Calculate');
+  await pressButton('Contest an increase');
+  expect(await screen.findByDisplayValue(/^3-Zimmer-Wohnung/)).toBeOnTheScreen();
+});
+
+test('the reply to a dismissal does not quote an estimated end date', async () => {
+  await openResult(
+    'Bern, 5.1.2027\nKündigung\nWir kündigen Ihren Arbeitsvertrag mit einer Frist von zwei Monaten auf Monatsende.',
+  );
+  await pressButton('Prepare the reply');
+  await screen.findByRole('button', { name: 'Show preview' });
+  expect(screen.queryByDisplayValue('31.03.2027')).toBeNull();
+});
+
+test('a second delivery asks about the first one', async () => {
+  await pasteLetter(getLetterText('de-tax-copy-enclosed'));
+  expect(screen.getByText(/^This seems to repeat or enclose an earlier letter/)).toBeOnTheScreen();
+});
+
+test('an ambiguous letter asks the user to choose its type', async () => {
+  await pasteLetter('Kündigung\nMietvertrag und Arbeitsvertrag');
+  expect(screen.getByText(/^The kind of letter is uncertain/)).toBeOnTheScreen();
+});
+
 test('a decision that needs a court appeal offers no objection', async () => {
   await openResult(getLetterText('fr-disability-refusal'));
   expect(screen.queryByRole('button', { name: 'Prepare the reply' })).toBeNull();
@@ -143,6 +171,26 @@ test('a full disk keeps the pasted text', async () => {
   await pressButton('Continue');
   await pressButton('OK');
   expect(await screen.findByDisplayValue('Zahlungsbefehl')).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
+test('a pasted letter survives a kill before its confirmation', async () => {
+  await pasteLetter(SAMPLE_PAYMENT_ORDER);
+  screen.unmount();
+  await launchApp(ports);
+  await openTab('Files');
+  expect(await screen.findByText('Letter, pasted on 08.01.2027')).toBeOnTheScreen();
+});
+
+test('a deadline can be saved again after a full disk', async () => {
+  const { database } = await openResult(SAMPLE_PAYMENT_ORDER);
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(database, 'applyChanges').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Save deadline');
+  await pressButton('OK');
+  await pressButton('Save deadline');
+  await screen.findByRole('button', { name: 'Add to calendar', disabled: false });
+  expect(await database.findRows(deadlinesTable)).toHaveLength(1);
   warn.mockRestore();
 });
 

@@ -1,5 +1,7 @@
 import { join } from 'node:path';
-import { suite } from '../../scripts/evaluate/suites/letters';
+import typeWeights from '../../content/letters/typeWeights.json';
+import { predictLetter, suite } from '../../scripts/evaluate/suites/letters';
+import { trainTypeWeights } from '../../scripts/letters/trainTypeWeights';
 import type { Fields, FormInputs } from '../../src/domain/forms/FormDefinition';
 import { createInputs, readItems } from '../../src/domain/forms/formInputs';
 import { parseForm } from '../../src/domain/forms/parseForm';
@@ -52,6 +54,21 @@ test('at least 95 % of the letters get their expected type', () => {
 test('no deadline is later than the expected one', async () => {
   const { metrics } = await suite.scoreCases({ filePath: join(__dirname, '../data/letters.json') });
   expect(metrics['late or missing deadlines']).toBe(0);
+});
+
+test.each([
+  ['without line breaks', ' '],
+  ['with an empty line after each line', '\n\n'],
+])('text %s gives no later deadline than the expected one', (_description, lineSeparator) => {
+  const lateLetters = letters.filter(({ text, expected }) => {
+    const { deadlineDate } = predictLetter(text.replace(/\n+/g, lineSeparator));
+    return deadlineDate && expected.deadlineDate && deadlineDate > expected.deadlineDate;
+  });
+  expect(lateLetters.map(({ id }) => id)).toEqual([]);
+});
+
+test('typeWeights.json equals the output of scripts/letters/writeTypeWeights.ts', () => {
+  expect(Object.entries(trainTypeWeights())).toEqual(Object.entries(typeWeights));
 });
 
 test('every prefill key exists in its template or calculator', async () => {

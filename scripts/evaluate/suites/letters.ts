@@ -24,7 +24,7 @@ function readCases<Case>(filePath: string, schema: z.ZodType<Case>): Case[] {
  * Returns the result of accepting every suggested input. For a summary dismissal, where the app
  * advises protesting at once, deadlineDate is the day of the notice.
  */
-function predictLetter(text: string): Prediction {
+export function predictLetter(text: string): Prediction {
   const analysis = analyzeLetter(text);
   const { values } = parseForm({ fields: LETTER_FIELDS }, suggestInputs(analysis));
   const result = values && getLetterDeadline(analysis, values)?.result;
@@ -48,7 +48,10 @@ export const suite: Suite = {
   async scoreCases({ filePath }) {
     const results = readCases(filePath, labelledCaseSchema).map(({ id, text, expected }) => {
       const predicted = predictLetter(text);
+      const { alternativeType } = analyzeLetter(text);
       return {
+        hasAlternative: alternativeType !== undefined,
+        offersCorrectType: [predicted.letterType, alternativeType].includes(expected.letterType),
         hasCorrectType: predicted.letterType === expected.letterType,
         hasExactDeadline: predicted.deadlineDate === expected.deadlineDate,
         isTooLate: isTooLate(predicted, expected),
@@ -59,6 +62,12 @@ export const suite: Suite = {
       metrics: {
         'correct types': formatShare(
           results.filter(result => result.hasCorrectType).length,
+          results.length,
+        ),
+        'letters with a second suggested type': results.filter(result => result.hasAlternative)
+          .length,
+        'correct type among the suggested': formatShare(
+          results.filter(result => result.offersCorrectType).length,
           results.length,
         ),
         'exact deadlines': formatShare(

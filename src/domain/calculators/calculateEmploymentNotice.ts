@@ -19,6 +19,7 @@ import {
 import { extendProbation } from './extendProbation';
 import {
   containsDate,
+  getEarlierDate,
   getLaterDate,
   getMonthEndDate,
   getServiceYear,
@@ -85,9 +86,10 @@ export function calculateEmploymentNotice(input: EmploymentNoticeInput): Employm
   const notice = calculateOrdinaryNotice(input);
   if (input.noticeGivenBy === 'employee') return notice;
 
+  const { ordinaryEndDate } = notice;
   const objectionWarning: Warning = {
     code: 'abusiveDismissal',
-    values: { date: notice.ordinaryEndDate },
+    values: { date: getEarlierDate(ordinaryEndDate, input.statedEndDate ?? ordinaryEndDate) },
   };
   const dismissal = {
     ...notice,

@@ -76,3 +76,8 @@ test.each<[string, Partial<LeaseNoticeInput>, object]>([
 ])('%s', (_name, overrides, expected) => {
   expect(calculateNotice(overrides)).toMatchObject(expected);
 });
+
+test('an oral notice for a furnished room is computed, with the form rules as the first warning', () => {
+  const result = calculateNotice({ propertyType: 'furnishedRoom', isNotInWriting: true });
+  expect(requireValid(result).warnings[0]).toEqual({ code: 'furnishedRoomForm' });
+});

@@ -63,12 +63,15 @@ export function calculateLeaseNotice(input: LeaseNoticeInput): LeaseNoticeResult
   if (recommendedReceiptDate !== leaseEnd.latestReceiptDate) {
     steps.push({ code: 'previousWorkingDay', values: { date: recommendedReceiptDate } });
   }
+  // Contested: whether a furnished room is a dwelling under OR 266l. It can reverse the result.
+  const formWarnings: Warning[] =
+    input.propertyType === 'furnishedRoom' ? [{ code: 'furnishedRoomForm' }] : [];
   return {
     status: 'valid',
     ...leaseEnd,
     recommendedReceiptDate,
     steps,
-    warnings: [advice, ...warnings],
+    warnings: [...formWarnings, advice, ...warnings],
     articleIds,
   };
 }

@@ -39,6 +39,19 @@ describe('the date of the letter', () => {
     expect(getDetails('Zahlbar bis 31.03.2027').letterDate).toBeUndefined();
   });
 
+  test.each([
+    ['is garbled', 'Biel, 5. M#r~ 2O2?\nMietzinserhöhung\n\n01.07.2027'],
+    ['is absent and a due date follows its label', 'Décision de taxation\nTerme 02.04.2027'],
+    ['is absent and an empty line follows a label', 'Entrée en vigueur\n\n01.07.2027'],
+    ['is absent and a tax period stands alone', 'Veranlagung\n\n01.01.2026 - 31.12.2026'],
+  ])('is missing if the dateline %s', (_description, text) => {
+    expect(getDetails(text).letterDate).toBeUndefined();
+  });
+
+  test('is the earliest date of a table row', () => {
+    expect(getDetails('Zahlbar bis Datum\n20.03.2027 18.02.2027').letterDate).toBe('2027-02-18');
+  });
+
   test('is the earlier of two datelines', () => {
     fc.assert(
       fc.property(dateArbitrary, dateArbitrary, (first, second) => {
@@ -46,6 +59,38 @@ describe('the date of the letter', () => {
         expect(getDetails(text).letterDate).toBe([first, second].sort()[0]);
       }),
     );
+  });
+});
+
+describe('a letter that refers to an earlier decision', () => {
+  const getLetterDate = (subject: string, sentence: string) =>
+    getDetails(
+      `Ausgleichskasse Bern\nBern, 22.2.2027\n${subject}\nGuten Tag\n${sentence}\nEinsprache innert 30 Tagen.`,
+    ).letterDate;
+
+  test.each([
+    'Wir senden Ihnen die Verfügung vom 2. Februar 2027 nochmals.',
+    'Beiliegend finden Sie unsere Verfügung vom 2. Februar 2027.',
+  ])('has the date of the original in %j', sentence => {
+    expect(getLetterDate('Verfügung', sentence)).toBe('2027-02-02');
+  });
+
+  test('has no date if it resends an undated original', () => {
+    expect(
+      getLetterDate('Verfügung', 'Sie haben unser Einschreiben nicht abgeholt.'),
+    ).toBeUndefined();
+  });
+
+  test.each([
+    ['replaces it', 'Verfügung', 'Dies ersetzt die Verfügung vom 2. Januar 2027 vollständig.'],
+    [
+      'rules on an objection',
+      'Einspracheentscheid',
+      'Wir bestätigen die Verfügung vom 2. Januar 2027.',
+    ],
+    ['encloses another type', 'Verfügung', 'Beilage: Kopie der Kündigung vom 2. Januar 2027'],
+  ])('keeps its own date if it %s', (_description, subject, sentence) => {
+    expect(getLetterDate(subject, sentence)).toBe('2027-02-22');
   });
 });
 
@@ -98,6 +143,11 @@ describe('details', () => {
     ['de-rent-increase-form', 'referenceRate', { oldValue: 1.25, newValue: 1.5 }],
     ['de-rent-increase-form', 'priceIndex', { oldValue: 104.6, newValue: 107.2 }],
     ['de-lease-termination-form', 'premises', '2½-Zimmer-Wohnung, Landstrasse 77'],
+    [
+      'de-rent-increase-form',
+      'statedReasons',
+      'Referenzzinssatz von 1.25 % auf 1.50 %: 3.00 % Teuerung, Landesindex von 104.6 auf 107.2 Punkte: 1.00 %',
+    ],
     ['de-premium-policy', 'premiumYear', 2027],
     ['de-tax-discretionary', 'taxYear', 2025],
   ] as const)('%s has its %s', (letterId, key, expected) => {

@@ -1,5 +1,5 @@
 import { detectLanguage } from '../text/detectLanguage';
-import { classifyLetter } from './classifyLetter';
+import { type Classification, classifyLetter } from './classifyLetter';
 import {
   findClaimItems,
   findPriceIndexChange,
@@ -16,27 +16,33 @@ import {
 } from './findEffectiveDates';
 import { findLetterDates } from './findLetterDates';
 import { findParties } from './findParties';
-import { findCaseNumber, findCreditor, findPolicyNumber, findPremises } from './findReferences';
+import {
+  findCaseNumber,
+  findCreditor,
+  findPolicyNumber,
+  findPremises,
+  findStatedReasons,
+} from './findReferences';
 import type { LetterType } from './letterTypes';
 import { type LetterText, parseLetterText } from './parseLetterText';
 
 export type LetterDetails = ReturnType<typeof extractDetails>;
 
-export interface LetterAnalysis {
+export interface LetterAnalysis extends Classification {
   letter: LetterText;
-  letterType: LetterType;
   /** Extracted for every type, because the user may correct letterType. A missing value is undefined. */
   details: LetterDetails;
 }
 
-/** Classifies a German, French or Italian letter and extracts its details, by rules alone. */
+/** Classifies a German, French or Italian letter and extracts its details without the language model. */
 export function analyzeLetter(text: string): LetterAnalysis {
   const letter = parseLetterText(text);
-  return { letter, letterType: classifyLetter(letter), details: extractDetails(letter) };
+  const classification = classifyLetter(letter);
+  return { letter, ...classification, details: extractDetails(letter, classification.letterType) };
 }
 
-function extractDetails(letter: LetterText) {
-  const { letterDate, serviceDate } = findLetterDates(letter);
+function extractDetails(letter: LetterText, letterType: LetterType) {
+  const { letterDate, serviceDate, isRepeated } = findLetterDates(letter, letterType);
   const statedEndDate = findStatedEndDate(letter, letterDate ?? serviceDate);
   // The longest sentences come first, since a letterhead can be bilingual.
   const sentenceTexts = letter.sentences
@@ -47,6 +53,7 @@ function extractDetails(letter: LetterText) {
     language: detectLanguage(sentenceTexts.join(' '), 'de'),
     letterDate,
     serviceDate,
+    isRepeated,
     statedEndDate,
     hasImmediateEffect: hasImmediateEffect(letter, statedEndDate),
     statedEffectiveDate: findStatedEffectiveDate(letter, letterDate),
@@ -56,6 +63,7 @@ function extractDetails(letter: LetterText) {
     policyNumber: findPolicyNumber(letter),
     creditor: findCreditor(letter),
     premises: findPremises(letter),
+    statedReasons: findStatedReasons(letter),
     totalCents: findTotalCents(letter),
     claimItems: findClaimItems(letter),
     rentCents: findRentIncrease(letter),

@@ -1,109 +1,60 @@
-import { TYPE_PATTERNS } from '../../../content/letters/patterns';
-import { isAffirmed, isAsserted } from './isAsserted';
-import { LETTER_TYPES, type LetterType, type TypePatterns } from './letterTypes';
-import type { LetterText, TextSegment } from './parseLetterText';
+import typeWeights from '../../../content/letters/typeWeights.json';
+import { DEADLINE_TYPES_BY_LETTER_TYPE, LETTER_TYPES, type LetterType } from './letterTypes';
+import type { LetterText } from './parseLetterText';
+import { scorePatterns } from './scorePatterns';
+import { extractFeatures, predictProbabilities } from './typeModel';
 
-/** The subject or a statement reaches MIN_SCORE with one topic word; the issuer and topic alone do not. */
-const WEIGHTS = {
-  subject: 5,
-  statement: 5,
-  hint: 4,
-  remedy: 3,
-  issuer: 2,
-  laterTitle: 2,
-  conflict: -10,
-};
-const MAX_TOPIC_SCORE = 3;
-const MIN_SCORE = 6;
+const TYPE_WEIGHTS = new Map(Object.entries<number[]>(typeWeights));
+/** A fivefold probability counts about as much as a matching subject. */
+const LOG_PROBABILITY_WEIGHT = 3;
+/** The pattern score of `other`, which topic words alone do not exceed. */
+const BASELINE_SCORE = 3;
+/** The pattern score of a subject or a statement with one topic word. */
+const MIN_DECISION_SCORE = 6;
+/** With a smaller lead of the best type, the user is asked to choose. */
+const MIN_CERTAIN_LEAD = 6;
 
-/** "Mahnung vom 3. Mai" or "nach Mahnung" in a heading does not make the letter a reminder. */
-const EARLIER_LETTER_PATTERN = / (vom|du|del) \d| (nach|trotz|après|malgré|dopo) (?!Art)/;
-const KNOWN_TYPES = LETTER_TYPES.filter(letterType => letterType !== 'other');
-
-export function classifyLetter(letter: LetterText): LetterType {
-  const subjectIndex = findSubjectIndex(letter.headings);
-  const candidates = KNOWN_TYPES.map(letterType => ({
-    letterType,
-    ...scoreType(letter, TYPE_PATTERNS[letterType], subjectIndex),
-  }))
-    .filter(({ score }) => score >= MIN_SCORE)
-    .sort(
-      (first, second) => second.score - first.score || second.topicWordCount - first.topicWordCount,
-    );
-  // Decisions and demands often include an invoice, which must not hide their deadline.
-  const bestCandidate =
-    candidates.find(({ letterType }) => letterType !== 'invoice') ?? candidates[0];
-  return bestCandidate?.letterType ?? 'other';
+export interface Classification {
+  letterType: LetterType;
+  /** The second most likely type, if it is almost as likely as letterType. */
+  alternativeType?: LetterType;
 }
 
-/** The first heading that names a type is the subject. Later ones refer to other documents. */
-function findSubjectIndex(headings: TextSegment[]): number {
-  // A debt collector's title is the firm's name, which also appears as a creditor.
-  const titles = KNOWN_TYPES.filter(type => type !== 'debt-collector-demand').map(
-    type => TYPE_PATTERNS[type].title,
-  );
-  const index = headings.findIndex(heading => titles.some(title => isAsserted(heading, title)));
-  return index < 0 ? headings.length : index;
+interface Candidate {
+  letterType: LetterType;
+  patternScore: number;
+  score: number;
 }
 
-function scoreType(letter: LetterText, patterns: TypePatterns, subjectIndex: number) {
-  const { headings, sentences } = letter;
-  const foldedText = sentences.map(sentence => sentence.foldedText).join(' ');
-  const topicWordCount = new Set(foldedText.match(new RegExp(patterns.topic, 'g'))).size;
-  if (topicWordCount === 0) return { score: 0, topicWordCount };
+export function classifyLetter(letter: LetterText): Classification {
+  const candidates = scoreCandidates(letter);
+  const best = findBestCandidate(candidates);
+  const second = findBestCandidate(candidates.filter(candidate => candidate !== best));
+  // A decision often includes an invoice, which must not hide its deadline.
+  const hidesDeadline =
+    best.letterType === 'invoice' &&
+    second.letterType in DEADLINE_TYPES_BY_LETTER_TYPE &&
+    second.patternScore >= MIN_DECISION_SCORE;
+  if (hidesDeadline) return { letterType: second.letterType, alternativeType: best.letterType };
 
-  const titleIndex = headings.findIndex(heading => isAsserted(heading, patterns.title));
-  const actScore = scoreTitle(titleIndex, subjectIndex) + scoreStatements(sentences, patterns);
-  const isOnlyDeniedOrThreatened =
-    actScore === 0 &&
-    patterns.title.test(foldedText) &&
-    !sentences.some(sentence => isAsserted(sentence, patterns.title));
-  if (isOnlyDeniedOrThreatened) return { score: 0, topicWordCount };
-
-  const leadingHeadings = headings.slice(0, (titleIndex < 0 ? subjectIndex : titleIndex) + 1);
-  const hasIssuer = headings.some(heading => patterns.issuer?.test(heading.foldedText));
-  const score =
-    actScore +
-    Math.min(topicWordCount, MAX_TOPIC_SCORE) +
-    (hasIssuer ? WEIGHTS.issuer : 0) +
-    (patterns.remedy?.test(foldedText) ? WEIGHTS.remedy : 0) +
-    (hasConflictingTitle(leadingHeadings, patterns) ? WEIGHTS.conflict : 0) +
-    (startsWithConflict(sentences, patterns) ? WEIGHTS.conflict : 0);
-  return { score, topicWordCount };
+  const isCertain = best.score - second.score >= MIN_CERTAIN_LEAD;
+  return {
+    letterType: best.letterType,
+    alternativeType: isCertain ? undefined : second.letterType,
+  };
 }
 
-function scoreTitle(titleIndex: number, subjectIndex: number): number {
-  if (titleIndex < 0) return 0;
-  return titleIndex <= subjectIndex ? WEIGHTS.subject : WEIGHTS.laterTitle;
+/** Adds the patterns, which recognise negations and threats, to the model, which tolerates new wording. */
+function scoreCandidates(letter: LetterText): Candidate[] {
+  const patternScores = scorePatterns(letter);
+  const probabilities = predictProbabilities(TYPE_WEIGHTS, extractFeatures(letter));
+  return LETTER_TYPES.map((letterType, typeIndex) => {
+    const patternScore = patternScores.get(letterType) ?? BASELINE_SCORE;
+    const modelScore = LOG_PROBABILITY_WEIGHT * Math.log(probabilities[typeIndex] ?? 0);
+    return { letterType, patternScore, score: patternScore + modelScore };
+  });
 }
 
-function scoreStatements(
-  sentences: TextSegment[],
-  { statement, hint, selfReference }: TypePatterns,
-): number {
-  if (sentences.some(sentence => isAsserted(sentence, statement))) return WEIGHTS.statement;
-  const hasHint = sentences.some(
-    sentence => (hint && isAsserted(sentence, hint)) || selfReference?.test(sentence.foldedText),
-  );
-  return hasHint ? WEIGHTS.hint : 0;
-}
-
-function hasConflictingTitle(headings: TextSegment[], { conflictingTitle }: TypePatterns): boolean {
-  return headings.some(
-    heading => isAffirmed(heading, conflictingTitle) && !EARLIER_LETTER_PATTERN.test(heading.text),
-  );
-}
-
-/** A conflicting statement after the act itself is an aside, and does not count. */
-function startsWithConflict(
-  sentences: TextSegment[],
-  { statement, hint, conflictingStatement }: TypePatterns,
-): boolean {
-  if (!conflictingStatement) return false;
-  const firstSentence = sentences.find(sentence =>
-    [conflictingStatement, statement, hint].some(
-      pattern => pattern && isAsserted(sentence, pattern),
-    ),
-  );
-  return firstSentence !== undefined && isAsserted(firstSentence, conflictingStatement);
+function findBestCandidate(candidates: Candidate[]): Candidate {
+  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
 }

@@ -1,3 +1,4 @@
+import { CONCEPT_PATTERNS } from '../../../content/letters/concepts';
 import { getMonth, getMonthEndDate, getYear } from '../calculators/periods';
 import { addDays, addMonths, type CalendarDate } from '../calendarDate';
 import { findDates, findYearlessDates, getEarliestDate } from './findDates';
@@ -64,13 +65,22 @@ export function findStatedEndDate(
   letterDate?: CalendarDate,
 ): CalendarDate | undefined {
   // The last working day comes second, because leave can put it before the end.
-  return (
-    findFutureDate(selectNoticeSentences(letter), END_PREFIX_PATTERN, letterDate) ??
-    findFutureDate(
-      filterSegments(letter.sentences, LAST_WORKING_DAY_PATTERN),
-      END_PREFIX_PATTERN,
-      letterDate,
-    )
+  const sentenceGroups = [
+    selectNoticeSentences(letter),
+    filterSegments(letter.sentences, LAST_WORKING_DAY_PATTERN),
+    selectIndirectNoticeSentences(letter),
+  ];
+  return sentenceGroups
+    .map(sentences => findFutureDate(sentences, END_PREFIX_PATTERN, letterDate))
+    .find(date => date !== undefined);
+}
+
+/** For a letter that avoids the word "notice": "Your employment unfortunately comes to an end on …". */
+function selectIndirectNoticeSentences({ sentences }: LetterText): TextSegment[] {
+  const { ENDING, REGRET } = CONCEPT_PATTERNS;
+  return sentences.filter(
+    ({ foldedText }) =>
+      (ENDING.test(foldedText) || REGRET.test(foldedText)) && !AFTERMATH_PATTERN.test(foldedText),
   );
 }
 

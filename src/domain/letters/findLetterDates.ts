@@ -1,7 +1,9 @@
 import { addDays, type CalendarDate, countDaysBetween } from '../calendarDate';
 import { type DateMention, findDates, getEarliestDate } from './findDates';
+import { findOriginalLetter } from './findOriginalLetter';
+import type { LetterType } from './letterTypes';
 import { compilePattern } from './normalizeOcrText';
-import type { LetterText } from './parseLetterText';
+import type { LetterText, TextSegment } from './parseLetterText';
 
 /** A decision can be dated some days before its dispatch or its cover letter. */
 const MAX_DISPATCH_DELAY_DAY_COUNT = 14;
@@ -27,6 +29,7 @@ const TIME_LIMIT_PATTERN = compilePattern(
 const OTHER_EVENT_PATTERN = compilePattern(
   /(\bgeb\b|geboren|geburt|fällig|verfall|zahlbar|beginn|eintritt|termin\b|tatzeit|tatort|begangen|(unfall|tat|schaden|vertrags|liefer)datum)[^\d]{0,20}$/,
   /(\bnée? le|naissance|échéance|des faits|\bcommis(e|es)?\b|\bcommess[aeio]\b|dei fatti|\bnat[oa] (il|a)\b|nascita|scadenza|infra[cz]t?ion)[^\d]{0,20}$/,
+  /\b(gültig|wirkung|in kraft|inkrafttreten|\w*frist|\w+ende|terme|termine|délai|payable|pagabile|valable|valid[oa]|vigueur|vigore|effet|effetto|decorrenza)( [a-z]{2,4})?[ :]*$/,
   /\b(per|pour|auf|ab|dès|à|alla|dalla) (la |das |folgendes )?dat(um|e|a)[ :]*$/,
 );
 const ISSUE_LABEL_PATTERN = compilePattern(
@@ -34,6 +37,12 @@ const ISSUE_LABEL_PATTERN = compilePattern(
   /\b(date( d'(émission|envoi|expédition|établissement)| de (la )?décision)?|(établie?|émise?|expédiée?|rendue?|fait)( à [a-z -]+,?)? le)[ :.]*$/,
   /((?<!in )\bdata( (di |d'|della )(emissione|intimazione|spedizione|invio|decisione))?|(emess|intimat|allestit)[oa] (il|in data))[ :.]*$/,
 );
+const ISSUE_COLUMN_PATTERN = compilePattern(/\bdat(um|e|a)\b(?! d)/);
+const PERIOD_START_SUFFIX_PATTERN = compilePattern(/^ ?([–-]|bis|au|al) ?\d\d?\.\d/);
+const PERIOD_END_PREFIX_PATTERN = /\.\d{2,4} ?[–-] ?$/;
+/** Matches a dateline even if OCR has garbled its characters: "Biel, 5. M#rz 2O2?". */
+const DATELINE_SHAPE_PATTERN =
+  /^(?:St\. |L[ae] )?\p{Lu}[\p{L}-]+, (?:den |le |il )?(?:\S{1,3} \S{3,10} 2\S{3}|\S{1,2}\.\S{1,2}\.\S{2,4})$/u;
 const PLACE_PATTERN = compilePattern(/[a-z).] ?[,;] ?((den|am|le|1e|ce|il|i1|1l|11|lì) |[l1]')?$/);
 const APPOINTMENT_PATTERN = compilePattern(
   /(^|[^,] )((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same|lune|marte|mercole|giove|vener)di|dimanche|sabato|domenica),? (den |le )?$/,
@@ -54,17 +63,19 @@ const PREPOSITION_PATTERN = compilePattern(
 interface LineDate extends DateMention {
   /** The prefix, preceded by previousLine if it is at most a preposition. */
   label: string;
+  /** For a date that starts its line, this skips one empty line. */
   previousLine: string;
+  followsEmptyLine: boolean;
 }
 
 const endsLine = ({ suffix }: LineDate) => /^ ?($|[./|(–-])/.test(suffix);
 
 /** Matches "Bern, 5. Mai 2027", "Bern 5.5.27" and a date that stands alone without a label above it. */
 function isDateline(mention: LineDate): boolean {
-  const { prefix, suffix, label, previousLine } = mention;
+  const { prefix, suffix, label, previousLine, followsEmptyLine } = mention;
   const endsSentence = suffix.startsWith('.') && /[a-z ]{25}, (\w+ )?$/.test(prefix);
   if (endsSentence) return false;
-  const standsAlone = prefix === '' && /^$|^\d{4} /.test(previousLine);
+  const standsAlone = prefix === '' && (followsEmptyLine || /^\d{4} /.test(previousLine));
   return (
     endsLine(mention) &&
     (standsAlone ||
@@ -73,37 +84,67 @@ function isDateline(mention: LineDate): boolean {
   );
 }
 
-function isOtherEvent({ prefix, label, previousLine }: LineDate): boolean {
+/** Matches each date of a table row whose header has a date column, since OCR loses the alignment. */
+function isInDateRow({ prefix, suffix, previousLine }: LineDate): boolean {
+  return (
+    ISSUE_COLUMN_PATTERN.test(previousLine) &&
+    !/\d/.test(previousLine) &&
+    /^[\d. ]+$/.test(prefix + suffix)
+  );
+}
+
+function isOtherEvent(mention: LineDate): boolean {
+  const { prefix, suffix, label, previousLine } = mention;
+  if (isInDateRow(mention)) return false;
   const isUnderEventLabel =
     !/\d/.test(previousLine) &&
     OTHER_EVENT_PATTERN.test(previousLine) &&
     previousLine.length <= MAX_LABEL_LENGTH;
-  return isUnderEventLabel || OTHER_EVENT_PATTERN.test(label) || TIME_LIMIT_PATTERN.test(prefix);
+  return (
+    isUnderEventLabel ||
+    OTHER_EVENT_PATTERN.test(label) ||
+    TIME_LIMIT_PATTERN.test(prefix) ||
+    PERIOD_START_SUFFIX_PATTERN.test(suffix) ||
+    PERIOD_END_PREFIX_PATTERN.test(prefix)
+  );
+}
+
+function isGarbledDateline(line: TextSegment): boolean {
+  return DATELINE_SHAPE_PATTERN.test(line.text) && findDates(line).length === 0;
 }
 
 /** The ways in which a letter states its own date, the most reliable first. */
 const LETTER_DATE_PREDICATES: ((mention: LineDate) => boolean)[] = [
-  mention => ISSUE_LABEL_PATTERN.test(mention.label) || isDateline(mention),
+  mention => ISSUE_LABEL_PATTERN.test(mention.label) || isDateline(mention) || isInDateRow(mention),
   mention => OWN_TITLE_PATTERN.test(mention.label),
   mention => PLACE_PATTERN.test(mention.prefix),
   mention => SHORT_PREFIX_PATTERN.test(mention.prefix) && !PREPOSITION_PATTERN.test(mention.prefix),
   mention => TITLE_REFERENCE_PATTERN.test(mention.prefix),
 ];
 
-export interface LetterDates {
+interface LetterDates {
+  /** Undefined if the user must enter it. If isRepeated, this is the date of the original. */
   letterDate?: CalendarDate;
   /** The day of service that the letter itself certifies. */
   serviceDate?: CalendarDate;
+  /** The letter encloses or repeats an earlier one. */
+  isRepeated: boolean;
 }
 
 /** Among equally likely dates, returns the earliest, so that a deadline is never too late. */
-export function findLetterDates(letter: LetterText): LetterDates {
+export function findLetterDates(letter: LetterText, letterType: LetterType): LetterDates {
+  // Any other date of the letter could be later than the one that is unreadable.
+  if (letter.lines.some(isGarbledDateline)) return { isRepeated: false };
+
   const mentions = listLineDates(letter).filter(mention => !isOtherEvent(mention));
   const letterDate = selectLetterDate(
     mentions.filter(
       mention => !isServiceDate(mention) && !APPOINTMENT_PATTERN.test(mention.prefix),
     ),
   );
+  const original = letterDate && findOriginalLetter(letter, letterType, letterDate);
+  if (original) return { letterDate: original.date, isRepeated: true };
+
   const serviceDates = mentions
     .filter(isServiceDate)
     .filter(
@@ -111,19 +152,20 @@ export function findLetterDates(letter: LetterText): LetterDates {
         !letterDate ||
         (date >= letterDate && date <= addDays(letterDate, MAX_SERVICE_DELAY_DAY_COUNT)),
     );
-  return { letterDate, serviceDate: getEarliestDate(serviceDates) };
+  return { letterDate, serviceDate: getEarliestDate(serviceDates), isRepeated: false };
 }
 
 function listLineDates({ lines }: LetterText): LineDate[] {
   return lines.flatMap((line, index) => {
-    const previousLine = lines[index - 1]?.foldedText ?? '';
-    return findDates(line).map(mention => ({
-      ...mention,
-      previousLine,
-      label: /^([a-z]{2,3} )?$/.test(mention.prefix)
+    const followsEmptyLine = !lines[index - 1]?.text;
+    return findDates(line).map(mention => {
+      const lineOffset = followsEmptyLine && !/[a-z]/.test(mention.prefix) ? 2 : 1;
+      const previousLine = lines[index - lineOffset]?.foldedText ?? '';
+      const label = /^([a-z]{2,3} )?$/.test(mention.prefix)
         ? `${previousLine} ${mention.prefix}`
-        : mention.prefix,
-    }));
+        : mention.prefix;
+      return { ...mention, previousLine, followsEmptyLine, label };
+    });
   });
 }
 

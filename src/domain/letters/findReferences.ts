@@ -2,6 +2,7 @@ import { compilePattern, foldOcrText } from './normalizeOcrText';
 import { filterSegments, type LetterText } from './parseLetterText';
 
 const MAX_VALUE_LENGTH = 120;
+const MAX_REASONS_LENGTH = 200;
 const MAX_LABEL_LENGTH = 40;
 
 /** Upper-case letters and digits with inner punctuation: 270145, ST.2027.114, PE27.001234-ABC. */
@@ -23,6 +24,9 @@ const CREDITOR_LABEL = compilePattern(
 );
 const PREMISES_LABEL = compilePattern(
   /^(mietobjekt|objekt|objet (loué|du bail)|locaux loués|(ente|oggetto) locato) ?(:|$)/,
+);
+const REASONS_LABEL = compilePattern(
+  /^((klare )?begründung|motifs?( précis)?|motiv[oi]|motivazione)( (der|de la|du|dell') ?\w+)? ?(:|$)/,
 );
 
 function createIdentifierLabel({ source }: RegExp): RegExp {
@@ -63,6 +67,22 @@ export function findCreditor(letter: LetterText): string | undefined {
 
 export function findPremises(letter: LetterText): string | undefined {
   return findLabelledValue(letter, PREMISES_LABEL);
+}
+
+/** Returns the paragraph labelled as the reasons. A reply quotes it, so a long one is omitted, not cut. */
+export function findStatedReasons({ lines }: LetterText): string | undefined {
+  const labelIndex = lines.findIndex(line => REASONS_LABEL.test(line.foldedText));
+  if (labelIndex < 0) return undefined;
+  const [paragraph = ''] = lines
+    .slice(labelIndex)
+    .map(line => line.text)
+    .join('\n')
+    .split('\n\n');
+  const reasons = paragraph
+    .replace(/^[^:\n]*:?/, '')
+    .replace(/\n/g, ' ')
+    .trim();
+  return reasons !== '' && reasons.length <= MAX_REASONS_LENGTH ? reasons : undefined;
 }
 
 /** Returns the text after a label's colon, or the next line if the label stands alone. */

@@ -17,7 +17,7 @@ const BILL_OF_EXCHANGE_PATTERN = compilePattern(
 const PRELIMINARY_DECISION_PATTERN = compilePattern(
   /^(\w+ ?: )?(vorbescheid|projet de décision|préavis|progetto di decisione|preavviso)/,
 );
-const OBJECTION_RULING_PATTERN = compilePattern(
+export const OBJECTION_RULING_PATTERN = compilePattern(
   /einsprache-?entscheid|décision sur (opposition|réclamation)|decisione su (opposizione|reclamo)/,
 );
 const OBJECTION_PATTERN = compilePattern(/einsprache|opposi[tz]ion|réclam/);

@@ -33,9 +33,9 @@ export function isAffirmed({ foldedText }: TextSegment, pattern: RegExp): boolea
 
 /** Returns true if segment states pattern as a fact: not negated, threatened or conditional. */
 export function isAsserted(segment: TextSegment, pattern: RegExp): boolean {
-  return (
-    isAffirmed(segment, pattern) &&
-    !HYPOTHESIS_PATTERN.test(segment.foldedText) &&
-    !SUBJUNCTIVE_PATTERN.test(segment.text)
-  );
+  return isAffirmed(segment, pattern) && !isHypothetical(segment);
+}
+
+export function isHypothetical({ text, foldedText }: TextSegment): boolean {
+  return HYPOTHESIS_PATTERN.test(foldedText) || SUBJUNCTIVE_PATTERN.test(text);
 }

@@ -1,4 +1,5 @@
 import { compilePattern, foldOcrText, repairOcrText } from './normalizeOcrText';
+import { restoreLineBreaks } from './restoreLineBreaks';
 
 /** About six pages. Later pages are enclosures, whose dates and titles would mislead. */
 export const MAX_LETTER_LENGTH = 20_000;
@@ -34,8 +35,7 @@ export interface LetterText {
 }
 
 export function parseLetterText(text: string): LetterText {
-  const lines = repairOcrText(text.slice(0, MAX_LETTER_LENGTH))
-    .trim()
+  const lines = restoreLineBreaks(repairOcrText(text.slice(0, MAX_LETTER_LENGTH)).trim())
     .split('\n')
     .map(line => line.trim());
   const sentences = joinWrappedLines(lines)

@@ -38,7 +38,7 @@ export function createReplyPrefill(
   answers: LetterAnswers,
   details: LetterDetails,
 ): ReplyPrefill | null {
-  const { sender, addressee, caseNumber, creditor, premises, rentCents } = details;
+  const { sender, addressee, caseNumber, creditor, premises, landlord, statedReasons } = details;
   const receipt = {
     receiptMethod: answers.receiptMethod,
     letterDate: formatOptionalDate(answers.letterDate ?? details.letterDate),
@@ -48,7 +48,7 @@ export function createReplyPrefill(
   };
   const decision = { ...receipt, caseNumber, recipient: sender };
   // A tenant's reply goes to the conciliation authority, so the sender is not its recipient.
-  const tenancy = { ...receipt, premises, landlord: details.landlord };
+  const tenancy = { ...receipt, premises, landlord, statedReasons };
 
   switch (answers.letterType) {
     case 'payment-order':
@@ -83,7 +83,6 @@ export function createReplyPrefill(
         initialValues: {
           ...tenancy,
           ...createRentInputs(details),
-          demandedRent: rentCents && formatAmount(rentCents.newValue),
           statedEffectiveDate: formatOptionalDate(details.statedEffectiveDate),
         },
       };
@@ -169,6 +168,7 @@ function createRentInputs({
 }: LetterDetails): FormInputs {
   return {
     netRent: rentCents && formatAmount(rentCents.oldValue),
+    demandedRent: rentCents && formatAmount(rentCents.newValue),
     calculationDate: formatOptionalDate(letterDate),
     oldReferenceRate: referenceRate?.oldValue,
     newReferenceRate: referenceRate?.newValue,

@@ -2,18 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../common/deadlines/useToday';
 import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
 import { useForm } from '../../common/forms/useForm';
-import type { CalculatorId } from '../../domain/calculators/catalog';
 import type { FormInputs } from '../../domain/forms/FormDefinition';
 import { createInputs } from '../../domain/forms/formInputs';
+import type { CalculatorParams } from '../../navigation/routes/calculators';
 import { useNavigation } from '../../navigation/useNavigation';
 import { CALCULATORS } from './definitions';
 
-interface CalculatorFormScreenProps {
-  calculatorId: CalculatorId;
+interface CalculatorFormScreenProps extends CalculatorParams {
   initialValues?: FormInputs;
 }
 
-export function CalculatorFormScreen({ calculatorId, initialValues }: CalculatorFormScreenProps) {
+export function CalculatorFormScreen({
+  calculatorId,
+  replyInputs,
+  initialValues,
+}: CalculatorFormScreenProps) {
   const { t } = useTranslation('calculators');
   const navigation = useNavigation();
   const today = useToday();
@@ -21,7 +24,8 @@ export function CalculatorFormScreen({ calculatorId, initialValues }: Calculator
   const form = useForm({
     definition,
     initialInputs: createInputs(definition.fields, { today }, initialValues),
-    onSubmit: values => navigation.openRoute({ name: 'calculatorResult', calculatorId, values }),
+    onSubmit: values =>
+      navigation.openRoute({ name: 'calculatorResult', calculatorId, replyInputs, values }),
   });
   return (
     <DefinedFormScreen

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { RefusalNotice } from '../../common/calculators/RefusalNotice';
 import { DeadlineResultView } from '../../common/deadlines/DeadlineResultView';
+import { getTemplateRoute } from '../../common/documents/getTemplateRoute';
 import { useTextLocalizer } from '../../common/forms/useTextLocalizer';
-import type { CalculatorId } from '../../domain/calculators/catalog';
 import type { UnknownValues } from '../../domain/forms/condition';
+import type { FormInputs } from '../../domain/forms/FormDefinition';
+import type { CalculatorParams } from '../../navigation/routes/calculators';
 import { useNavigation } from '../../navigation/useNavigation';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -12,14 +14,17 @@ import { CALCULATORS } from './definitions';
 import { FigureList } from './FigureList';
 import { listAnswers } from './formatValues';
 import { SummaryView } from './SummaryView';
-import { getTemplateRoute, type TemplateLink } from './templateLinks';
+import { createTemplateInputs, type TemplateLink } from './templateLinks';
 
-interface CalculatorResultScreenProps {
-  calculatorId: CalculatorId;
+interface CalculatorResultScreenProps extends CalculatorParams {
   values: UnknownValues;
 }
 
-export function CalculatorResultScreen({ calculatorId, values }: CalculatorResultScreenProps) {
+export function CalculatorResultScreen({
+  calculatorId,
+  replyInputs,
+  values,
+}: CalculatorResultScreenProps) {
   const { t } = useTranslation('calculators');
   const { t: translateCommon } = useTranslation('common');
   const localizeText = useTextLocalizer();
@@ -30,17 +35,18 @@ export function CalculatorResultScreen({ calculatorId, values }: CalculatorResul
   const alternativeTemplate =
     outcome.status === 'summary' ? outcome.alternativeTemplate : undefined;
 
-  function getTemplateButtonProps(link: TemplateLink) {
+  function getTemplateButtonProps(link: TemplateLink, baseInputs?: FormInputs) {
+    const inputs = { ...baseInputs, ...createTemplateInputs(link, form.fields, values) };
     return {
       label: t(`templates.${link.templateId}`),
-      onPress: () => navigation.openRoute(getTemplateRoute(link, form.fields, values)),
+      onPress: () => navigation.openRoute(getTemplateRoute(link.templateId, inputs)),
     };
   }
 
   return (
     <Screen
       title={t(`titles.${calculatorId}`)}
-      footer={template && <Button {...getTemplateButtonProps(template)} />}
+      footer={template && <Button {...getTemplateButtonProps(template, replyInputs)} />}
     >
       {outcome.status === 'unsupported' && <RefusalNotice reason={outcome.reason} />}
       {outcome.status === 'summary' && (

@@ -5,7 +5,7 @@ import { parseForm } from '../../domain/forms/parseForm';
 import { loadTemplate } from '../../domain/templates/catalog';
 import { createI18n } from '../../i18n/createI18n';
 import { CALCULATORS } from './definitions';
-import { getTemplateRoute } from './templateLinks';
+import { createTemplateInputs } from './templateLinks';
 
 const DEFAULTS = { today: '2027-01-08' };
 
@@ -24,12 +24,10 @@ async function getPrefilledInputs(
     'template' in outcome ? outcome.template : undefined,
     'alternativeTemplate' in outcome ? outcome.alternativeTemplate : undefined,
   ].find(candidate => candidate?.templateId === templateId);
-  const route = link && getTemplateRoute(link, form.fields, values);
-  if (route?.name !== 'templateForm')
-    throw new Error(`The outcome has no link to templateId=${templateId}`);
+  if (!link) throw new Error(`The outcome has no link to templateId=${templateId}`);
 
   const { fields } = await loadTemplate(templateId);
-  const inputs = createInputs(fields, DEFAULTS, route.initialValues);
+  const inputs = createInputs(fields, DEFAULTS, createTemplateInputs(link, form.fields, values));
   const { hiddenPaths } = parseForm({ fields }, inputs);
   return Object.fromEntries(Object.entries(inputs).filter(([key]) => !hiddenPaths.has(key)));
 }
@@ -67,6 +65,7 @@ test.each<[CalculatorId, string, FormInputs]>([
   ['employmentNotice', 'termination-notice', { noticeGivenBy: 'employer', ...EMPLOYMENT_NOTICE }],
   ['rentChange', 'rent-reduction-request', RENT],
   ['rentChange', 'rent-increase-challenge', { ...RENT, newReferenceRate: '2' }],
+  ['rentChange', 'rent-increase-challenge', { ...RENT, demandedRent: '2’100.00' }],
   ['deadline', 'administrative-objection', { deadlineType: 'taxAssessmentObjection', ...SLIP }],
   [
     'deadline',

@@ -4,7 +4,6 @@ import { findInheritingLine, type Relatives } from '../../domain/calculators/fin
 import { type CalendarDate, formatDate } from '../../domain/calendarDate';
 import type { UnknownValues } from '../../domain/forms/condition';
 import type { Fields, FormInputs } from '../../domain/forms/FormDefinition';
-import type { Route } from '../../navigation/routes';
 import { convertValuesToInputs } from './formatValues';
 
 export interface TemplateLink {
@@ -65,15 +64,6 @@ export function createChallengeTemplate(
   };
 }
 
-export function createRentTemplate(totalPercent: number, oldReferenceRate: number): TemplateLink {
-  return totalPercent < 0
-    ? { templateId: 'rent-reduction-request', extraInputs: { oldReferenceRate } }
-    : {
-        templateId: 'rent-increase-challenge',
-        extraInputs: { oldReferenceRate, includesCalculation: true },
-      };
-}
-
 export function createWillTemplate(relatives: Relatives): TemplateLink {
   const hasParentalLine = findInheritingLine(relatives).kind === 'parentalLine';
   return {
@@ -83,14 +73,10 @@ export function createWillTemplate(relatives: Relatives): TemplateLink {
 }
 
 /** Passes each of the calculator's values under its field key. A template ignores unknown keys. */
-export function getTemplateRoute(
-  { templateId, extraInputs }: TemplateLink,
+export function createTemplateInputs(
+  { extraInputs }: TemplateLink,
   fields: Fields,
   values: UnknownValues,
-): Route {
-  return {
-    name: 'templateForm',
-    templateId,
-    initialValues: { ...convertValuesToInputs(fields, values), ...extraInputs },
-  };
+): FormInputs {
+  return { ...convertValuesToInputs(fields, values), ...extraInputs };
 }

@@ -4,19 +4,18 @@ import { useAccess } from '../../common/access/useAccess';
 import { useToday } from '../../common/deadlines/useToday';
 import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
 import { useForm } from '../../common/forms/useForm';
+import { useDiscardGuard } from '../../common/useDiscardGuard';
 import { saveDeadline, type SavedDeadline } from '../../database/deadlines';
 import { formatDate } from '../../domain/calendarDate';
 import { createInputs } from '../../domain/forms/formInputs';
-import { useLeaveGuard, useNavigation } from '../../navigation/useNavigation';
+import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { deadlineForm } from './deadlineForm';
 
 export function DeadlineEditorScreen({ deadline }: { deadline?: SavedDeadline }) {
   const { t } = useTranslation(['deadlines', 'common']);
   const { database, cryptography } = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const { requestAccess } = useAccess('edit');
   const today = useToday();
   const [id] = useState(() => deadline?.id ?? cryptography.createUuid());
@@ -36,12 +35,7 @@ export function DeadlineEditorScreen({ deadline }: { deadline?: SavedDeadline })
     },
   });
 
-  const confirmDiscard = () =>
-    dialogs.confirmAction({
-      title: t('common:unsaved.leaveTitle'),
-      confirmLabel: t('common:unsaved.discard'),
-    });
-  useLeaveGuard(form.formik.dirty ? confirmDiscard : null);
+  useDiscardGuard(form.formik.dirty);
 
   return (
     <DefinedFormScreen

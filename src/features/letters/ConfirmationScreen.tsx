@@ -6,13 +6,13 @@ import { useForm } from '../../common/forms/useForm';
 import type { StoredDocument } from '../../database/documents';
 import { createInputs } from '../../domain/forms/formInputs';
 import { analyzeLetter } from '../../domain/letters/analyzeLetter';
-import { getEmploymentEndDate } from '../../domain/letters/letterDeadline';
 import { useNavigation } from '../../navigation/useNavigation';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 import { DetailList } from './DetailList';
-import { createLetterForm, suggestInputs } from './letterForm';
+import { createLetterForm, isEndDateEstimated, suggestInputs } from './letterForm';
 import { ReceiptDateChips } from './ReceiptDateChips';
+import { TypeChoice } from './TypeChoice';
 
 export function ConfirmationScreen({ document }: { document: StoredDocument }) {
   const { t } = useTranslation('letters');
@@ -27,9 +27,25 @@ export function ConfirmationScreen({ document }: { document: StoredDocument }) {
     onSubmit: (_values, inputs) =>
       openRoute({ name: 'letterResult', documentId: document.id, inputs }),
   });
-  const isEndDateEstimated =
-    getEmploymentEndDate(analysis) !== analysis.details.statedEndDate &&
-    form.inputs.employmentEndDate === suggestedInputs.employmentEndDate;
+
+  function renderFieldAction(_field: unknown, path: string) {
+    if (path === 'letterType' && analysis.alternativeType) {
+      return <TypeChoice letterTypes={[analysis.letterType, analysis.alternativeType]} />;
+    }
+    if (path === 'employmentEndDate' && isEndDateEstimated(analysis, form.inputs)) {
+      return <Banner tone="warning" text={t('confirmation.estimatedEndDate')} />;
+    }
+    if (path === 'letterDate' && !analysis.details.letterDate && !analysis.details.isRepeated) {
+      return <Banner tone="warning" text={t('confirmation.missingDate')} />;
+    }
+    // "Received today" would refer to the copy, not to the original.
+    if (analysis.details.isRepeated) {
+      return (
+        path === 'receiptMethod' && <Banner tone="warning" text={t('confirmation.repeated')} />
+      );
+    }
+    return <ReceiptDateChips path={path} />;
+  }
 
   return (
     <DefinedFormScreen
@@ -37,19 +53,13 @@ export function ConfirmationScreen({ document }: { document: StoredDocument }) {
       form={form}
       submitLabel={t('confirmation.submit')}
       introduction={
-        analysis.letterType === 'other' ? (
+        analysis.letterType === 'other' && !analysis.alternativeType ? (
           <Banner text={t('confirmation.unrecognized')} />
         ) : (
           <Text color="secondaryText">{t('confirmation.text')}</Text>
         )
       }
-      renderFieldAction={(_field, path) =>
-        path === 'employmentEndDate' && isEndDateEstimated ? (
-          <Banner tone="warning" text={t('confirmation.estimatedEndDate')} />
-        ) : (
-          <ReceiptDateChips path={path} />
-        )
-      }
+      renderFieldAction={renderFieldAction}
     >
       <DetailList
         details={analysis.details}

@@ -1,9 +1,9 @@
-import { LETTER_FORM_TEXTS } from '../../../content/letters/formTexts';
 import {
   checkReceiptValues,
   createDeadlineInput,
   createReceiptFields,
-} from '../../common/deadlines/receiptFields';
+} from '../../../content/calculators/receiptFields';
+import { LETTER_FORM_TEXTS } from '../../../content/letters/formTexts';
 import type { DeadlineResult } from '../../domain/calculators/calculateDeadline';
 import type { DeadlineType } from '../../domain/calculators/deadlineRules';
 import type { CalendarDate } from '../../domain/calendarDate';
@@ -37,7 +37,7 @@ export const LETTER_FIELDS = {
 
 export type LetterValues = FormValues<typeof LETTER_FIELDS>;
 
-export interface LetterDeadline {
+interface LetterDeadline {
   deadlineType: DeadlineType;
   result: DeadlineResult;
 }
@@ -76,7 +76,16 @@ export function suggestInputs(analysis: LetterAnalysis): FormInputs {
   };
 }
 
-/** Returns null if values.letterType starts no statutory deadline. */
+/** Returns true if inputs.employmentEndDate comes from neither the letter nor the user. */
+export function isEndDateEstimated(analysis: LetterAnalysis, inputs: FormInputs): boolean {
+  const suggestedDate = getEmploymentEndDate(analysis);
+  return (
+    suggestedDate !== analysis.details.statedEndDate &&
+    inputs.employmentEndDate === formatOptionalDate(suggestedDate)
+  );
+}
+
+/** Returns null if the letter starts no deadline that the app can compute. */
 export function getLetterDeadline(
   analysis: LetterAnalysis,
   values: LetterValues,
@@ -84,8 +93,7 @@ export function getLetterDeadline(
   const deadlineType = DEADLINE_TYPES_BY_LETTER_TYPE[values.letterType];
   if (!deadlineType) return null;
   const input = createDeadlineInput(deadlineType, { ...values, cantonalHolidays: [] });
-  return {
-    deadlineType,
-    result: calculateLetterDeadline(input, findSpecialCase(analysis, values.letterType)),
-  };
+  const specialCase = findSpecialCase(analysis, values.letterType);
+  const result = calculateLetterDeadline(analysis.letter, input, specialCase);
+  return result && { deadlineType, result };
 }

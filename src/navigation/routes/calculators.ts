@@ -1,8 +1,15 @@
 import type { CalculatorId } from '../../domain/calculators/catalog';
 import type { UnknownValues } from '../../domain/forms/condition';
+import type { FormInputs } from '../../domain/forms/FormDefinition';
+
+export interface CalculatorParams {
+  calculatorId: CalculatorId;
+  /** Inputs from a letter that the calculator does not ask for and passes on to its template. */
+  replyInputs?: FormInputs;
+}
 
 export type CalculatorsRoute =
   /** initialValues holds field values as a user would type them, by key. */
-  | { name: 'legalCalculator'; calculatorId: CalculatorId; initialValues?: Record<string, unknown> }
+  | (CalculatorParams & { name: 'legalCalculator'; initialValues?: FormInputs })
   /** values are the parsed values of that calculator's form. */
-  | { name: 'calculatorResult'; calculatorId: CalculatorId; values: UnknownValues };
+  | (CalculatorParams & { name: 'calculatorResult'; values: UnknownValues });

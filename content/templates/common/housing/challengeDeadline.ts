@@ -1,44 +1,19 @@
 import { calculateDeadline } from '../../../../src/domain/calculators/calculateDeadline';
 import { checkDateOrder } from '../../../../src/domain/calculators/checkDateOrder';
-import type { Receipt } from '../../../../src/domain/calculators/findServiceDate';
 import { getLaterDate } from '../../../../src/domain/calculators/periods';
 import type { CalendarDate } from '../../../../src/domain/calendarDate';
 import type { RuleIssue } from '../../../../src/domain/forms/FormDefinition';
 import type { TemplateRule } from '../../../../src/domain/templates/Template';
-import { RECEIPT_TEXTS } from '../../../calculators/receiptTexts';
+import { checkReceiptValues, type ReceiptDates } from '../../../calculators/receiptFields';
 
-export const HAS_COLLECTION_SLIP = { receiptMethod: 'collectionSlip' };
+export { HAS_COLLECTION_SLIP, RECEIPT_FIELDS } from '../../../calculators/receiptFields';
 
-/** The keys are those of the deadline calculator, whose values prefill these fields. */
-export const RECEIPT_FIELDS = {
-  receiptMethod: {
-    kind: 'select',
-    label: RECEIPT_TEXTS.receiptMethod,
-    options: RECEIPT_TEXTS.receiptMethods,
-  },
-  letterDate: { kind: 'date', label: RECEIPT_TEXTS.letterDate, when: { receiptMethod: 'unknown' } },
-  deliveryDate: {
-    kind: 'date',
-    label: RECEIPT_TEXTS.deliveryDate,
-    hint: RECEIPT_TEXTS.deliveryDateHint,
-    when: { receiptMethod: ['handedOver', 'letterbox'] },
-  },
-  attemptDate: { kind: 'date', label: RECEIPT_TEXTS.attemptDate, when: HAS_COLLECTION_SLIP },
-  collectedDate: {
-    kind: 'date',
-    label: RECEIPT_TEXTS.collectedDate,
-    isOptional: true,
-    when: HAS_COLLECTION_SLIP,
-  },
-} as const;
-
-type ReceiptValues = Partial<Record<keyof Receipt, CalendarDate>> & { signingDate: CalendarDate };
+type ReceiptValues = ReceiptDates & { signingDate: CalendarDate };
 
 export function checkReceiptDates(values: ReceiptValues): RuleIssue[] {
   const { deliveryDate, attemptDate, collectedDate, letterDate } = values;
   return [
-    ...checkDateOrder('firstCollectionDate', values.firstCollectionDate, attemptDate),
-    ...checkDateOrder('collectedDate', collectedDate, attemptDate),
+    ...checkReceiptValues(values),
     ...checkDateOrder(
       'signingDate',
       values.signingDate,

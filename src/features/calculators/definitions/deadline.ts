@@ -6,7 +6,7 @@ import {
   checkReceiptValues,
   createDeadlineInput,
   createReceiptFields,
-} from '../../../common/deadlines/receiptFields';
+} from '../../../../content/calculators/receiptFields';
 import { calculateDeadline } from '../../../domain/calculators/calculateDeadline';
 import { DEADLINE_TYPES } from '../../../domain/calculators/deadlineRules';
 import { defineForm } from '../../../domain/forms/FormDefinition';

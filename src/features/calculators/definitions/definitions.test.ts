@@ -3,7 +3,7 @@ import type { FormInputs } from '../../../domain/forms/FormDefinition';
 import { createInputs } from '../../../domain/forms/formInputs';
 import { parseForm } from '../../../domain/forms/parseForm';
 import { createI18n } from '../../../i18n/createI18n';
-import { getTemplateRoute } from '../templateLinks';
+import { createTemplateInputs } from '../templateLinks';
 import { CALCULATORS } from '.';
 
 function parseInputs(calculatorId: CalculatorId, inputs: FormInputs) {
@@ -58,6 +58,38 @@ test.each<[string, CalculatorId, FormInputs, object]>([
     },
   ],
   [
+    'a demanded rent is compared with the calculated one',
+    'rentChange',
+    { netRent: '2000', demandedRent: '2050', lastFixingDate: '1.4.24' },
+    { details: [{ note: 'CHF\u00a0163.20 a month more than calculated' }, {}] },
+  ],
+  [
+    'a reference rate other than the published one is warned about',
+    'rentChange',
+    {
+      netRent: '2000',
+      lastFixingDate: '1.4.21',
+      calculationDate: '1.6.26',
+      newReferenceRate: '1.5',
+    },
+    {
+      explanation: {
+        warnings: expect.arrayContaining([expect.objectContaining({ code: 'newRateDiffers' })]),
+      },
+    },
+  ],
+  [
+    'an objection is recommended by a stated end that is too early',
+    'employmentNotice',
+    {
+      employmentStartDate: '1.5.23',
+      noticeGivenBy: 'employer',
+      noticeReceiptDate: '8.1.27',
+      statedEndDate: '28.2.27',
+    },
+    { deadline: { recommendedDate: '2027-02-26', deadlineDate: '2027-03-31' } },
+  ],
+  [
     'the disposable share is also shown in francs',
     'inheritance',
     { estateValue: '80000', hasSpouse: true, fullSiblingCount: '1' },
@@ -110,12 +142,14 @@ test.each<[string, CalculatorId, FormInputs, object]>([
 
 test('a template receives values as a user would type them', () => {
   const values = parseInputs('defaultInterest', { principal: '1234,5', defaultDate: '1.3.26' });
-  const route = getTemplateRoute(
+  const inputs = createTemplateInputs(
     { templateId: 'payment-reminder' },
     CALCULATORS.defaultInterest.form.fields,
     values,
   );
-  expect(route).toMatchObject({
-    initialValues: { principal: '1’234.50', defaultDate: '01.03.2026', ratePercent: '5' },
+  expect(inputs).toMatchObject({
+    principal: '1’234.50',
+    defaultDate: '01.03.2026',
+    ratePercent: '5',
   });
 });

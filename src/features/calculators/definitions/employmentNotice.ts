@@ -1,8 +1,9 @@
 import { createAbsence } from '../../../../content/calculators/absencesField';
 import { employmentNoticeForm } from '../../../../content/calculators/employmentNoticeForm';
 import { calculateEmploymentNotice } from '../../../domain/calculators/calculateEmploymentNotice';
-import { formatDate } from '../../../domain/calendarDate';
-import { defineCalculator, type Summary } from '../Calculator';
+import { getWorkingDayOnOrBefore } from '../../../domain/calculators/holidays';
+import { type CalendarDate, formatDate } from '../../../domain/calendarDate';
+import { defineCalculator, type FollowUpDeadline, type Summary } from '../Calculator';
 import { findFollowUpDeadline } from './findFollowUpDeadline';
 
 export const employmentNotice = defineCalculator({
@@ -28,13 +29,24 @@ export const employmentNotice = defineCalculator({
       return { ...summary, template: { templateId: 'termination-notice' } };
     return {
       ...summary,
-      deadline: findFollowUpDeadline({
-        deadlineType: 'abusiveDismissalObjection',
-        eventDate: result.ordinaryEndDate,
-      }),
+      deadline: findObjectionDeadline(result.ordinaryEndDate, values.statedEndDate),
       template: { templateId: 'dismissal-objection' },
       alternativeTemplate:
         result.status === 'valid' ? { templateId: 'termination-notice' } : undefined,
     };
   },
 });
+
+/** Recommends objecting by statedEndDate if the employer named an earlier day than the law allows. */
+function findObjectionDeadline(
+  ordinaryEndDate: CalendarDate,
+  statedEndDate = ordinaryEndDate,
+): FollowUpDeadline | undefined {
+  const deadline = findFollowUpDeadline({
+    deadlineType: 'abusiveDismissalObjection',
+    eventDate: ordinaryEndDate,
+  });
+  return deadline && statedEndDate < ordinaryEndDate
+    ? { ...deadline, recommendedDate: getWorkingDayOnOrBefore(statedEndDate) }
+    : deadline;
+}

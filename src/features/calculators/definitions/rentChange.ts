@@ -1,4 +1,5 @@
-import { rentChangeForm } from '../../../../content/calculators/rentChangeForm';
+import { createRentChangeInput } from '../../../../content/calculators/createRentChangeInput';
+import { rentCheckForm } from '../../../../content/calculators/rentCheckForm';
 import type { Figure } from '../../../common/calculators/Headline';
 import {
   calculateRentChange,
@@ -6,37 +7,44 @@ import {
 } from '../../../domain/calculators/calculateRentChange';
 import { formatFrancs, formatPercentChange } from '../../../domain/calculators/decimals';
 import { createRefusal } from '../../../domain/calculators/explanation';
-import { countCompletedMonths } from '../../../domain/calculators/periods';
-import { findReferenceRate } from '../../../domain/calculators/referenceRate';
-import { defineCalculator } from '../Calculator';
-import { createRentTemplate } from '../templateLinks';
-
-const CHANGED_INDEX_BASES = { oldPriceIndexBase: '2020', newPriceIndexBase: '2025' } as const;
+import { checkReferenceRate } from '../../../domain/calculators/referenceRate';
+import { formatMoney } from '../../../domain/money';
+import { defineCalculator, type Translate } from '../Calculator';
 
 export const rentChange = defineCalculator({
-  form: rentChangeForm,
+  form: rentCheckForm,
   getOutcome(values, t) {
-    const oldReferenceRate = values.oldReferenceRate ?? findReferenceRate(values.lastFixingDate);
-    if (oldReferenceRate === undefined) return createRefusal('missingReferenceRate');
-    const result = calculateRentChange({
-      ...values,
-      ...(values.hasChangedIndexBase && CHANGED_INDEX_BASES),
-      oldReferenceRate,
-      netRent: values.netRent / 100,
-      costMonthCount: countCompletedMonths(values.lastFixingDate, values.calculationDate),
-    });
+    const input = createRentChangeInput(values);
+    if (!input) return createRefusal('missingReferenceRate');
+    const result = calculateRentChange(input);
     if (result.status === 'unsupported') return result;
 
-    const { withFlatCosts, totalPercent } = result;
+    const { demandedRent } = values;
+    const { oldReferenceRate, newReferenceRate } = input;
+    const details: Figure[] = [];
+    if (demandedRent && result.newNetRent !== null) {
+      details.push(createDemandFigure(t, demandedRent, Math.round(result.newNetRent * 100)));
+    }
+    if (result.withFlatCosts.totalPercent !== result.totalPercent) {
+      details.push(createRentFigure(t('figures.flatCostRent'), result.withFlatCosts));
+    }
+    const warnings = [
+      ...checkReferenceRate('newRateDiffers', newReferenceRate, values.calculationDate),
+      ...checkReferenceRate('oldRateDiffers', oldReferenceRate, values.lastFixingDate),
+      // The risk of asking for a reduction does not concern a tenant who already faces an increase.
+      ...result.warnings.filter(({ code }) => !demandedRent || code !== 'increaseRisk'),
+    ];
+    // A request for a reduction does not meet the deadline for contesting an increase (OR 270b).
+    const allowsReduction = !demandedRent && result.totalPercent < 0;
     return {
       status: 'summary',
       headline: createRentFigure(t('figures.newRent'), result),
-      details:
-        withFlatCosts.totalPercent === totalPercent
-          ? []
-          : [createRentFigure(t('figures.flatCostRent'), withFlatCosts)],
-      explanation: result,
-      template: createRentTemplate(totalPercent, oldReferenceRate),
+      details,
+      explanation: { ...result, warnings },
+      template: {
+        templateId: allowsReduction ? 'rent-reduction-request' : 'rent-increase-challenge',
+        extraInputs: { oldReferenceRate, includesCalculation: true },
+      },
     };
   },
 });
@@ -46,4 +54,16 @@ function createRentFigure(label: string, { newNetRent, totalPercent }: RentTotal
   return newNetRent === null
     ? { label, value: change }
     : { label, value: formatFrancs(newNetRent), note: change };
+}
+
+function createDemandFigure(t: Translate, demandedCents: number, calculatedCents: number): Figure {
+  const excessCents = demandedCents - calculatedCents;
+  return {
+    label: t('figures.demandedRent'),
+    value: formatMoney(demandedCents),
+    note:
+      excessCents > 0
+        ? t('figures.excessRent', { amount: formatMoney(excessCents) })
+        : t('figures.noExcessRent'),
+  };
 }

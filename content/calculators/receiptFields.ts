@@ -1,17 +1,44 @@
-import { RECEIPT_TEXTS as TEXTS } from '../../../content/calculators/receiptTexts';
-import { SHARED_TEXTS } from '../../../content/calculators/sharedTexts';
 import {
   type DeadlineInput,
   MAX_COURT_DAY_COUNT,
-} from '../../domain/calculators/calculateDeadline';
-import { checkDateOrder } from '../../domain/calculators/checkDateOrder';
+} from '../../src/domain/calculators/calculateDeadline';
+import { checkDateOrder } from '../../src/domain/calculators/checkDateOrder';
 import {
   DEADLINE_TYPES,
   type DeadlineType,
   startsWithReceipt,
-} from '../../domain/calculators/deadlineRules';
-import type { UnknownValues } from '../../domain/forms/condition';
-import type { FormValues, RuleIssue } from '../../domain/forms/FormDefinition';
+} from '../../src/domain/calculators/deadlineRules';
+import type { Receipt } from '../../src/domain/calculators/findServiceDate';
+import type { CalendarDate } from '../../src/domain/calendarDate';
+import type { UnknownValues } from '../../src/domain/forms/condition';
+import type { FormValues, RuleIssue } from '../../src/domain/forms/FormDefinition';
+import { RECEIPT_TEXTS as TEXTS } from './receiptTexts';
+import { SHARED_TEXTS } from './sharedTexts';
+
+export const HAS_COLLECTION_SLIP = { receiptMethod: 'collectionSlip' };
+
+/** Asks how and when a letter arrived. Calculators and templates share the keys, so one prefills the other. */
+export const RECEIPT_FIELDS = {
+  receiptMethod: {
+    kind: 'select',
+    label: TEXTS.receiptMethod,
+    options: TEXTS.receiptMethods,
+  },
+  letterDate: { kind: 'date', label: TEXTS.letterDate, when: { receiptMethod: 'unknown' } },
+  deliveryDate: {
+    kind: 'date',
+    label: TEXTS.deliveryDate,
+    hint: TEXTS.deliveryDateHint,
+    when: { receiptMethod: ['handedOver', 'letterbox'] },
+  },
+  attemptDate: { kind: 'date', label: TEXTS.attemptDate, when: HAS_COLLECTION_SLIP },
+  collectedDate: {
+    kind: 'date',
+    label: TEXTS.collectedDate,
+    isOptional: true,
+    when: HAS_COLLECTION_SLIP,
+  },
+} as const;
 
 /**
  * Returns the form fields that ask what started a deadline: how and when a letter arrived, or the
@@ -26,22 +53,10 @@ export function createReceiptFields(
     (values: UnknownValues) =>
       types.some(type => type === getDeadlineType(values));
   return {
+    ...RECEIPT_FIELDS,
     receiptMethod: {
-      kind: 'select',
-      label: TEXTS.receiptMethod,
-      options: TEXTS.receiptMethods,
+      ...RECEIPT_FIELDS.receiptMethod,
       when: matchTypes(...DEADLINE_TYPES.filter(startsWithReceipt)),
-    },
-    deliveryDate: {
-      kind: 'date',
-      label: TEXTS.deliveryDate,
-      hint: TEXTS.deliveryDateHint,
-      when: { receiptMethod: ['handedOver', 'letterbox'] },
-    },
-    attemptDate: {
-      kind: 'date',
-      label: TEXTS.attemptDate,
-      when: { receiptMethod: 'collectionSlip' },
     },
     firstCollectionDate: {
       kind: 'date',
@@ -52,13 +67,6 @@ export function createReceiptFields(
         values.receiptMethod === 'collectionSlip' &&
         getDeadlineType(values) === 'leaseTerminationChallenge',
     },
-    collectedDate: {
-      kind: 'date',
-      label: TEXTS.collectedDate,
-      isOptional: true,
-      when: { receiptMethod: 'collectionSlip' },
-    },
-    letterDate: { kind: 'date', label: TEXTS.letterDate, when: { receiptMethod: 'unknown' } },
     handoverDate: {
       kind: 'date',
       label: TEXTS.handoverDate,
@@ -107,14 +115,15 @@ export function createReceiptFields(
   } as const;
 }
 
-export type ReceiptValues = FormValues<ReturnType<typeof createReceiptFields>>;
+export type ReceiptDates = Partial<Record<keyof Receipt, CalendarDate>>;
+type ReceiptValues = FormValues<ReturnType<typeof createReceiptFields>>;
 
 /** The cross-field rules of the receipt fields, for a form's checkValues. */
 export function checkReceiptValues({
   attemptDate,
   firstCollectionDate,
   collectedDate,
-}: Omit<ReceiptValues, 'cantonalHolidays'>): RuleIssue[] {
+}: ReceiptDates): RuleIssue[] {
   return [
     ...checkDateOrder('firstCollectionDate', firstCollectionDate, attemptDate),
     ...checkDateOrder('collectedDate', collectedDate, attemptDate),
