@@ -2,8 +2,9 @@ import { extractRawText } from 'mammoth';
 import { getPlainText } from '../../src/domain/document/getPlainText';
 import type { Field, Fields, FormInputs } from '../../src/domain/forms/FormDefinition';
 import { isRecord, readItems } from '../../src/domain/forms/formInputs';
-import type { LocalizedText } from '../../src/domain/forms/localizedText';
+import { type LocalizedText, localizeText } from '../../src/domain/forms/localizedText';
 import { type Language, LANGUAGES } from '../../src/domain/language';
+import { findCitableAct, getActAbbreviation } from '../../src/domain/law/acts';
 import { type LoadedTemplate, loadTemplate } from '../../src/domain/templates/catalog';
 import { isLocalizedText } from '../../src/domain/templates/fillText';
 import { generateText } from '../../src/domain/templates/generateDocument';
@@ -23,6 +24,7 @@ import {
 } from './loadSamples';
 
 const UNFILLED_PATTERN = /[{}]|\*\*|\b(undefined|NaN)\b|\[object/;
+const GERMAN_CITATION_PATTERN = /Art\. \d[^)]*? ([A-Z][a-z]*[A-Z]+)\b/g;
 
 /** Returns value and everything nested in it. */
 function listDescendants(value: unknown): unknown[] {
@@ -32,6 +34,11 @@ function listDescendants(value: unknown): unknown[] {
 
 function listTexts(template: LoadedTemplate): LocalizedText[] {
   return listDescendants({ ...template, languages: null }).filter(isLocalizedText);
+}
+
+function listCitedActIds(text: LocalizedText): string[] {
+  const matches = localizeText(text, 'de').matchAll(GERMAN_CITATION_PATTERN);
+  return [...matches].map(([, actId = '']) => actId).filter(findCitableAct);
 }
 
 function listAlternatives(field: Field, input: unknown): unknown[] {
@@ -124,6 +131,15 @@ describe.each(TEMPLATE_IDS)('%s', templateId => {
     expect(
       listTexts(template).filter(texts => new Set(texts.map(listPrintedKeys)).size > 1),
     ).toEqual([]);
+  });
+
+  test.each(LANGUAGES)('abbreviates acts in %s as formatCitation does', language => {
+    const inconsistentTexts = listTexts(template).filter(text =>
+      listCitedActIds(text).some(
+        actId => !localizeText(text, language).includes(getActAbbreviation(actId, language)),
+      ),
+    );
+    expect(inconsistentTexts).toEqual([]);
   });
 
   test('has no sharp s, and Cyrillic only in Russian', () => {

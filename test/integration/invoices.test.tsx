@@ -1,5 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createLongInvoice, createSampleInvoice } from '../../scripts/templates/sampleInvoice';
+import {
+  createLongInvoice,
+  createSampleInvoice,
+  REGISTERED_PROFILE,
+} from '../../scripts/templates/sampleInvoice';
+import { getSenderProfile, saveSenderProfile } from '../../src/database/contacts';
 import { invoiceLinesTable } from '../../src/database/invoiceLines';
 import { parseQrBill } from '../../src/domain/qrBill/parseQrBill';
 import { decodePdfQrCodes } from '../support/decodePdfQrCodes';
@@ -72,9 +77,9 @@ test('an exported invoice is listed as open', async () => {
   await submitAndExportPdf(await fillNewInvoice());
   await screen.findByRole('button', { name: 'Mark as paid' });
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: /^Müller AG, 2027-001/ })).toHaveTextContent(
-    /216.20Open/,
-  );
+  expect(
+    await screen.findByRole('button', { name: /^Müller AG, 2027-001.*216.20, Open$/ }),
+  ).toBeOnTheScreen();
 });
 
 test('an overdue invoice can be marked as paid', async () => {
@@ -94,6 +99,42 @@ test('a reminder repeats the reference and the amount of its invoice', async () 
     amount: '216.20',
     reference: expect.stringMatching(/^0+2026041\d$/),
   });
+});
+
+test('a reminder is titled with its recipient', async () => {
+  await openInvoiceList(createOverdueInvoice());
+  await pressButton(CUSTOMER_ROW);
+  await pressButton('Write a payment reminder');
+  await pressButton('Show preview');
+  expect(
+    await screen.findByRole('heading', { name: 'Payment reminder – Müller & Söhne AG' }),
+  ).toBeOnTheScreen();
+});
+
+test('a draft that was left with a used number reopens as a form', async () => {
+  await openInvoiceList(createSampleInvoice());
+  await pressButton(CUSTOMER_ROW);
+  await pressButton('More actions');
+  await pressButton('Duplicate');
+  await fillField('Customer: Name', 'Other AG');
+  await fillField('Number', '2027-001');
+  await pressButton('Back');
+  await pressButton(/^Other AG/);
+  expect(await screen.findByRole('button', { name: 'Show preview' })).toBeOnTheScreen();
+});
+
+test('a mistyped VAT number is not stored in the sender profile', async () => {
+  const { database } = await fillNewInvoice();
+  await act(() => saveSenderProfile(database, { ...REGISTERED_PROFILE, vatNumber: '' }));
+  await fillField('VAT number', 'CHE-123.456.789');
+  await pressButton('Show preview');
+  await screen.findByRole('button', { name: 'Export' });
+  expect(await getSenderProfile(database)).toMatchObject({ vatNumber: '' });
+});
+
+test('the outstanding total covers the invoices beyond the mounted rows', async () => {
+  await openInvoiceList(...Array.from({ length: 50 }, createOverdueInvoice));
+  expect(await screen.findByText('CHF 10’810.00')).toBeOnTheScreen();
 });
 
 test('a quote converts into an invoice with the same total', async () => {

@@ -6,19 +6,16 @@ import {
   saveRecipient,
   saveSenderProfile,
 } from '../../src/database/contacts';
-import {
-  createDocument,
-  documentContentsTable,
-  documentsTable,
-} from '../../src/database/documents';
+import { createDocument, documentsTable } from '../../src/database/documents';
 import type { FormInputs } from '../../src/domain/forms/FormDefinition';
 import { loadTemplate } from '../../src/domain/templates/catalog';
 import { createTestPorts } from '../support/createTestPorts';
 import { readDocxXml } from '../support/readDocxXml';
 import { readPdfText } from '../support/readPdfText';
-import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
+import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 
 const OBJECTION_ID = 'payment-order-objection';
+const TWO_YEARS_MS = 2 * 366 * 24 * 3600 * 1000;
 
 async function openNewObjection() {
   await openTab('Templates');
@@ -43,6 +40,15 @@ async function openDraft(templateId: string, changes?: FormInputs) {
   await pressButton(/^My draft/);
   await screen.findByRole('button', { name: 'Show preview' });
   return { ...services, ...ports };
+}
+
+/** Opens the form of a stored draft after the subscription has ended. */
+async function openReadOnlyDraft(templateId: string) {
+  const { clock } = await openDraft(templateId);
+  await pressButton('Back');
+  act(() => clock.advanceTime(TWO_YEARS_MS));
+  await pressButton(/^My draft/);
+  await screen.findByRole('button', { name: 'Show preview' });
 }
 
 async function editParagraph(oldText: RegExp, newText: string) {
@@ -78,15 +84,36 @@ test('a choice reveals its conditional field', async () => {
   expect(await screen.findByLabelText('Disputed amount (CHF)')).toBeOnTheScreen();
 });
 
-test('an unfinished form is saved without any action', async () => {
-  const { database } = await renderApp(createTestPorts());
+test('an unfinished form survives a kill', async () => {
+  const ports = createTestPorts();
+  const { database } = await renderApp(ports);
   await openNewObjection();
   await fillField('Creditor', 'Muster AG');
-  await waitFor(async () =>
-    expect(await database.findRows(documentContentsTable)).toMatchObject([
-      { formData: { inputs: { creditor: 'Muster AG' } } },
-    ]),
-  );
+  await waitFor(async () => expect(await database.countRows(documentsTable)).toBe(1));
+  // A killed process cannot save while it unmounts.
+  jest.spyOn(database, 'applyChanges').mockResolvedValue();
+  screen.unmount();
+
+  await launchApp(ports);
+  await openTab('Templates');
+  await pressButton(/^Objection to a payment order.*, \d\d\.\d\d\.\d{4}/);
+  expect(await screen.findByLabelText('Creditor')).toHaveDisplayValue('Muster AG');
+});
+
+test('without an entitlement a text field cannot be changed', async () => {
+  await openReadOnlyDraft(OBJECTION_ID);
+  await fillField('Creditor', 'Other AG');
+  expect(screen.getByLabelText('Creditor')).toHaveDisplayValue('Muster Inkasso AG');
+});
+
+test('without an entitlement the options are disabled', async () => {
+  await openReadOnlyDraft(OBJECTION_ID);
+  expect(screen.getByRole('radio', { name: 'A part of it' })).toBeDisabled();
+});
+
+test('without an entitlement a group has no buttons to add or remove items', async () => {
+  await openReadOnlyDraft('will-draft');
+  expect(screen.queryAllByRole('button', { name: /^(Add|Remove) / })).toEqual([]);
 });
 
 test('an untouched form leaves no file', async () => {
@@ -184,6 +211,33 @@ test('changing the language of edited text regenerates it after a confirmation',
   await chooseOption('Italiano');
   await pressButton('Replace text');
   expect(await screen.findByText('Distinti saluti')).toBeOnTheScreen();
+});
+
+test('the default language follows a corrected recipient address', async () => {
+  await openDraft(OBJECTION_ID);
+  await pressButton('Show preview');
+  await pressButton('Change details');
+  await fillField(/office: Postcode$/, '6900');
+  await pressButton('Show preview');
+  expect(await screen.findByText('Distinti saluti')).toBeOnTheScreen();
+});
+
+test('a chosen language stays after the form changes', async () => {
+  await openDraft(OBJECTION_ID);
+  await pressButton('Show preview');
+  await pressButton('Deutsch');
+  await chooseOption('Italiano');
+  await screen.findByText('Distinti saluti');
+  await pressButton('Change details');
+  await fillField('Creditor', 'Other AG');
+  await pressButton('Show preview');
+  expect(await screen.findByText(/creditore: Other AG/)).toBeOnTheScreen();
+});
+
+test('generating the text keeps a title that the user has set', async () => {
+  await openDraft(OBJECTION_ID);
+  await pressButton('Show preview');
+  expect(await screen.findByRole('heading', { name: 'My draft' })).toBeOnTheScreen();
 });
 
 test('an edited will exports only as a PDF with the draft header', async () => {

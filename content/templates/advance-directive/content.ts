@@ -40,7 +40,7 @@ export const content: readonly ContentNode[] = [
     ],
   },
   [
-    'Having capacity of judgement, of my own free will and after careful thought, I direct the following in case illness or an accident leaves me unable to decide (Art. 370 ff. ZGB).',
+    'Having capacity of judgement, of my own free will and after careful thought, I direct the following in case illness or an accident leaves me unable to decide (Art. 370 ff. CC).',
     'Ich bin urteilsfähig und verfüge aus freiem Willen und nach reiflicher Überlegung Folgendes für den Fall, dass ich wegen Krankheit oder Unfall urteilsunfähig werde (Art. 370 ff. ZGB).',
     'Capable de discernement, librement et après mûre réflexion, je prends les dispositions suivantes pour le cas où une maladie ou un accident me priverait de mon discernement (art. 370 ss CC).',
     'Capace di discernimento, liberamente e dopo attenta riflessione, dispongo quanto segue per il caso in cui una malattia o un infortunio mi privi del discernimento (art. 370 segg. CC).',
@@ -218,7 +218,7 @@ export const content: readonly ContentNode[] = [
     clause: fields.representativeName.section,
     content: [
       [
-        '**{representativeName}** ({representativeContact}) is to discuss medical measures with my doctors and decide in my name (Art. 370 para. 2 ZGB).',
+        '**{representativeName}** ({representativeContact}) is to discuss medical measures with my doctors and decide in my name (Art. 370 para. 2 CC).',
         '**{representativeName}** ({representativeContact}) soll die medizinischen Massnahmen mit dem Behandlungsteam besprechen und in meinem Namen entscheiden (Art. 370 Abs. 2 ZGB).',
         '**{representativeName}** ({representativeContact}) s’entretiendra des soins avec les médecins et décidera en mon nom (art. 370 al. 2 CC).',
         '**{representativeName}** ({representativeContact}) discuterà i provvedimenti con i medici e deciderà in mio nome (art. 370 cpv. 2 CC).',

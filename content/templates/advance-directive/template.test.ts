@@ -36,5 +36,5 @@ test('gives no consent to preparatory measures when donation is refused', async 
 
 test('points to the statutory order when no representative is named', async () => {
   const { warnings } = await generateSample(TEMPLATE_ID, { representativeName: '' });
-  expect(warnings.join()).toContain('Art. 378 ZGB');
+  expect(warnings.join()).toMatch(/Art\.\s378 CC/);
 });

@@ -26,7 +26,7 @@ export const template = defineTemplate({
       severity: 'warning',
       when: { representativeName: false },
       text: [
-        'Without a named representative, the law determines who decides for you (Art. 378 ZGB).',
+        'Without a named representative, the law determines who decides for you (Art. 378 CC).',
         'Ohne bezeichnete Vertretung bestimmt das Gesetz, wer für Sie entscheidet (Art. 378 ZGB).',
         'Sans personne désignée, la loi détermine qui décide pour vous (art. 378 CC).',
         'Senza una persona designata, la legge stabilisce chi decide per Lei (art. 378 CC).',

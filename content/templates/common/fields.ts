@@ -55,6 +55,7 @@ export const GENDER_FIELD = {
 
 export const BIRTH_DATE_FIELD = {
   kind: 'date',
+  isBirthDate: true,
   label: [
     'Date of birth',
     'Geburtsdatum',

@@ -26,7 +26,7 @@ export const content: readonly ContentNode[] = [
     when: { isVoid: true },
     isLocked: true,
     text: [
-      '**The notice is void** because it was given during a blocking period. My employment continues (Art. 336c para. 2 OR).',
+      '**The notice is void** because it was given during a blocking period. My employment continues (Art. 336c para. 2 CO).',
       '**Die Kündigung ist nichtig**, weil sie während einer Sperrfrist erklärt wurde. Das Arbeitsverhältnis besteht unverändert fort (Art. 336c Abs. 2 OR).',
       '**Le congé est nul**, car il a été donné pendant une période de protection. Les rapports de travail se poursuivent (art. 336c al. 2 CO).',
       '**La disdetta è nulla**, poiché è stata data durante un periodo di protezione. Il rapporto di lavoro continua (art. 336c cpv. 2 CO).',
@@ -38,7 +38,7 @@ export const content: readonly ContentNode[] = [
     when: { isExtended: true },
     isLocked: true,
     text: [
-      'A blocking period suspends the notice period. My employment therefore ends **on {employmentEndDate:date} at the earliest** (Art. 336c OR).',
+      'A blocking period suspends the notice period. My employment therefore ends **on {employmentEndDate:date} at the earliest** (Art. 336c CO).',
       'Die Kündigungsfrist wird durch eine Sperrfrist unterbrochen. Das Arbeitsverhältnis endet deshalb **frühestens am {employmentEndDate:date}** (Art. 336c OR).',
       'Le délai de congé est suspendu par une période de protection. Les rapports de travail prennent donc fin **au plus tôt le {employmentEndDate:date}** (art. 336c CO).',
       'Il termine di disdetta è sospeso da un periodo di protezione. Il rapporto di lavoro termina quindi **al più presto il {employmentEndDate:date}** (art. 336c CO).',
@@ -113,7 +113,7 @@ export const content: readonly ContentNode[] = [
   {
     isLocked: true,
     text: [
-      '{isVoid|Should the notice nevertheless be valid: |}**I hereby object to the dismissal as abusive** and wish to continue the employment (Art. 336b para. 1 OR).',
+      '{isVoid|Should the notice nevertheless be valid: |}**I hereby object to the dismissal as abusive** and wish to continue the employment (Art. 336b para. 1 CO).',
       '{isVoid|Für den Fall, dass die Kündigung dennoch gültig sein sollte: |}**Ich erhebe hiermit Einsprache gegen die Kündigung.** Ich halte sie für missbräuchlich und will das Arbeitsverhältnis fortsetzen (Art. 336b Abs. 1 OR).',
       '{isVoid|Pour le cas où le congé serait néanmoins valable : |}**Je fais opposition au congé.** Je le tiens pour abusif et entends poursuivre les rapports de travail (art. 336b al. 1 CO).',
       '{isVoid|Qualora la disdetta fosse comunque valida: |}**Faccio opposizione alla disdetta.** La ritengo abusiva e intendo continuare il rapporto di lavoro (art. 336b cpv. 1 CO).',
@@ -136,7 +136,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { hasWrittenReasons: false },
     text: [
-      'Please give me the reasons for the dismissal in writing (Art. 335 para. 2 OR).',
+      'Please give me the reasons for the dismissal in writing (Art. 335 para. 2 CO).',
       'Ich ersuche Sie, die Kündigung schriftlich zu begründen (Art. 335 Abs. 2 OR).',
       'Je vous prie de motiver le congé par écrit (art. 335 al. 2 CO).',
       'Vi chiedo di motivare la disdetta per scritto (art. 335 cpv. 2 CO).',

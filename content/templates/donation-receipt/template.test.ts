@@ -9,7 +9,7 @@ test('adds money and goods to one total', async () => {
 
 test('states the federal limits for an exempt organisation', async () => {
   const { text } = await generateSample(TEMPLATE_ID);
-  expect(text).toMatch(/at least CHF 100.*20 % of their net income/);
+  expect(text).toMatch(/at least CHF 100.*20\s% of their net income/);
 });
 
 test('does not mention tax without a confirmed exemption', async () => {

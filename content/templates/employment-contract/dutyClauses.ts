@@ -1,3 +1,4 @@
+import { FINAL_PROVISIONS } from '../common/contract';
 import { type Clauses, fields } from './fields';
 
 export const dutyClauses: Clauses = [
@@ -20,7 +21,7 @@ export const dutyClauses: Clauses = [
         '{TheEmployee} pažljivo obavlja posao, savesno sledi uputstva poslodavca i štiti njegove opravdane interese. Plaćeni rad za druge prijavljuje se unapred. Nije dozvoljen ako krši obavezu lojalnosti, naročito ako konkuriše poslodavcu.',
       ],
       [
-        'Manufacturing and business secrets may not be exploited or disclosed. This continues after the employment to the extent that the Employer’s legitimate interests require (Art. 321a OR).',
+        'Manufacturing and business secrets may not be exploited or disclosed. This continues after the employment to the extent that the Employer’s legitimate interests require (Art. 321a CO).',
         'Fabrikations- und Geschäftsgeheimnisse dürfen weder verwertet noch anderen mitgeteilt werden. Dies gilt auch nach dem Ende des Arbeitsverhältnisses, soweit es die berechtigten Interessen der Arbeitgeberin erfordern (Art. 321a OR).',
         'Les secrets de fabrication et d’affaires ne doivent être ni utilisés ni révélés. Cette obligation subsiste après la fin du contrat dans la mesure où les intérêts légitimes de l’employeur l’exigent (art. 321a CO).',
         'I segreti di fabbricazione e d’affari non possono essere utilizzati né rivelati. L’obbligo sussiste dopo la fine del rapporto nella misura richiesta dagli interessi legittimi del datore di lavoro (art. 321a CO).',
@@ -40,7 +41,7 @@ export const dutyClauses: Clauses = [
     ],
     content: [
       [
-        'Inventions and designs made in the course of the work and in performance of the contractual duties belong to the Employer (Art. 332 OR). To the same extent, {theEmployee} assigns the transferable rights in software and other works to the Employer. The pay covers this.',
+        'Inventions and designs made in the course of the work and in performance of the contractual duties belong to the Employer (Art. 332 CO). To the same extent, {theEmployee} assigns the transferable rights in software and other works to the Employer. The pay covers this.',
         'Erfindungen und Designs, die bei der dienstlichen Tätigkeit und in Erfüllung der vertraglichen Pflichten entstehen, gehören der Arbeitgeberin (Art. 332 OR). Im gleichen Umfang überträgt ihr {theEmployee} die übertragbaren Rechte an Software und anderen Werken. Dies ist mit dem Lohn abgegolten.',
         'Les inventions et designs réalisés dans l’exercice de l’activité et conformément aux obligations contractuelles appartiennent à l’employeur (art. 332 CO). Dans la même mesure, {theEmployee} lui cède les droits cessibles sur les logiciels et autres œuvres. Le salaire couvre cette cession.',
         'Le invenzioni e i design realizzati nello svolgimento dell’attività e nell’adempimento degli obblighi contrattuali appartengono al datore di lavoro (art. 332 CO). Nella stessa misura {theEmployee} gli cede i diritti trasferibili su software e altre opere. Il salario copre tale cessione.',
@@ -60,7 +61,7 @@ export const dutyClauses: Clauses = [
     ],
     content: [
       [
-        'The Employer respects and protects the personality and health of the Employee and tolerates no harassment or discrimination. It processes personal data only as far as they concern suitability for the job or are needed to perform this contract (Art. 328 and 328b OR).',
+        'The Employer respects and protects the personality and health of the Employee and tolerates no harassment or discrimination. It processes personal data only as far as they concern suitability for the job or are needed to perform this contract (Art. 328 and 328b CO).',
         'Die Arbeitgeberin achtet und schützt die Persönlichkeit und die Gesundheit {gender|der Arbeitnehmerin|des Arbeitnehmers} und duldet weder Belästigung noch Diskriminierung. Sie bearbeitet Personendaten nur, soweit diese die Eignung für die Stelle betreffen oder zur Durchführung dieses Vertrags erforderlich sind (Art. 328 und 328b OR).',
         'L’employeur respecte et protège la personnalité et la santé de {theEmployee} et ne tolère ni harcèlement ni discrimination. Il ne traite des données personnelles que si elles portent sur l’aptitude à l’emploi ou sont nécessaires à l’exécution du contrat (art. 328 et 328b CO).',
         'Il datore di lavoro rispetta e protegge la personalità e la salute {gender|della lavoratrice|del lavoratore} e non tollera molestie né discriminazioni. Tratta dati personali solo se riguardano l’idoneità all’impiego o sono necessari all’esecuzione del contratto (art. 328 e 328b CO).',
@@ -90,7 +91,7 @@ export const dutyClauses: Clauses = [
       {
         when: { nonCompetePenalty: true },
         text: [
-          'A breach incurs a contractual penalty of {nonCompetePenalty}. Paying it lifts the prohibition; any further loss must still be compensated (Art. 340b OR).',
+          'A breach incurs a contractual penalty of {nonCompetePenalty}. Paying it lifts the prohibition; any further loss must still be compensated (Art. 340b CO).',
           'Bei einer Übertretung ist eine Konventionalstrafe von {nonCompetePenalty} geschuldet. Ihre Bezahlung befreit vom Verbot; weiterer Schaden bleibt zu ersetzen (Art. 340b OR).',
           'Toute contravention entraîne une peine conventionnelle de {nonCompetePenalty}. Son paiement libère de la prohibition ; le dommage supplémentaire reste dû (art. 340b CO).',
           'In caso di contravvenzione è dovuta una pena convenzionale di {nonCompetePenalty}. Il pagamento libera dal divieto; il maggior danno resta da risarcire (art. 340b CO).',
@@ -99,7 +100,7 @@ export const dutyClauses: Clauses = [
         ],
       },
       [
-        'The prohibition lapses in the cases of Art. 340c OR, in particular if the Employer gives notice without justified cause.',
+        'The prohibition lapses in the cases of Art. 340c CO, in particular if the Employer gives notice without justified cause.',
         'Das Verbot fällt in den Fällen von Art. 340c OR dahin, namentlich wenn die Arbeitgeberin ohne begründeten Anlass kündigt.',
         'La prohibition cesse dans les cas de l’art. 340c CO, notamment si l’employeur résilie sans motif justifié.',
         'Il divieto cessa nei casi dell’art. 340c CO, in particolare se il datore di lavoro dà disdetta senza motivo giustificato.',
@@ -119,7 +120,7 @@ export const dutyClauses: Clauses = [
     ],
     content: [
       [
-        'When the employment ends, all claims arising from it fall due, and each party returns what it received from the other for its duration, in particular keys, equipment and documents (Art. 339 and 339a OR). {TheEmployee} may ask for a reference at any time (Art. 330a OR).',
+        'When the employment ends, all claims arising from it fall due, and each party returns what it received from the other for its duration, in particular keys, equipment and documents (Art. 339 and 339a CO). {TheEmployee} may ask for a reference at any time (Art. 330a CO).',
         'Mit dem Ende des Arbeitsverhältnisses werden alle Forderungen daraus fällig. Jede Partei gibt zurück, was sie für dessen Dauer von der anderen erhalten hat, insbesondere Schlüssel, Geräte und Unterlagen (Art. 339 und 339a OR). {TheEmployee} kann jederzeit ein Arbeitszeugnis verlangen (Art. 330a OR).',
         'À la fin du contrat, toutes les créances qui en découlent deviennent exigibles et chaque partie restitue ce qu’elle a reçu de l’autre pour sa durée, notamment les clés, les appareils et les documents (art. 339 et 339a CO). {TheEmployee} peut demander en tout temps un certificat de travail (art. 330a CO).',
         'Con la fine del rapporto tutti i crediti che ne derivano diventano esigibili e ogni parte restituisce quanto ha ricevuto dall’altra per la sua durata, in particolare chiavi, apparecchi e documenti (art. 339 e 339a CO). {TheEmployee} può chiedere in ogni momento un attestato di lavoro (art. 330a CO).',
@@ -130,14 +131,7 @@ export const dutyClauses: Clauses = [
   },
   { when: { specialTerms: true }, clause: fields.specialTerms.label, content: ['{specialTerms}'] },
   {
-    clause: [
-      'Final provisions',
-      'Schlussbestimmungen',
-      'Dispositions finales',
-      'Disposizioni finali',
-      'Заключительные положения',
-      'Završne odredbe',
-    ],
+    clause: FINAL_PROVISIONS,
     content: [
       {
         when: { collectiveAgreement: true },
@@ -151,7 +145,7 @@ export const dutyClauses: Clauses = [
         ],
       },
       [
-        'Changes to this contract must be made in writing. Swiss law applies, in particular Art. 319 ff. OR. Mandatory provisions of the law and of any applicable collective or standard employment contract take precedence. The court at the defendant’s domicile or seat, or at the usual place of work, has jurisdiction (Art. 34 ZPO). Each party receives a signed copy.',
+        'Changes to this contract must be made in writing. Swiss law applies, in particular Art. 319 ff. CO. Mandatory provisions of the law and of any applicable collective or standard employment contract take precedence. The court at the defendant’s domicile or seat, or at the usual place of work, has jurisdiction (Art. 34 CPC). Each party receives a signed copy.',
         'Änderungen dieses Vertrags bedürfen der Schriftform. Es gilt schweizerisches Recht, insbesondere Art. 319 ff. OR. Zwingende Bestimmungen des Gesetzes und eines anwendbaren Gesamt- oder Normalarbeitsvertrags gehen vor. Zuständig ist das Gericht am Wohnsitz oder Sitz der beklagten Partei oder am gewöhnlichen Arbeitsort (Art. 34 ZPO). Jede Partei erhält ein unterzeichnetes Exemplar.',
         'Toute modification du contrat requiert la forme écrite. Le droit suisse s’applique, en particulier les art. 319 ss CO. Les dispositions impératives de la loi, d’une convention collective ou d’un contrat-type applicable l’emportent. Le tribunal du domicile ou du siège du défendeur ou celui du lieu de travail habituel est compétent (art. 34 CPC). Chaque partie reçoit un exemplaire signé.',
         'Le modifiche del contratto richiedono la forma scritta. Si applica il diritto svizzero, in particolare gli art. 319 segg. CO. Prevalgono le disposizioni imperative della legge e di un contratto collettivo o normale applicabile. È competente il giudice del domicilio o della sede del convenuto o del luogo di lavoro abituale (art. 34 CPC). Ogni parte riceve un esemplare firmato.',

@@ -56,7 +56,7 @@ export const jobClauses: Clauses = [
       {
         when: { isFixedTerm: true },
         text: [
-          'The employment starts on **{startDate}** and ends without notice on **{endDate}**. Either party may end it earlier by notice under this contract. If it is tacitly continued, it becomes open-ended (Art. 334 OR).',
+          'The employment starts on **{startDate}** and ends without notice on **{endDate}**. Either party may end it earlier by notice under this contract. If it is tacitly continued, it becomes open-ended (Art. 334 CO).',
           'Das Arbeitsverhältnis beginnt am **{startDate}** und endet ohne Kündigung am **{endDate}**. Jede Partei kann es nach diesem Vertrag vorher kündigen. Wird es stillschweigend fortgesetzt, gilt es als unbefristet (Art. 334 OR).',
           'Les rapports de travail débutent le **{startDate}** et prennent fin sans congé le **{endDate}**. Chaque partie peut les résilier plus tôt selon le présent contrat. Reconduits tacitement, ils sont réputés de durée indéterminée (art. 334 CO).',
           'Il rapporto di lavoro inizia il **{startDate}** e cessa senza disdetta il **{endDate}**. Ogni parte può disdirlo prima secondo il presente contratto. Se continua tacitamente, è considerato di durata indeterminata (art. 334 CO).',
@@ -98,7 +98,7 @@ export const jobClauses: Clauses = [
       {
         when: { probationMonths: true },
         text: [
-          'The probation period is {probationMonths} {probationMonths|month|months}. During it, either party may give 7 days’ notice at any time. It is extended by any time lost through illness, accident or a statutory duty that was not assumed voluntarily (Art. 335b OR).',
+          'The probation period is {probationMonths} {probationMonths|month|months}. During it, either party may give 7 days’ notice at any time. It is extended by any time lost through illness, accident or a statutory duty that was not assumed voluntarily (Art. 335b CO).',
           'Die Probezeit beträgt {probationMonths} {probationMonths|Monat|Monate}. Während dieser Zeit kann jede Partei jederzeit mit einer Frist von 7 Tagen kündigen. Wird die Probezeit durch Krankheit, Unfall oder eine nicht freiwillig übernommene gesetzliche Pflicht verkürzt, verlängert sie sich entsprechend (Art. 335b OR).',
           'Le temps d’essai est de {probationMonths} mois. Pendant cette période, chaque partie peut résilier le contrat à tout moment moyennant un délai de 7 jours. Il est prolongé d’autant en cas de maladie, d’accident ou d’obligation légale non assumée volontairement (art. 335b CO).',
           'Il tempo di prova è di {probationMonths} {probationMonths|mese|mesi}. In questo periodo ogni parte può dare disdetta in ogni momento con un preavviso di 7 giorni. In caso di malattia, infortunio o obbligo legale non assunto volontariamente, è prolungato di un periodo equivalente (art. 335b CO).',
@@ -114,7 +114,7 @@ export const jobClauses: Clauses = [
       {
         when: { noticeMonths: false },
         text: [
-          'Outside any probation period, either party may give notice to the end of a month. The notice period is 1 month in the first year of service, 2 months from the second to the ninth, and 3 months thereafter (Art. 335c OR).',
+          'Outside any probation period, either party may give notice to the end of a month. The notice period is 1 month in the first year of service, 2 months from the second to the ninth, and 3 months thereafter (Art. 335c CO).',
           'Ausserhalb einer Probezeit kann jede Partei auf das Ende eines Monats kündigen. Die Frist beträgt im ersten Dienstjahr 1 Monat, vom zweiten bis und mit dem neunten Dienstjahr 2 Monate und danach 3 Monate (Art. 335c OR).',
           'Hors temps d’essai, chaque partie peut résilier le contrat pour la fin d’un mois. Le délai est de 1 mois pendant la première année de service, de 2 mois de la deuxième à la neuvième et de 3 mois ensuite (art. 335c CO).',
           'Al di fuori del tempo di prova, ogni parte può dare disdetta per la fine di un mese. Il preavviso è di 1 mese nel primo anno di servizio, di 2 mesi dal secondo al nono incluso e di 3 mesi in seguito (art. 335c CO).',
@@ -134,7 +134,7 @@ export const jobClauses: Clauses = [
         ],
       },
       [
-        'Notice must be given in writing and reach the other party before the notice period begins. Written reasons are given on request. The statutory protection against dismissal (Art. 336 ff. OR) and immediate termination for good cause (Art. 337 OR) are reserved.',
+        'Notice must be given in writing and reach the other party before the notice period begins. Written reasons are given on request. The statutory protection against dismissal (Art. 336 ff. CO) and immediate termination for good cause (Art. 337 CO) are reserved.',
         'Die Kündigung erfolgt schriftlich und muss der anderen Partei vor Beginn der Kündigungsfrist zugehen. Sie wird auf Verlangen schriftlich begründet. Der gesetzliche Kündigungsschutz (Art. 336 ff. OR) und die fristlose Auflösung aus wichtigem Grund (Art. 337 OR) bleiben vorbehalten.',
         'Le congé est donné par écrit et doit parvenir à l’autre partie avant le début du délai. Il est motivé par écrit sur demande. La protection légale contre les congés (art. 336 ss CO) et la résiliation immédiate pour justes motifs (art. 337 CO) sont réservées.',
         'La disdetta è data per scritto e deve pervenire all’altra parte prima dell’inizio del termine. Su richiesta è motivata per scritto. Sono riservate la protezione legale dalla disdetta (art. 336 segg. CO) e la risoluzione immediata per cause gravi (art. 337 CO).',
@@ -174,7 +174,7 @@ export const jobClauses: Clauses = [
     ],
     content: [
       [
-        '{TheEmployee} works necessary overtime to the extent that this is possible and can be expected in good faith (Art. 321c OR).',
+        '{TheEmployee} works necessary overtime to the extent that this is possible and can be expected in good faith (Art. 321c CO).',
         '{TheEmployee} leistet notwendige Überstunden, soweit dies möglich und nach Treu und Glauben zumutbar ist (Art. 321c OR).',
         '{TheEmployee} effectue les heures supplémentaires nécessaires dans la mesure où cela est possible et exigible de bonne foi (art. 321c CO).',
         '{TheEmployee} presta le ore supplementari necessarie nella misura in cui ciò sia possibile ed esigibile in buona fede (art. 321c CO).',
@@ -224,7 +224,7 @@ export const jobClauses: Clauses = [
     ],
     content: [
       [
-        '{TheEmployee} has **{holidayWeeks} weeks** of paid holiday for each year of service, and pro rata for part of a year. At least 2 weeks are taken together. The Employer sets the dates and takes wishes into account as far as the business allows. Holidays may not be replaced by money during the employment (Art. 329a, 329c and 329d OR).',
+        '{TheEmployee} has **{holidayWeeks} weeks** of paid holiday for each year of service, and pro rata for part of a year. At least 2 weeks are taken together. The Employer sets the dates and takes wishes into account as far as the business allows. Holidays may not be replaced by money during the employment (Art. 329a, 329c and 329d CO).',
         '{TheEmployee} hat pro Dienstjahr Anspruch auf **{holidayWeeks} Wochen** bezahlte Ferien, für ein unvollständiges Jahr anteilmässig. Mindestens 2 Wochen müssen zusammenhängen. Die Arbeitgeberin bestimmt den Zeitpunkt und berücksichtigt Wünsche, soweit es der Betrieb erlaubt. Während des Arbeitsverhältnisses dürfen Ferien nicht durch Geld abgegolten werden (Art. 329a, 329c und 329d OR).',
         '{TheEmployee} a droit à **{holidayWeeks} semaines** de vacances payées par année de service, au prorata pour une année incomplète. Au moins 2 semaines sont consécutives. L’employeur en fixe la date en tenant compte des souhaits exprimés dans la mesure où l’exploitation le permet. Pendant les rapports de travail, les vacances ne peuvent pas être remplacées par de l’argent (art. 329a, 329c et 329d CO).',
         '{TheEmployee} ha diritto a **{holidayWeeks} settimane** di vacanze pagate per anno di servizio, in proporzione per un anno incompleto. Almeno 2 settimane sono consecutive. Il datore di lavoro ne stabilisce la data considerando i desideri espressi, per quanto l’azienda lo permetta. Durante il rapporto di lavoro le vacanze non possono essere compensate con denaro (art. 329a, 329c e 329d CO).',

@@ -89,7 +89,7 @@ export const payClauses: Clauses = [
     ],
     content: [
       [
-        'The Employer provides the tools and materials for the work and reimburses all necessary expenses, against receipts, with the next pay (Art. 327 and 327a OR).',
+        'The Employer provides the tools and materials for the work and reimburses all necessary expenses, against receipts, with the next pay (Art. 327 and 327a CO).',
         'Die Arbeitgeberin stellt die nötigen Geräte und das Material zur Verfügung und ersetzt alle notwendigen Auslagen gegen Beleg mit dem nächsten Lohn (Art. 327 und 327a OR).',
         'L’employeur fournit les instruments et le matériel nécessaires et rembourse tous les frais imposés par le travail, sur justificatifs, avec le salaire suivant (art. 327 et 327a CO).',
         'Il datore di lavoro fornisce gli utensili e il materiale necessari e rimborsa tutte le spese necessarie, su giustificativo, con il salario successivo (art. 327 e 327a CO).',
@@ -119,7 +119,7 @@ export const payClauses: Clauses = [
       {
         when: { hasSicknessInsurance: false },
         text: [
-          'In case of incapacity without fault, the Employer continues to pay the full wage, provided that the employment has lasted or was entered into for more than 3 months: for 3 weeks in the first year of service, and afterwards for the longer period of the scale that the courts apply at the place of work (Art. 324a OR).',
+          'In case of incapacity without fault, the Employer continues to pay the full wage, provided that the employment has lasted or was entered into for more than 3 months: for 3 weeks in the first year of service, and afterwards for the longer period of the scale that the courts apply at the place of work (Art. 324a CO).',
           'Bei unverschuldeter Arbeitsverhinderung zahlt die Arbeitgeberin den vollen Lohn weiter, sofern das Arbeitsverhältnis mehr als 3 Monate gedauert hat oder für mehr als 3 Monate eingegangen ist: im ersten Dienstjahr während 3 Wochen, danach entsprechend länger nach der am Arbeitsort gerichtsüblichen Skala (Art. 324a OR).',
           'En cas d’empêchement non fautif, l’employeur continue de verser le plein salaire si les rapports de travail ont duré ou ont été conclus pour plus de 3 mois : pendant 3 semaines la première année de service, puis plus longtemps selon l’échelle appliquée par les tribunaux du lieu de travail (art. 324a CO).',
           'In caso di impedimento senza colpa, il datore di lavoro continua a versare l’intero salario se il rapporto è durato o è stato stipulato per più di 3 mesi: per 3 settimane nel primo anno di servizio, poi più a lungo secondo la scala applicata dai tribunali del luogo di lavoro (art. 324a CO).',
@@ -130,7 +130,7 @@ export const payClauses: Clauses = [
       {
         when: { hasSicknessInsurance: true },
         text: [
-          'The Employer maintains daily sickness benefit insurance that pays at least 80 % of the wage for 720 days within 900 days, and bears at least half of the premium. During the policy’s waiting period, the Employer pays 80 % of the wage. These benefits replace the statutory continued pay (Art. 324a para. 4 OR). Where the insurance gives no cover, the statutory rule applies.',
+          'The Employer maintains daily sickness benefit insurance that pays at least 80 % of the wage for 720 days within 900 days, and bears at least half of the premium. During the policy’s waiting period, the Employer pays 80 % of the wage. These benefits replace the statutory continued pay (Art. 324a para. 4 CO). Where the insurance gives no cover, the statutory rule applies.',
           'Die Arbeitgeberin unterhält eine Krankentaggeldversicherung, die mindestens 80 % des Lohns während 720 innerhalb von 900 Tagen deckt, und trägt mindestens die Hälfte der Prämie. Während der Wartefrist zahlt sie 80 % des Lohns. Diese Leistungen treten an die Stelle der gesetzlichen Lohnfortzahlung (Art. 324a Abs. 4 OR). Besteht keine Deckung, gilt die gesetzliche Regelung.',
           'L’employeur maintient une assurance d’indemnités journalières couvrant au moins 80 % du salaire pendant 720 jours sur 900 et paie au moins la moitié de la prime. Pendant le délai d’attente, il verse 80 % du salaire. Ces prestations remplacent le maintien légal du salaire (art. 324a al. 4 CO). En l’absence de couverture, le régime légal s’applique.',
           'Il datore di lavoro mantiene un’assicurazione d’indennità giornaliera che copre almeno l’80 % del salario per 720 giorni su 900 e paga almeno la metà del premio. Durante il periodo d’attesa versa l’80 % del salario. Queste prestazioni sostituiscono l’obbligo legale di versare il salario (art. 324a cpv. 4 CO). In mancanza di copertura vale la regola legale.',
@@ -141,7 +141,7 @@ export const payClauses: Clauses = [
       {
         when: values => values.weeklyHours >= 8,
         text: [
-          'The Employer provides insurance against occupational and non-occupational accidents and occupational diseases under the Accident Insurance Act. The Employer pays the premium for occupational cover; {theEmployee} pays that for non-occupational accidents. Pay after an accident follows Art. 324b OR.',
+          'The Employer provides insurance against occupational and non-occupational accidents and occupational diseases under the Accident Insurance Act. The Employer pays the premium for occupational cover; {theEmployee} pays that for non-occupational accidents. Pay after an accident follows Art. 324b CO.',
           'Die Arbeitgeberin sorgt für die Versicherung gegen Berufsunfälle, Berufskrankheiten und Nichtberufsunfälle nach UVG. Sie trägt die Prämie der Berufsunfallversicherung, {theEmployee} jene für Nichtberufsunfälle. Der Lohn nach einem Unfall richtet sich nach Art. 324b OR.',
           'L’employeur conclut l’assurance contre les accidents professionnels et non professionnels et les maladies professionnelles selon la LAA. Il paie la prime de la couverture professionnelle ; {theEmployee} paie celle des accidents non professionnels. Le salaire après un accident est régi par l’art. 324b CO.',
           'Il datore di lavoro stipula l’assicurazione contro gli infortuni professionali e non professionali e le malattie professionali secondo la LAINF. Paga il premio della copertura professionale; {theEmployee} paga quello per gli infortuni non professionali. Il salario dopo un infortunio è retto dall’art. 324b CO.',

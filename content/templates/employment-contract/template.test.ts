@@ -19,7 +19,7 @@ test('requires five weeks of holiday under the age of 20', async () => {
 
 test('adds 8.33 % holiday pay to an hourly wage with four weeks', async () => {
   const { text } = await generateSample(TEMPLATE_ID, { payPeriod: 'hour', holidayWeeks: '4' });
-  expect(text).toContain('Holiday pay of 8.33 %');
+  expect(text).toMatch(/Holiday pay of 8\.33\s%/);
 });
 
 test('numbers the clauses without a gap when one is omitted', async () => {

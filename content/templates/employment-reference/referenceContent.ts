@@ -130,8 +130,7 @@ const assessmentContent: readonly ContentNode[] = [
 ];
 
 export const referenceContent: readonly ContentNode[] = [
-  // The empty lines separate the address from the title, which has no top margin.
-  '{sender:lines}\n\n\n',
+  { isLocked: true, text: '{sender:lines}' },
   ...Object.entries(REFERENCE_TITLES).map(([purpose, title]) => ({ when: { purpose }, title })),
   ...employmentContent,
   { when: HAS_ASSESSMENT, content: assessmentContent },

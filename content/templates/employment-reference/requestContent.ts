@@ -17,7 +17,7 @@ export const requestContent: readonly ContentNode[] = [
   {
     when: { requestedType: ['final', 'interim'] },
     text: [
-      'Please issue {requestedType|a final|an interim} reference that covers the nature and duration of my employment as well as my performance and conduct (Art. 330a para. 1 OR).',
+      'Please issue {requestedType|a final|an interim} reference that covers the nature and duration of my employment as well as my performance and conduct (Art. 330a para. 1 CO).',
       'Ich bitte Sie um ein {requestedType|Schlusszeugnis|Zwischenzeugnis}, das sich über Art und Dauer meines Arbeitsverhältnisses sowie über meine Leistungen und mein Verhalten ausspricht (Art. 330a Abs. 1 OR).',
       'Je vous prie de m’établir un certificat {requestedType|final|intermédiaire} portant sur la nature et la durée des rapports de travail ainsi que sur la qualité de mon travail et ma conduite (art. 330a al. 1 CO).',
       'Vi prego di rilasciarmi un attestato {requestedType|finale|intermedio} che indichi la natura e la durata del rapporto di lavoro e si pronunci sulle mie prestazioni e sulla mia condotta (art. 330a cpv. 1 CO).',
@@ -28,7 +28,7 @@ export const requestContent: readonly ContentNode[] = [
   {
     when: { requestedType: 'confirmation' },
     text: [
-      'Please issue a confirmation limited to the nature and duration of my employment (Art. 330a para. 2 OR). I reserve the right to a full reference.',
+      'Please issue a confirmation limited to the nature and duration of my employment (Art. 330a para. 2 CO). I reserve the right to a full reference.',
       'Ich bitte Sie um eine Bestätigung, die sich auf Art und Dauer meines Arbeitsverhältnisses beschränkt (Art. 330a Abs. 2 OR). Den Anspruch auf ein Vollzeugnis behalte ich mir vor.',
       'Je vous prie de m’établir une attestation limitée à la nature et à la durée des rapports de travail (art. 330a al. 2 CO). Je réserve mon droit à un certificat complet.',
       'Vi prego di rilasciarmi una conferma limitata alla natura e alla durata del rapporto di lavoro (art. 330a cpv. 2 CO). Mi riservo il diritto a un attestato completo.',

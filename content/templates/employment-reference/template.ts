@@ -10,7 +10,7 @@ import { requestContent } from './requestContent';
 const REPLY_DAY_COUNT = 14;
 
 const ASSESSMENT_REQUIRED: LocalizedText = [
-  'Write your assessment. A reference must cover both performance and conduct (Art. 330a OR).',
+  'Write your assessment. A reference must cover both performance and conduct (Art. 330a CO).',
   'Schreiben Sie Ihre Beurteilung. Ein Zeugnis muss Leistung und Verhalten beurteilen (Art. 330a OR).',
   'Rédigez votre appréciation. Le certificat doit porter sur le travail et la conduite (art. 330a CO).',
   'Scriva la Sua valutazione. L’attestato deve valutare prestazioni e condotta (art. 330a CO).',
@@ -39,7 +39,7 @@ export const template = defineTemplate({
       severity: 'error',
       when: { purpose: 'confirmation', isConfirmationRequested: false },
       text: [
-        'A mere confirmation is allowed only at the employee’s request. Otherwise write a full reference (Art. 330a OR).',
+        'A mere confirmation is allowed only at the employee’s request. Otherwise write a full reference (Art. 330a CO).',
         'Eine blosse Bestätigung ist nur auf Verlangen der Person zulässig. Stellen Sie sonst ein Vollzeugnis aus (Art. 330a OR).',
         'Une simple attestation n’est admise qu’à la demande de la personne. Sinon, établissez un certificat complet (art. 330a CO).',
         'Una semplice conferma è ammessa solo su richiesta della persona. Altrimenti rilasci un attestato completo (art. 330a CO).',
@@ -82,7 +82,7 @@ export const template = defineTemplate({
     {
       when: HAS_ASSESSMENT,
       text: [
-        'Check every sentence: a reference must be true, complete and benevolent. Leave out private matters and anything unrelated to the job (Art. 328b OR).',
+        'Check every sentence: a reference must be true, complete and benevolent. Leave out private matters and anything unrelated to the job (Art. 328b CO).',
         'Prüfen Sie jeden Satz: Ein Zeugnis muss wahr, vollständig und wohlwollend sein. Privates und alles ohne Bezug zur Arbeit gehört nicht hinein (Art. 328b OR).',
         'Vérifiez chaque phrase : le certificat doit être véridique, complet et bienveillant. Omettez ce qui est privé ou sans lien avec le travail (art. 328b CO).',
         'Verifichi ogni frase: l’attestato deve essere veritiero, completo e benevolo. Ometta ciò che è privato o estraneo al lavoro (art. 328b CO).',

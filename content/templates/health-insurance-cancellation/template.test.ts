@@ -35,7 +35,7 @@ test('warns about a letter dated after the deadline', async () => {
 
 test('warns that arrears block the change', async () => {
   const { warnings } = await generateSample(TEMPLATE_ID, { hasArrears: true });
-  expect(warnings.join()).toContain('Art. 64a');
+  expect(warnings.join()).toMatch(/Art\.\s64a/);
 });
 
 test('keeps supplementary insurance by default', async () => {

@@ -1,4 +1,5 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
+import { FINAL_PROVISIONS } from '../common/contract';
 import { fields } from './fields';
 
 /** Short, because the principal copies it by hand. It has no signature line (ZGB 361 II). */
@@ -14,7 +15,7 @@ export const content: readonly ContentNode[] = [
     ],
   },
   [
-    'I, {sender.name}, born on {birthDate}, resident in {sender.town}, give the following mandate in case I lose my capacity of judgement (Art. 360 ff. ZGB):',
+    'I, {sender.name}, born on {birthDate}, resident in {sender.town}, give the following mandate in case I lose my capacity of judgement (Art. 360 ff. CC):',
     'Ich, {sender.name}, geboren am {birthDate}, wohnhaft in {sender.town}, erteile für den Fall meiner Urteilsunfähigkeit folgenden Vorsorgeauftrag (Art. 360 ff. ZGB):',
     'Moi, {sender.name} (date de naissance : {birthDate}, domicile : {sender.town}), je constitue le mandat suivant pour le cas où je deviendrais incapable de discernement (art. 360 ss CC) :',
     'Io, {sender.name} (data di nascita: {birthDate}, domicilio: {sender.town}), conferisco il seguente mandato per il caso in cui divenga incapace di discernimento (art. 360 segg. CC):',
@@ -143,7 +144,7 @@ export const content: readonly ContentNode[] = [
       {
         when: { compensation: 'setByAuthority' },
         text: [
-          'The adult protection authority decides on appropriate compensation (Art. 366 ZGB).',
+          'The adult protection authority decides on appropriate compensation (Art. 366 CC).',
           'Über eine angemessene Entschädigung entscheidet die Erwachsenenschutzbehörde (Art. 366 ZGB).',
           'L’autorité de protection de l’adulte décide d’une indemnisation appropriée (art. 366 CC).',
           'L’autorità di protezione degli adulti decide su un compenso adeguato (art. 366 CC).',
@@ -154,14 +155,7 @@ export const content: readonly ContentNode[] = [
     ],
   },
   {
-    clause: [
-      'Final provisions',
-      'Schlussbestimmungen',
-      'Dispositions finales',
-      'Disposizioni finali',
-      'Заключительные положения',
-      'Završne odredbe',
-    ],
+    clause: FINAL_PROVISIONS,
     content: [
       [
         'I revoke all earlier incapacity mandates. Swiss law applies.',

@@ -1,4 +1,5 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
+import { FINAL_PROVISIONS } from '../common/contract';
 import { SPECIAL_TERMS } from './fields';
 
 export const dutyClauses: readonly ContentNode[] = [
@@ -6,7 +7,7 @@ export const dutyClauses: readonly ContentNode[] = [
     clause: ['Handover', 'Übergabe', 'Entrée en jouissance', 'Consegna', 'Передача', 'Predaja'],
     content: [
       [
-        'The landlord hands over the premises clean and fit for use. The parties record their condition, the keys and any furniture in a joint report. On request, the landlord shows the previous tenant’s return report and states the previous rent (Art. 256a OR).',
+        'The landlord hands over the premises clean and fit for use. The parties record their condition, the keys and any furniture in a joint report. On request, the landlord shows the previous tenant’s return report and states the previous rent (Art. 256a CO).',
         'Die Vermieterschaft übergibt das Mietobjekt gereinigt und in gebrauchstauglichem Zustand. Zustand, Schlüssel und allfälliges Mobiliar werden in einem gemeinsamen Protokoll festgehalten. Auf Verlangen legt die Vermieterschaft das letzte Rückgabeprotokoll vor und nennt den früheren Mietzins (Art. 256a OR).',
         'La partie bailleresse délivre l’objet nettoyé et propre à l’usage. Un état des lieux commun en constate l’état, les clés et le mobilier éventuel. Sur demande, elle présente le dernier état des lieux de sortie et communique le loyer précédent (art. 256a CO).',
         'La parte locatrice consegna l’ente pulito e idoneo all’uso. Stato, chiavi ed eventuale mobilio sono annotati in un verbale comune. Su richiesta presenta l’ultimo verbale di riconsegna e comunica la pigione precedente (art. 256a CO).',
@@ -19,7 +20,7 @@ export const dutyClauses: readonly ContentNode[] = [
     clause: ['Use', 'Gebrauch', 'Usage', 'Uso', 'Пользование', 'Korišćenje'],
     content: [
       [
-        'The tenant uses the premises with care, airs and heats them adequately, and shows consideration for other residents and neighbours (Art. 257f OR).',
+        'The tenant uses the premises with care, airs and heats them adequately, and shows consideration for other residents and neighbours (Art. 257f CO).',
         'Die Mieterschaft gebraucht das Mietobjekt sorgfältig, lüftet und heizt ausreichend und nimmt auf Hausbewohner und Nachbarn Rücksicht (Art. 257f OR).',
         'La partie locataire use de l’objet avec soin, l’aère et le chauffe suffisamment et a pour les habitants et les voisins les égards qui leur sont dus (art. 257f CO).',
         'La parte conduttrice usa l’ente con diligenza, lo arieggia e riscalda a sufficienza e ha riguardo per abitanti e vicini (art. 257f CO).',
@@ -67,7 +68,7 @@ export const dutyClauses: readonly ContentNode[] = [
     ],
     content: [
       [
-        'The tenant tolerates necessary repairs, and inspections needed for maintenance, sale or reletting. The landlord announces them in good time and has regard to the tenant’s interests (Art. 257h OR).',
+        'The tenant tolerates necessary repairs, and inspections needed for maintenance, sale or reletting. The landlord announces them in good time and has regard to the tenant’s interests (Art. 257h CO).',
         'Die Mieterschaft duldet notwendige Reparaturen sowie Besichtigungen, die für Unterhalt, Verkauf oder Wiedervermietung nötig sind. Die Vermieterschaft zeigt sie rechtzeitig an und nimmt auf die Interessen der Mieterschaft Rücksicht (Art. 257h OR).',
         'La partie locataire tolère les réparations nécessaires et les visites requises pour l’entretien, la vente ou la relocation. La partie bailleresse les annonce à temps et tient compte de ses intérêts (art. 257h CO).',
         'La parte conduttrice tollera le riparazioni necessarie e le ispezioni richieste per manutenzione, vendita o rilocazione. La parte locatrice le annuncia per tempo e tiene conto dei suoi interessi (art. 257h CO).',
@@ -87,7 +88,7 @@ export const dutyClauses: readonly ContentNode[] = [
     ],
     content: [
       [
-        'The tenant may renovate or alter the premises only with the landlord’s written consent (Art. 260a OR).',
+        'The tenant may renovate or alter the premises only with the landlord’s written consent (Art. 260a CO).',
         'Erneuerungen und Änderungen durch die Mieterschaft bedürfen der schriftlichen Zustimmung der Vermieterschaft (Art. 260a OR).',
         'La partie locataire ne peut rénover ou modifier l’objet qu’avec le consentement écrit de la partie bailleresse (art. 260a CO).',
         'Migliorie e modifiche della parte conduttrice richiedono il consenso scritto della parte locatrice (art. 260a CO).',
@@ -95,7 +96,7 @@ export const dutyClauses: readonly ContentNode[] = [
         'Zakupac sme da obnavlja ili menja prostor samo uz pisanu saglasnost zakupodavca (čl. 260a OR).',
       ],
       [
-        'Subletting needs the landlord’s consent, which may be refused only on the statutory grounds (Art. 262 OR).',
+        'Subletting needs the landlord’s consent, which may be refused only on the statutory grounds (Art. 262 CO).',
         'Eine Untervermietung bedarf der Zustimmung der Vermieterschaft, die nur aus den gesetzlichen Gründen verweigert werden darf (Art. 262 OR).',
         'La sous-location requiert le consentement de la partie bailleresse, qui ne peut le refuser que pour les motifs légaux (art. 262 CO).',
         'La sublocazione richiede il consenso della parte locatrice, che può negarlo solo per i motivi di legge (art. 262 CO).',
@@ -108,7 +109,7 @@ export const dutyClauses: readonly ContentNode[] = [
     clause: ['Return', 'Rückgabe', 'Restitution', 'Riconsegna', 'Возврат', 'Vraćanje'],
     content: [
       [
-        'At the end of the lease, the tenant returns the premises cleared and clean, with all keys. The tenant is not liable for normal wear. The landlord inspects the premises on their return and at once reports any defects for which the tenant is liable (Art. 267–267a OR).',
+        'At the end of the lease, the tenant returns the premises cleared and clean, with all keys. The tenant is not liable for normal wear. The landlord inspects the premises on their return and at once reports any defects for which the tenant is liable (Art. 267–267a CO).',
         'Bei Mietende gibt die Mieterschaft das Mietobjekt geräumt, gereinigt und mit allen Schlüsseln zurück. Für normale Abnützung haftet sie nicht. Die Vermieterschaft prüft den Zustand bei der Rückgabe und meldet Mängel, für die die Mieterschaft einzustehen hat, sofort (Art. 267–267a OR).',
         'À la fin du bail, la partie locataire restitue l’objet libéré, nettoyé et avec toutes les clés. Elle ne répond pas de l’usure normale. La partie bailleresse en vérifie l’état et l’avise immédiatement des défauts dont elle répond (art. 267–267a CO).',
         'Alla fine della locazione la parte conduttrice riconsegna l’ente sgombero, pulito e con tutte le chiavi. Non risponde della normale usura. La parte locatrice ne verifica lo stato e notifica subito i difetti a carico della parte conduttrice (art. 267–267a CO).',
@@ -119,14 +120,7 @@ export const dutyClauses: readonly ContentNode[] = [
   },
   { when: { specialTerms: true }, clause: SPECIAL_TERMS, content: ['{specialTerms}'] },
   {
-    clause: [
-      'Final provisions',
-      'Schlussbestimmungen',
-      'Dispositions finales',
-      'Disposizioni finali',
-      'Заключительные положения',
-      'Završne odredbe',
-    ],
+    clause: FINAL_PROVISIONS,
     content: [
       {
         when: { coTenants: true },
@@ -140,7 +134,7 @@ export const dutyClauses: readonly ContentNode[] = [
         ],
       },
       [
-        'Swiss law applies, in particular Art. 253 ff. OR. Disputes go first to the conciliation authority at the place of the premises. Each party receives a signed copy.',
+        'Swiss law applies, in particular Art. 253 ff. CO. Disputes go first to the conciliation authority at the place of the premises. Each party receives a signed copy.',
         'Im Übrigen gilt schweizerisches Recht, insbesondere Art. 253 ff. OR. Bei Streitigkeiten ist zuerst die Schlichtungsbehörde am Ort des Mietobjekts anzurufen. Jede Partei erhält ein unterzeichnetes Exemplar.',
         'Le droit suisse s’applique pour le surplus, en particulier les art. 253 ss CO. Tout litige est d’abord porté devant l’autorité de conciliation du lieu de l’objet loué. Chaque partie reçoit un exemplaire signé.',
         'Per il resto si applica il diritto svizzero, in particolare gli art. 253 segg. CO. Le controversie sono sottoposte dapprima all’autorità di conciliazione del luogo dell’ente locato. Ogni parte riceve un esemplare firmato.',

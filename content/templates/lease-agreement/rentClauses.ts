@@ -70,7 +70,7 @@ export const rentClauses: readonly ContentNode[] = [
     clause: ANCILLARY_COSTS,
     content: [
       [
-        '{ancillaryCosts|The tenant owes only the service charges listed above. All others|All service charges} are included in the net rent (Art. 257a para. 2 OR).',
+        '{ancillaryCosts|The tenant owes only the service charges listed above. All others|All service charges} are included in the net rent (Art. 257a para. 2 CO).',
         '{ancillaryCosts|Die Mieterschaft schuldet nur die oben aufgeführten Nebenkosten. Alle übrigen|Alle Nebenkosten} sind im Nettomietzins inbegriffen (Art. 257a Abs. 2 OR).',
         '{ancillaryCosts|La partie locataire ne doit que les frais accessoires énumérés ci-dessus. Tous les autres|Tous les frais accessoires} sont compris dans le loyer net (art. 257a al. 2 CO).',
         '{ancillaryCosts|La parte conduttrice deve solo le spese accessorie elencate sopra. Tutte le altre|Tutte le spese accessorie} sono comprese nella pigione netta (art. 257a cpv. 2 CO).',
@@ -133,7 +133,7 @@ export const rentClauses: readonly ContentNode[] = [
       {
         when: { rentType: 'ordinary', fixedEndDate: false },
         text: [
-          'Either party may request an adjustment from a termination date. An increase must be given with reasons on the official form, at least 10 days before the notice period begins (Art. 269d OR).',
+          'Either party may request an adjustment from a termination date. An increase must be given with reasons on the official form, at least 10 days before the notice period begins (Art. 269d CO).',
           'Jede Partei kann auf einen Kündigungstermin eine Anpassung verlangen. Eine Erhöhung ist mindestens 10 Tage vor Beginn der Kündigungsfrist auf dem amtlichen Formular mitzuteilen und zu begründen (Art. 269d OR).',
           'Chaque partie peut demander une adaptation pour un terme de résiliation. Une hausse doit être notifiée et motivée sur la formule officielle, 10 jours au moins avant le début du délai de congé (art. 269d CO).',
           'Ciascuna parte può chiedere un adeguamento per una scadenza di disdetta. Un aumento va comunicato e motivato sul modulo ufficiale almeno 10 giorni prima dell’inizio del preavviso (art. 269d CO).',
@@ -155,7 +155,7 @@ export const rentClauses: readonly ContentNode[] = [
       {
         when: { rentType: 'indexedRent' },
         text: [
-          'During the fixed or minimum term, the net rent follows only this index, both up and down. An increase is announced on the official form, with at least 30 days’ notice to the end of a month (Art. 269b OR).',
+          'During the fixed or minimum term, the net rent follows only this index, both up and down. An increase is announced on the official form, with at least 30 days’ notice to the end of a month (Art. 269b CO).',
           'Während der festen Dauer bzw. Mindestdauer folgt der Nettomietzins allein diesem Index, nach oben wie nach unten. Eine Erhöhung wird auf dem amtlichen Formular mit einer Frist von mindestens 30 Tagen auf ein Monatsende angekündigt (Art. 269b OR).',
           'Pendant la durée fixe ou minimale, le loyer net suit uniquement cet indice, à la hausse comme à la baisse. Une hausse est notifiée sur la formule officielle, 30 jours au moins à l’avance pour la fin d’un mois (art. 269b CO).',
           'Durante la durata fissa o minima la pigione netta segue solo questo indice, al rialzo e al ribasso. Un aumento è annunciato sul modulo ufficiale con almeno 30 giorni di preavviso per la fine di un mese (art. 269b CO).',
@@ -167,7 +167,7 @@ export const rentClauses: readonly ContentNode[] = [
         when: { rentType: 'steppedRent' },
         content: [
           [
-            'During the fixed or minimum term, the net rent rises only in the following steps. The landlord gives written notice of each step, at the earliest 4 months before it (Art. 269c OR).',
+            'During the fixed or minimum term, the net rent rises only in the following steps. The landlord gives written notice of each step, at the earliest 4 months before it (Art. 269c CO).',
             'Während der festen Dauer bzw. Mindestdauer erhöht sich der Nettomietzins allein nach der folgenden Staffel. Die Vermieterschaft teilt jede Erhöhung frühestens 4 Monate vorher schriftlich mit (Art. 269c OR).',
             'Pendant la durée fixe ou minimale, le loyer net n’augmente que selon les échelons suivants. Chaque hausse est communiquée par écrit, au plus tôt 4 mois avant (art. 269c CO).',
             'Durante la durata fissa o minima la pigione netta aumenta solo secondo la scala seguente. Ogni aumento è comunicato per scritto, al più presto 4 mesi prima (art. 269c CO).',
@@ -191,7 +191,7 @@ export const rentClauses: readonly ContentNode[] = [
     clause: ['Deposit', 'Sicherheitsleistung', 'Garantie', 'Garanzia', 'Залог', 'Depozit'],
     content: [
       [
-        'Before the lease begins, the tenant provides a deposit of **{deposit}**. It is held in a bank savings account in the tenant’s name. The bank releases it only with both parties’ consent, or on a final payment order or judgment. If the landlord has taken no legal action within a year of the end of the lease, the tenant may demand it back (Art. 257e OR).',
+        'Before the lease begins, the tenant provides a deposit of **{deposit}**. It is held in a bank savings account in the tenant’s name. The bank releases it only with both parties’ consent, or on a final payment order or judgment. If the landlord has taken no legal action within a year of the end of the lease, the tenant may demand it back (Art. 257e CO).',
         'Die Mieterschaft leistet vor Mietbeginn eine Sicherheit von **{deposit}**. Diese wird bei einer Bank auf einem Sparkonto hinterlegt, das auf den Namen der Mieterschaft lautet. Die Bank gibt sie nur mit Zustimmung beider Parteien oder gestützt auf einen rechtskräftigen Zahlungsbefehl oder Entscheid heraus. Macht die Vermieterschaft innert eines Jahres nach Mietende keinen Anspruch rechtlich geltend, kann die Mieterschaft die Rückerstattung verlangen (Art. 257e OR).',
         'Avant le début du bail, la partie locataire fournit une garantie de **{deposit}**, déposée sur un compte d’épargne bancaire à son nom. La banque ne la libère qu’avec l’accord des deux parties ou sur la base d’un commandement de payer ou d’un jugement exécutoires. Si la partie bailleresse n’a pas agi en justice ou en poursuite dans l’année qui suit la fin du bail, la partie locataire peut en exiger la restitution (art. 257e CO).',
         'Prima dell’inizio della locazione la parte conduttrice presta una garanzia di **{deposit}**, depositata su un conto di risparmio bancario a suo nome. La banca la libera solo con il consenso di entrambe le parti o in base a un precetto esecutivo o a una sentenza definitivi. Se entro un anno dalla fine della locazione la parte locatrice non ha fatto valere giuridicamente pretese, la parte conduttrice può chiederne la restituzione (art. 257e CO).',

@@ -40,7 +40,7 @@ export const template = defineTemplate({
       severity: 'error',
       when: ({ deposit = 0, maxDeposit }) => deposit > maxDeposit,
       text: [
-        'The deposit for a home is at most 3 months’ rent, here {maxDeposit:money} (Art. 257e para. 2 OR).',
+        'The deposit for a home is at most 3 months’ rent, here {maxDeposit:money} (Art. 257e para. 2 CO).',
         'Bei Wohnräumen sind höchstens 3 Monatszinse erlaubt, hier {maxDeposit:money} (Art. 257e Abs. 2 OR).',
         'Pour un logement, la garantie est de 3 mois de loyer au plus, ici {maxDeposit:money} (art. 257e al. 2 CO).',
         'Per un’abitazione sono ammesse al massimo 3 pigioni mensili, qui {maxDeposit:money} (art. 257e cpv. 2 CO).',
@@ -56,7 +56,7 @@ export const template = defineTemplate({
         noticeMonths !== undefined &&
         noticeMonths < MIN_DWELLING_NOTICE_MONTHS,
       text: [
-        'For a flat or house, the notice period is at least 3 months (Art. 266c OR).',
+        'For a flat or house, the notice period is at least 3 months (Art. 266c CO).',
         'Bei Wohnungen beträgt die Frist mindestens 3 Monate (Art. 266c OR).',
         'Pour une habitation, le délai est de 3 mois au moins (art. 266c CO).',
         'Per un’abitazione il preavviso è di almeno 3 mesi (art. 266c CO).',
@@ -106,7 +106,7 @@ export const template = defineTemplate({
   ],
   warnings: [
     [
-      'Some cantons require an official form for the initial rent; without it, the agreed rent is void. This contract does not replace it (Art. 270 para. 2 OR).',
+      'Some cantons require an official form for the initial rent; without it, the agreed rent is void. This contract does not replace it (Art. 270 para. 2 CO).',
       'Einige Kantone verlangen ein amtliches Formular zum Anfangsmietzins; ohne dieses ist der vereinbarte Mietzins nichtig. Dieser Vertrag ersetzt es nicht (Art. 270 Abs. 2 OR).',
       'Certains cantons exigent une formule officielle pour le loyer initial ; sans elle, le loyer convenu est nul. Ce contrat ne la remplace pas (art. 270 al. 2 CO).',
       'Alcuni Cantoni esigono un modulo ufficiale per la pigione iniziale; senza di esso la pigione pattuita è nulla. Questo contratto non lo sostituisce (art. 270 cpv. 2 CO).',

@@ -8,7 +8,7 @@ export const termClauses: readonly ContentNode[] = [
     content: [
       [
         'The landlord lets the following {propertyType|premises|furnished room} to the tenant for residential use: **{premises}**.',
-        'Die Vermieterschaft überlässt der Mieterschaft zum Wohnen folgendes {propertyType|Mietobjekt|möbliertes Zimmer}: **{premises}**.',
+        'Die Vermieterschaft überlässt der Mieterschaft zum Wohnen das folgende {propertyType|Mietobjekt|möblierte Zimmer}: **{premises}**.',
         'La partie bailleresse loue à la partie locataire, à usage d’habitation, {propertyType|l’objet suivant|la chambre meublée suivante} : **{premises}**.',
         'La parte locatrice concede alla parte conduttrice, a uso abitativo, {propertyType|il seguente ente|la seguente camera mobiliata}: **{premises}**.',
         'Наймодатель передаёт нанимателю для проживания {propertyType|следующее помещение|следующую меблированную комнату}: **{premises}**.',
@@ -57,7 +57,7 @@ export const termClauses: readonly ContentNode[] = [
       {
         when: { consentDate: true },
         text: [
-          'The landlord rents the premises under a head lease. The head landlord consented to this sublease on {consentDate} (Art. 262 OR).',
+          'The landlord rents the premises under a head lease. The head landlord consented to this sublease on {consentDate} (Art. 262 CO).',
           'Die Vermieterschaft hat das Mietobjekt selbst gemietet. Die Hauptvermieterschaft hat der Untermiete am {consentDate} zugestimmt (Art. 262 OR).',
           'La partie bailleresse est elle-même locataire. Le bailleur principal a consenti à la sous-location le {consentDate} (art. 262 CO).',
           'La parte locatrice è a sua volta conduttrice. Il locatore principale ha acconsentito alla sublocazione il {consentDate} (art. 262 CO).',
@@ -68,7 +68,7 @@ export const termClauses: readonly ContentNode[] = [
       {
         when: { consentDate: false },
         text: [
-          'The landlord rents the premises under a head lease. This contract takes effect only once the head landlord has consented to it (Art. 262 OR).',
+          'The landlord rents the premises under a head lease. This contract takes effect only once the head landlord has consented to it (Art. 262 CO).',
           'Die Vermieterschaft hat das Mietobjekt selbst gemietet. Dieser Vertrag wird erst wirksam, wenn die Hauptvermieterschaft ihm zugestimmt hat (Art. 262 OR).',
           'La partie bailleresse est elle-même locataire. Le présent contrat ne prend effet qu’avec le consentement du bailleur principal (art. 262 CO).',
           'La parte locatrice è a sua volta conduttrice. Il contratto ha effetto solo con il consenso del locatore principale (art. 262 CO).',
@@ -77,7 +77,7 @@ export const termClauses: readonly ContentNode[] = [
         ],
       },
       [
-        'The tenant uses the premises only as the head lease permits, and receives a copy of its rules of use. If the head lease is terminated, the landlord informs the tenant at once. The sublease cannot be extended beyond the head lease (Art. 273b OR).',
+        'The tenant uses the premises only as the head lease permits, and receives a copy of its rules of use. If the head lease is terminated, the landlord informs the tenant at once. The sublease cannot be extended beyond the head lease (Art. 273b CO).',
         'Die Mieterschaft gebraucht das Mietobjekt nur so, wie es der Hauptmietvertrag erlaubt, und erhält eine Kopie seiner Benützungsregeln. Wird der Hauptmietvertrag gekündigt, teilt die Vermieterschaft dies sofort mit. Die Untermiete kann nicht über die Hauptmiete hinaus erstreckt werden (Art. 273b OR).',
         'La partie locataire n’use de l’objet que dans les limites du bail principal, dont elle reçoit les règles d’usage. La partie bailleresse l’informe aussitôt de toute résiliation de ce bail. La sous-location ne peut être prolongée au-delà du bail principal (art. 273b CO).',
         'La parte conduttrice usa l’ente solo nei limiti del contratto principale, di cui riceve le regole d’uso. La parte locatrice la informa subito di una sua disdetta. La sublocazione non può essere protratta oltre la locazione principale (art. 273b CO).',
@@ -92,7 +92,7 @@ export const termClauses: readonly ContentNode[] = [
       {
         when: { fixedEndDate: true },
         text: [
-          'The lease begins on **{leaseStartDate}** and ends without notice on **{fixedEndDate}**. If it is tacitly continued, it becomes open-ended (Art. 266 OR).',
+          'The lease begins on **{leaseStartDate}** and ends without notice on **{fixedEndDate}**. If it is tacitly continued, it becomes open-ended (Art. 266 CO).',
           'Die Miete beginnt am **{leaseStartDate}** und endet ohne Kündigung am **{fixedEndDate}**. Wird sie stillschweigend fortgesetzt, gilt sie als unbefristet (Art. 266 OR).',
           'Le bail commence le **{leaseStartDate}** et prend fin sans congé le **{fixedEndDate}**. Reconduit tacitement, il devient de durée indéterminée (art. 266 CO).',
           'La locazione inizia il **{leaseStartDate}** e termina senza disdetta il **{fixedEndDate}**. Se è ricondotta tacitamente, diventa a tempo indeterminato (art. 266 CO).',
@@ -145,7 +145,7 @@ export const termClauses: readonly ContentNode[] = [
         ],
       },
       [
-        'The statutory rights of extraordinary termination remain. The tenant gives notice in writing, for a family home with the express consent of the spouse or registered partner. The landlord uses the official form and, for a family home, serves it on each partner separately (Art. 266l–266o OR).',
+        'The statutory rights of extraordinary termination remain. The tenant gives notice in writing, for a family home with the express consent of the spouse or registered partner. The landlord uses the official form and, for a family home, serves it on each partner separately (Art. 266l–266o CO).',
         'Die gesetzlichen ausserordentlichen Kündigungsrechte bleiben vorbehalten. Die Mieterschaft kündigt schriftlich, bei einer Familienwohnung mit ausdrücklicher Zustimmung des Ehegatten oder eingetragenen Partners. Die Vermieterschaft kündigt mit dem amtlichen Formular, das sie bei einer Familienwohnung beiden Partnern separat zustellt (Art. 266l–266o OR).',
         'Les congés extraordinaires prévus par la loi sont réservés. La partie locataire résilie par écrit, pour le logement de la famille avec le consentement exprès du conjoint ou partenaire enregistré. La partie bailleresse utilise la formule officielle et, pour le logement de la famille, la notifie séparément à chaque partenaire (art. 266l–266o CO).',
         'Sono riservate le disdette straordinarie previste dalla legge. La parte conduttrice disdice per scritto, per l’abitazione familiare con il consenso espresso del coniuge o partner registrato. La parte locatrice usa il modulo ufficiale e, per l’abitazione familiare, lo notifica separatamente a ciascun partner (art. 266l–266o CO).',

@@ -13,7 +13,7 @@ export const content: readonly ContentNode[] = [
   { letterHead: REGISTERED_LETTER_HEAD },
   {
     heading: [
-      'Application for conciliation: protection against termination (Art. 273 OR)',
+      'Application for conciliation: protection against termination (Art. 273 CO)',
       'Schlichtungsgesuch betreffend Kündigungsschutz (Art. 273 OR)',
       'Requête de conciliation : protection contre le congé (art. 273 CO)',
       'Istanza di conciliazione: protezione dalla disdetta (art. 273 CO)',
@@ -90,7 +90,7 @@ export const content: readonly ContentNode[] = [
     when: { isVoid: true },
     content: [
       [
-        'The notice is void for the following defect of form (Art. 266o OR).',
+        'The notice is void for the following defect of form (Art. 266o CO).',
         'Die Kündigung ist wegen Formmangels nichtig (Art. 266o OR).',
         'Le congé est nul pour vice de forme (art. 266o CO).',
         'La disdetta è nulla per vizio di forma (art. 266o CO).',
@@ -102,7 +102,7 @@ export const content: readonly ContentNode[] = [
           {
             when: { isNotInWriting: true },
             text: [
-              'It was not given in writing with a valid signature (Art. 266l para. 1 OR).',
+              'It was not given in writing with a valid signature (Art. 266l para. 1 CO).',
               'Sie erfolgte nicht schriftlich mit gültiger Unterschrift (Art. 266l Abs. 1 OR).',
               'Il n’a pas été donné par un écrit valablement signé (art. 266l al. 1 CO).',
               'Non è stata data per scritto con firma valida (art. 266l cpv. 1 CO).',
@@ -113,7 +113,7 @@ export const content: readonly ContentNode[] = [
           {
             when: { usesOfficialForm: false },
             text: [
-              'The form approved by the canton was not used (Art. 266l para. 2 OR).',
+              'The form approved by the canton was not used (Art. 266l para. 2 CO).',
               'Das vom Kanton genehmigte Formular wurde nicht verwendet (Art. 266l Abs. 2 OR).',
               'La formule agréée par le canton n’a pas été utilisée (art. 266l al. 2 CO).',
               'Non è stato usato il modulo approvato dal Cantone (art. 266l cpv. 2 CO).',
@@ -124,7 +124,7 @@ export const content: readonly ContentNode[] = [
           {
             when: { isFamilyHome: true, isSpouseIncluded: false },
             text: [
-              'It concerns the family home and was not served separately on each spouse or registered partner (Art. 266n OR).',
+              'It concerns the family home and was not served separately on each spouse or registered partner (Art. 266n CO).',
               'Sie betrifft die Wohnung der Familie und wurde nicht beiden Ehegatten bzw. eingetragenen Partnern separat zugestellt (Art. 266n OR).',
               'Il vise le logement de la famille et n’a pas été communiqué séparément à chaque conjoint ou partenaire enregistré (art. 266n CO).',
               'Riguarda l’abitazione familiare e non è stata notificata separatamente a ciascun coniuge o partner registrato (art. 266n CO).',
@@ -140,7 +140,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { statedReasons: false },
     text: [
-      'The tenant requests that the landlord give reasons for the notice (Art. 271 para. 2 OR).',
+      'The tenant requests that the landlord give reasons for the notice (Art. 271 para. 2 CO).',
       'Die Mieterschaft verlangt, dass die Kündigung begründet wird (Art. 271 Abs. 2 OR).',
       'La partie locataire demande que le congé soit motivé (art. 271 al. 2 CO).',
       'La parte conduttrice chiede che la disdetta sia motivata (art. 271 cpv. 2 CO).',
@@ -162,7 +162,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { challengeGround: 'badFaith' },
     text: [
-      'The notice serves no legitimate interest and is contrary to good faith (Art. 271 para. 1 OR).',
+      'The notice serves no legitimate interest and is contrary to good faith (Art. 271 para. 1 CO).',
       'Die Kündigung beruht auf keinem schützenswerten Interesse und verstösst gegen Treu und Glauben (Art. 271 Abs. 1 OR).',
       'Le congé ne répond à aucun intérêt digne de protection et contrevient à la bonne foi (art. 271 al. 1 CO).',
       'La disdetta non risponde ad alcun interesse degno di protezione ed è contraria alla buona fede (art. 271 cpv. 1 CO).',
@@ -173,7 +173,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { challengeGround: 'retaliation' },
     text: [
-      'Notice was given because the tenant asserted claims under the lease in good faith (Art. 271a para. 1 OR).',
+      'Notice was given because the tenant asserted claims under the lease in good faith (Art. 271a para. 1 CO).',
       'Gekündigt wurde, weil die Mieterschaft nach Treu und Glauben Ansprüche aus dem Mietverhältnis geltend gemacht hat (Art. 271a Abs. 1 OR).',
       'Le congé a été donné parce que la partie locataire a fait valoir de bonne foi des prétentions découlant du bail (art. 271a al. 1 CO).',
       'La disdetta è stata data perché la parte conduttrice ha fatto valere in buona fede pretese derivanti dalla locazione (art. 271a cpv. 1 CO).',
@@ -184,7 +184,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { challengeGround: 'pressure' },
     text: [
-      'The notice is meant to impose worse terms, a rent adjustment or the purchase of the home on the tenant (Art. 271a para. 1 OR).',
+      'The notice is meant to impose worse terms, a rent adjustment or the purchase of the home on the tenant (Art. 271a para. 1 CO).',
       'Die Kündigung dient dazu, eine nachteilige Vertragsänderung, eine Mietzinsanpassung oder den Kauf der Wohnung durchzusetzen (Art. 271a Abs. 1 OR).',
       'Le congé vise à imposer une modification défavorable du bail, une adaptation du loyer ou l’achat du logement (art. 271a al. 1 CO).',
       'La disdetta mira a imporre una modifica sfavorevole del contratto, un adeguamento della pigione o l’acquisto dell’abitazione (art. 271a cpv. 1 CO).',
@@ -195,7 +195,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { challengeGround: 'proceedings' },
     text: [
-      'Notice was given during proceedings concerning the lease, or in the three-year protected period after a dispute (Art. 271a OR).',
+      'Notice was given during proceedings concerning the lease, or in the three-year protected period after a dispute (Art. 271a CO).',
       'Gekündigt wurde während eines Verfahrens aus dem Mietverhältnis oder in der dreijährigen Sperrfrist nach einer Streitigkeit (Art. 271a OR).',
       'Le congé a été donné pendant une procédure liée au bail ou durant le délai de protection de trois ans qui suit un litige (art. 271a CO).',
       'La disdetta è stata data durante un procedimento relativo alla locazione o nel periodo di protezione di tre anni dopo una vertenza (art. 271a CO).',
@@ -206,7 +206,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { challengeGround: 'familyChange' },
     text: [
-      'Notice was given because of a change in the tenant’s family situation that causes the landlord no significant disadvantage (Art. 271a para. 1 OR).',
+      'Notice was given because of a change in the tenant’s family situation that causes the landlord no significant disadvantage (Art. 271a para. 1 CO).',
       'Gekündigt wurde wegen einer Änderung der familiären Situation, aus der der Vermieterschaft keine wesentlichen Nachteile entstehen (Art. 271a Abs. 1 OR).',
       'Le congé est dû à un changement de la situation familiale sans inconvénient majeur pour la partie bailleresse (art. 271a al. 1 CO).',
       'La disdetta è dovuta a un mutamento della situazione familiare senza svantaggi essenziali per la parte locatrice (art. 271a cpv. 1 CO).',
@@ -219,7 +219,7 @@ export const content: readonly ContentNode[] = [
     when: ALLOWS_EXTENSION,
     content: [
       [
-        'The end of the lease would cause hardship that the landlord’s interests do not justify (Art. 272 OR).',
+        'The end of the lease would cause hardship that the landlord’s interests do not justify (Art. 272 CO).',
         'Die Beendigung der Miete hätte eine Härte zur Folge, die durch die Interessen der Vermieterschaft nicht zu rechtfertigen ist (Art. 272 OR).',
         'La fin du bail aurait des conséquences pénibles que les intérêts de la partie bailleresse ne justifient pas (art. 272 CO).',
         'La fine della locazione avrebbe effetti gravosi che gli interessi della parte locatrice non giustificano (art. 272 CO).',

@@ -45,7 +45,7 @@ export const template = defineTemplate({
       severity: 'error',
       when: values => values.requestedMonths > values.maxMonths,
       text: [
-        'The law allows at most {maxMonths} months (Art. 272b OR).',
+        'The law allows at most {maxMonths} months (Art. 272b CO).',
         'Das Gesetz erlaubt höchstens {maxMonths} Monate (Art. 272b OR).',
         'La loi permet {maxMonths} mois au plus (art. 272b CO).',
         'La legge ammette al massimo {maxMonths} mesi (art. 272b CO).',
@@ -58,7 +58,7 @@ export const template = defineTemplate({
       severity: 'warning',
       when: { noticeType: ['arrears', 'breach'] },
       text: [
-        'No extension is possible after such a notice, and eviction can follow quickly. Get advice at once (Art. 272a OR).',
+        'No extension is possible after such a notice, and eviction can follow quickly. Get advice at once (Art. 272a CO).',
         'Nach einer solchen Kündigung gibt es keine Erstreckung, und die Ausweisung kann rasch folgen. Lassen Sie sich sofort beraten (Art. 272a OR).',
         'Aucune prolongation n’est possible après un tel congé, et l’expulsion peut suivre vite. Demandez conseil sans attendre (art. 272a CO).',
         'Dopo una simile disdetta la protrazione è esclusa e lo sfratto può seguire in fretta. Chieda subito consulenza (art. 272a CO).',

@@ -1,4 +1,5 @@
 import type { ContentNode } from '../../../src/domain/templates/Template';
+import { FINAL_PROVISIONS } from '../common/contract';
 
 export const closingClauses: readonly ContentNode[] = [
   {
@@ -25,7 +26,7 @@ export const closingClauses: readonly ContentNode[] = [
     clause: ['Term', 'Dauer', 'Durée', 'Durata', 'Срок', 'Trajanje'],
     content: [
       [
-        'This agreement takes effect on signing. Its duties continue for {termYearCount} {termYearCount|year|years} after {isEmployment|the employment has|the talks and any cooperation have} ended. Statutory duties of secrecy are unaffected{isEmployment| (Art. 321a para. 4 OR)|}.',
+        'This agreement takes effect on signing. Its duties continue for {termYearCount} {termYearCount|year|years} after {isEmployment|the employment has|the talks and any cooperation have} ended. Statutory duties of secrecy are unaffected{isEmployment| (Art. 321a para. 4 CO)|}.',
         'Diese Vereinbarung tritt mit der Unterzeichnung in Kraft. Ihre Pflichten gelten noch {termYearCount} {termYearCount|Jahr|Jahre} über das Ende {isEmployment|des Arbeitsverhältnisses|der Gespräche und einer allfälligen Zusammenarbeit} hinaus. Gesetzliche Geheimhaltungspflichten bleiben vorbehalten{isEmployment| (Art. 321a Abs. 4 OR)|}.',
         'Le présent accord entre en vigueur à sa signature. Ses obligations subsistent {termYearCount} {termYearCount|an|ans} après la fin {isEmployment|des rapports de travail|des pourparlers et d’une éventuelle collaboration}. Les obligations légales de garder le secret sont réservées{isEmployment| (art. 321a al. 4 CO)|}.',
         'Il presente accordo entra in vigore con la firma. I suoi obblighi restano validi per {termYearCount} {termYearCount|anno|anni} dopo la fine {isEmployment|del rapporto di lavoro|delle trattative e di un’eventuale collaborazione}. Sono salvi gli obblighi legali di segreto{isEmployment| (art. 321a cpv. 4 CO)|}.',
@@ -47,7 +48,7 @@ export const closingClauses: readonly ContentNode[] = [
       {
         when: { penalty: true },
         text: [
-          'For each breach, the receiving party owes a contractual penalty of **{penalty}**, unless it proves that it was not at fault. Payment does not release it from this agreement: performance may be demanded in addition to the penalty (Art. 160 para. 1 OR).',
+          'For each breach, the receiving party owes a contractual penalty of **{penalty}**, unless it proves that it was not at fault. Payment does not release it from this agreement: performance may be demanded in addition to the penalty (Art. 160 para. 1 CO).',
           'Für jede Verletzung schuldet die empfangende Partei eine Konventionalstrafe von **{penalty}**, sofern sie nicht beweist, dass sie kein Verschulden trifft. Die Zahlung befreit nicht von dieser Vereinbarung: Die Erfüllung kann zusätzlich zur Strafe verlangt werden (Art. 160 Abs. 1 OR).',
           'Pour chaque violation, la partie destinataire doit une peine conventionnelle de **{penalty}**, sauf si elle prouve n’avoir commis aucune faute. Le paiement ne la libère pas du présent accord : l’exécution peut être exigée en plus de la peine (art. 160 al. 1 CO).',
           'Per ogni violazione la parte ricevente deve una pena convenzionale di **{penalty}**, salvo che provi di non avere colpa. Il pagamento non la libera dal presente accordo: l’adempimento può essere chiesto oltre alla pena (art. 160 cpv. 1 CO).',
@@ -66,14 +67,7 @@ export const closingClauses: readonly ContentNode[] = [
     ],
   },
   {
-    clause: [
-      'Final provisions',
-      'Schlussbestimmungen',
-      'Dispositions finales',
-      'Disposizioni finali',
-      'Заключительные положения',
-      'Završne odredbe',
-    ],
+    clause: FINAL_PROVISIONS,
     content: [
       [
         'Amendments must be in writing. If a provision is invalid, the others remain in force. Each party receives a signed copy.',
@@ -98,7 +92,7 @@ export const closingClauses: readonly ContentNode[] = [
       {
         when: { isEmployment: true },
         text: [
-          'Swiss law applies. The court at the defendant’s domicile or seat, or at the usual place of work, has jurisdiction (Art. 34 ZPO).',
+          'Swiss law applies. The court at the defendant’s domicile or seat, or at the usual place of work, has jurisdiction (Art. 34 CPC).',
           'Es gilt schweizerisches Recht. Zuständig ist das Gericht am Wohnsitz oder Sitz der beklagten Partei oder am gewöhnlichen Arbeitsort (Art. 34 ZPO).',
           'Le droit suisse s’applique. Est compétent le tribunal du domicile ou du siège de la partie défenderesse ou du lieu de travail habituel (art. 34 CPC).',
           'Si applica il diritto svizzero. È competente il giudice del domicilio o della sede della parte convenuta o del luogo di lavoro abituale (art. 34 CPC).',

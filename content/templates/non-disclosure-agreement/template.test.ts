@@ -17,7 +17,7 @@ test('states that the penalty does not replace performance', async () => {
 
 test('warns that a court reduces an excessive penalty', async () => {
   const { warnings } = await generateSample(TEMPLATE_ID);
-  expect(warnings.join()).toContain('Art. 163');
+  expect(warnings.join()).toMatch(/Art\.\s163/);
 });
 
 test.each(['', '0'])('mentions no penalty for the input "%s"', async penalty => {
@@ -32,5 +32,5 @@ test('agrees no exclusive venue with an employee', async () => {
 
 test('warns that an employee’s non-compete needs its own clause', async () => {
   const { warnings } = await generateSample(TEMPLATE_ID, { isEmployment: true });
-  expect(warnings.join()).toContain('Art. 340 and 340a');
+  expect(warnings.join()).toMatch(/Art\.\s340 and 340a/);
 });

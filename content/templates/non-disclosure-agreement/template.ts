@@ -17,7 +17,7 @@ export const template = defineTemplate({
       severity: 'warning',
       when: { penalty: true },
       text: [
-        'A court reduces an excessive penalty (Art. 163 para. 3 OR). Keep it in proportion to the possible loss.',
+        'A court reduces an excessive penalty (Art. 163 para. 3 CO). Keep it in proportion to the possible loss.',
         'Das Gericht setzt eine übermässige Strafe herab (Art. 163 Abs. 3 OR). Bemessen Sie sie am möglichen Schaden.',
         'Le tribunal réduit une peine excessive (art. 163 al. 3 CO). Proportionnez-la au dommage possible.',
         'Il giudice riduce una pena eccessiva (art. 163 cpv. 3 CO). La commisuri al danno possibile.',
@@ -30,7 +30,7 @@ export const template = defineTemplate({
     {
       when: { isEmployment: true },
       text: [
-        'This agreement does not bar work for a competitor. That needs a written non-compete clause limited in place, time and subject, as the template “Employment contract” offers (Art. 340 and 340a OR).',
+        'This agreement does not bar work for a competitor. That needs a written non-compete clause limited in place, time and subject, as the template “Employment contract” offers (Art. 340 and 340a CO).',
         'Diese Vereinbarung verbietet keine Arbeit bei der Konkurrenz. Dafür braucht es ein schriftliches, nach Ort, Zeit und Gegenstand begrenztes Konkurrenzverbot wie in der Vorlage «Arbeitsvertrag» (Art. 340 und 340a OR).',
         'Cet accord n’interdit pas de travailler pour la concurrence. Il faut pour cela une clause écrite, limitée quant au lieu, au temps et au genre d’affaires, comme dans le modèle « Contrat de travail » (art. 340 et 340a CO).',
         'Questo accordo non vieta di lavorare per la concorrenza. Occorre un divieto scritto, limitato per luogo, tempo e oggetto, come nel modello «Contratto di lavoro» (art. 340 e 340a CO).',

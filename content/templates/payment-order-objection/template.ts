@@ -218,7 +218,7 @@ export const template = defineTemplate({
       when: { scope: 'whole' },
       isLocked: true,
       text: [
-        '**I hereby object to the entire claim**, including interest and costs (Art. 74 SchKG).',
+        '**I hereby object to the entire claim**, including interest and costs (Art. 74 DEBA).',
         '**Ich erhebe hiermit Rechtsvorschlag gegen die gesamte Forderung** samt Zinsen und Kosten (Art. 74 SchKG).',
         '**Par la présente, je forme opposition totale**, intérêts et frais compris (art. 74 LP).',
         '**Con la presente faccio opposizione all’intero credito**, compresi interessi e spese (art. 74 LEF).',
@@ -230,7 +230,7 @@ export const template = defineTemplate({
       when: { scope: 'part' },
       isLocked: true,
       text: [
-        '**I hereby object to the claim in the amount of {disputedAmount}**, including the interest and costs on that amount (Art. 74 para. 2 SchKG).',
+        '**I hereby object to the claim in the amount of {disputedAmount}**, including the interest and costs on that amount (Art. 74 para. 2 DEBA).',
         '**Ich erhebe hiermit Rechtsvorschlag für den Teilbetrag von {disputedAmount}** samt den darauf entfallenden Zinsen und Kosten (Art. 74 Abs. 2 SchKG).',
         '**Par la présente, je forme opposition partielle pour le montant de {disputedAmount}**, intérêts et frais y relatifs compris (art. 74 al. 2 LP).',
         '**Con la presente faccio opposizione parziale per l’importo di {disputedAmount}**, compresi i relativi interessi e spese (art. 74 cpv. 2 LEF).',
@@ -242,7 +242,7 @@ export const template = defineTemplate({
       when: { hasNoNewAssets: true },
       isLocked: true,
       text: [
-        'I also expressly raise the defence that I have acquired **no new assets** since my bankruptcy (Art. 75 para. 2 and Art. 265a SchKG).',
+        'I also expressly raise the defence that I have acquired **no new assets** since my bankruptcy (Art. 75 para. 2 and Art. 265a DEBA).',
         'Zusätzlich erhebe ich ausdrücklich die Einrede, seit meinem Konkurs **nicht zu neuem Vermögen** gekommen zu sein (Art. 75 Abs. 2 und Art. 265a SchKG).',
         'J’invoque en outre expressément le **non-retour à meilleure fortune** depuis ma faillite (art. 75 al. 2 et art. 265a LP).',
         'Sollevo inoltre espressamente l’eccezione di **non ritorno a miglior fortuna** dopo il mio fallimento (art. 75 cpv. 2 e art. 265a LEF).',
@@ -251,7 +251,7 @@ export const template = defineTemplate({
       ],
     },
     [
-      'Please confirm this objection to me in writing, free of charge (Art. 74 para. 3 SchKG).',
+      'Please confirm this objection to me in writing, free of charge (Art. 74 para. 3 DEBA).',
       'Ich bitte Sie, mir den Rechtsvorschlag gebührenfrei zu bescheinigen (Art. 74 Abs. 3 SchKG).',
       'Je vous prie de me donner gratuitement acte de cette opposition (art. 74 al. 3 LP).',
       'Vi prego di darmi gratuitamente atto dell’opposizione (art. 74 cpv. 3 LEF).',

@@ -68,12 +68,12 @@ export const template = defineTemplate({
     {
       isLocked: true,
       text: [
-        'This invoice fell due on {dueDate} and has not yet been settled. Please pay **{totalText}** by **{newDueDate:date}**.',
-        'Diese Rechnung war am {dueDate} fällig und ist noch nicht beglichen. Bitte überweisen Sie **{totalText}** bis zum **{newDueDate:date}**.',
-        'Cette facture, échue le {dueDate}, n’est pas encore soldée. Veuillez verser **{totalText}** d’ici au **{newDueDate:date}**.',
-        'Questa fattura è scaduta il {dueDate} e non è ancora saldata. Voglia versare **{totalText}** entro il **{newDueDate:date}**.',
-        'Срок оплаты этого счёта истёк {dueDate}, но он ещё не погашен. Просьба перечислить **{totalText}** до **{newDueDate:date}**.',
-        'Ovaj račun je dospeo {dueDate} i još nije izmiren. Molimo da uplatite **{totalText}** do **{newDueDate:date}**.',
+        'This invoice fell due on {dueDate} and has not yet been settled{payments| in full|}. Please pay **{totalText}** by **{newDueDate:date}**.',
+        'Diese Rechnung war am {dueDate} fällig und ist noch nicht {payments|vollständig |}beglichen. Bitte überweisen Sie **{totalText}** bis zum **{newDueDate:date}**.',
+        'Cette facture, échue le {dueDate}, n’est pas encore {payments|entièrement |}soldée. Veuillez verser **{totalText}** d’ici au **{newDueDate:date}**.',
+        'Questa fattura è scaduta il {dueDate} e non è ancora {payments|interamente |}saldata. Voglia versare **{totalText}** entro il **{newDueDate:date}**.',
+        'Срок оплаты этого счёта истёк {dueDate}, но он ещё не погашен{payments| полностью|}. Просьба перечислить **{totalText}** до **{newDueDate:date}**.',
+        'Ovaj račun je dospeo {dueDate} i još nije izmiren{payments| u celosti|}. Molimo da uplatite **{totalText}** do **{newDueDate:date}**.',
       ],
     },
     {

@@ -28,7 +28,7 @@ test('states no receipt date for an order that was not collected', async () => {
 
 test('points to restoration when the deadline has passed', async () => {
   const { warnings } = await generateSample(TEMPLATE_ID, { deliveryDate: '28.12.26' });
-  expect(warnings.join()).toMatch(/ended on 07\.01\.2027.*Art\. 94 StPO/);
+  expect(warnings.join()).toMatch(/ended on 07\.01\.2027.*Art\.\s94 CrimPC/);
 });
 
 test('rejects a delivery before the date of the order', async () => {

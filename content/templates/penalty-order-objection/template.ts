@@ -94,7 +94,7 @@ export const template = defineTemplate({
       severity: 'warning',
       when: { isLate: true },
       text: [
-        'The deadline probably ended on {deadlineDate:date}. Get advice at once. If you were prevented through no fault of your own, ask for restoration and object within 30 days after the obstacle ends (Art. 94 StPO).',
+        'The deadline probably ended on {deadlineDate:date}. Get advice at once. If you were prevented through no fault of your own, ask for restoration and object within 30 days after the obstacle ends (Art. 94 CrimPC).',
         'Die Frist ist voraussichtlich am {deadlineDate:date} abgelaufen. Lassen Sie sich sofort beraten. Bei unverschuldeter Verhinderung sind Wiederherstellungsgesuch und Einsprache innert 30 Tagen nach deren Wegfall einzureichen (Art. 94 StPO).',
         'Le délai a probablement expiré le {deadlineDate:date}. Demandez vite conseil. En cas d’empêchement non fautif, demandez la restitution et formez opposition dans les 30 jours dès sa fin (art. 94 CPP).',
         'Il termine è probabilmente scaduto il {deadlineDate:date}. Chieda subito consulenza. In caso di impedimento senza colpa, chieda la restituzione e faccia opposizione entro 30 giorni dalla sua cessazione (art. 94 CPP).',
@@ -131,7 +131,7 @@ export const template = defineTemplate({
     {
       isLocked: true,
       text: [
-        '**I hereby object to the above penalty order in its entirety** (Art. 354 para. 1 let. a StPO).',
+        '**I hereby object to the above penalty order in its entirety** (Art. 354 para. 1 let. a CrimPC).',
         '**Gegen den oben genannten Strafbefehl erhebe ich hiermit vollumfänglich Einsprache** (Art. 354 Abs. 1 Bst. a StPO).',
         '**Par la présente, je forme opposition à l’ordonnance pénale susmentionnée dans son intégralité** (art. 354 al. 1 let. a CPP).',
         '**con la presente interpongo opposizione integrale al decreto d’accusa sopra indicato** (art. 354 cpv. 1 lett. a CPP).',
@@ -140,7 +140,7 @@ export const template = defineTemplate({
       ],
     },
     [
-      'As the accused, I am not required to give reasons (Art. 354 para. 2 StPO). I reserve the right to make a statement and to request evidence.',
+      'As the accused, I am not required to give reasons (Art. 354 para. 2 CrimPC). I reserve the right to make a statement and to request evidence.',
       'Als beschuldigte Person muss ich die Einsprache nicht begründen (Art. 354 Abs. 2 StPO). Eine Stellungnahme und Beweisanträge behalte ich mir vor.',
       'L’opposition du prévenu n’a pas à être motivée (art. 354 al. 2 CPP). Je me réserve de me déterminer et de requérir des preuves.',
       'L’opposizione dell’imputato non deve essere motivata (art. 354 cpv. 2 CPP). Mi riservo di presentare osservazioni e istanze probatorie.',
@@ -150,7 +150,7 @@ export const template = defineTemplate({
     {
       when: { requestsFile: true },
       text: [
-        'I request access to the case file before any hearing (Art. 101 StPO). Please tell me when and how I can inspect it.',
+        'I request access to the case file before any hearing (Art. 101 CrimPC). Please tell me when and how I can inspect it.',
         'Ich ersuche um Akteneinsicht vor einer allfälligen Einvernahme (Art. 101 StPO). Bitte teilen Sie mir mit, wann und wie ich die Akten einsehen kann.',
         'Je demande à consulter le dossier avant toute audition (art. 101 CPP) et vous prie de m’en indiquer les modalités.',
         'Chiedo di esaminare gli atti prima di un eventuale interrogatorio (art. 101 CPP) e vi prego di indicarmene le modalità.',
@@ -161,7 +161,7 @@ export const template = defineTemplate({
     {
       when: { interpreterLanguage: true },
       text: [
-        'I do not have sufficient command of the language of the proceedings. I request an interpreter for every hearing and a translation of the essential content of the penalty order (Art. 68 StPO). My language: {interpreterLanguage}.',
+        'I do not have sufficient command of the language of the proceedings. I request an interpreter for every hearing and a translation of the essential content of the penalty order (Art. 68 CrimPC). My language: {interpreterLanguage}.',
         'Ich beherrsche die Verfahrenssprache nicht genügend. Ich beantrage eine Übersetzung bei allen Einvernahmen und Verhandlungen sowie des wesentlichen Inhalts des Strafbefehls (Art. 68 StPO). Meine Sprache: {interpreterLanguage}.',
         'Je ne maîtrise pas suffisamment la langue de la procédure. Je requiers un interprète à chaque audition et audience ainsi que la traduction du contenu essentiel de l’ordonnance (art. 68 CPP). Ma langue : {interpreterLanguage}.',
         'Non padroneggio a sufficienza la lingua del procedimento. Chiedo un interprete per ogni interrogatorio e udienza e la traduzione del contenuto essenziale del decreto (art. 68 CPP). La mia lingua: {interpreterLanguage}.',
@@ -178,7 +178,7 @@ export const template = defineTemplate({
     POST_OBJECTION_STEP,
     {
       text: [
-        'The 10 days also run during court holidays. Without a valid objection, the order becomes a final judgment (Art. 89 and 354 StPO).',
+        'The 10 days also run during court holidays. Without a valid objection, the order becomes a final judgment (Art. 89 and 354 CrimPC).',
         'Die 10 Tage laufen auch während der Gerichtsferien. Ohne gültige Einsprache wird der Strafbefehl zum rechtskräftigen Urteil (Art. 89 und 354 StPO).',
         'Les 10 jours courent aussi pendant les féries. Sans opposition valable, l’ordonnance vaut jugement entré en force (art. 89 et 354 CPP).',
         'I 10 giorni decorrono anche durante le ferie giudiziarie. Senza valida opposizione il decreto diviene sentenza passata in giudicato (art. 89 e 354 CPP).',
@@ -190,7 +190,7 @@ export const template = defineTemplate({
     KEEP_ENVELOPE_STEP,
     {
       text: [
-        'Collect your mail and attend every hearing. If you are absent without an excuse, your objection counts as withdrawn (Art. 355 and 356 StPO).',
+        'Collect your mail and attend every hearing. If you are absent without an excuse, your objection counts as withdrawn (Art. 355 and 356 CrimPC).',
         'Holen Sie Ihre Post ab und folgen Sie jeder Vorladung. Bleiben Sie unentschuldigt fern, gilt die Einsprache als zurückgezogen (Art. 355 und 356 StPO).',
         'Retirez votre courrier et répondez à chaque citation. En cas d’absence sans excuse, l’opposition est réputée retirée (art. 355 et 356 CPP).',
         'Ritiri la posta e dia seguito a ogni citazione. In caso di assenza ingiustificata l’opposizione è considerata ritirata (art. 355 e 356 CPP).',
@@ -200,7 +200,7 @@ export const template = defineTemplate({
     },
     {
       text: [
-        'The prosecutor can drop the case, issue a new order, or take the case to court. The penalty and the costs can also rise (Art. 355 StPO).',
+        'The prosecutor can drop the case, issue a new order, or take the case to court. The penalty and the costs can also rise (Art. 355 CrimPC).',
         'Die Staatsanwaltschaft kann das Verfahren einstellen, einen neuen Strafbefehl erlassen oder den Fall vor Gericht bringen. Strafe und Kosten können auch steigen (Art. 355 StPO).',
         'Le ministère public peut classer l’affaire, rendre une nouvelle ordonnance ou saisir le tribunal. La peine et les frais peuvent aussi augmenter (art. 355 CPP).',
         'Il pubblico ministero può abbandonare il procedimento, emettere un nuovo decreto o portare il caso in tribunale. Pena e spese possono anche aumentare (art. 355 CPP).',

@@ -36,7 +36,7 @@ export const grantContent: readonly ContentNode[] = [
         when: { scope: 'specific' },
         content: [
           [
-            'I authorise **{recipient.name}** to represent me in the following matter (Art. 32 ff. OR):',
+            'I authorise **{recipient.name}** to represent me in the following matter (Art. 32 ff. CO):',
             'Ich bevollmächtige **{recipient.name}**, mich in folgender Angelegenheit zu vertreten (Art. 32 ff. OR):',
             'Je donne à **{recipient.name}** le pouvoir de me représenter dans l’affaire suivante (art. 32 ss CO) :',
             'Conferisco a **{recipient.name}** il potere di rappresentarmi nel seguente affare (art. 32 segg. CO):',
@@ -49,7 +49,7 @@ export const grantContent: readonly ContentNode[] = [
       {
         when: { scope: 'general' },
         text: [
-          'I authorise **{recipient.name}** to represent me before authorities, banks, insurers and private parties in all matters in which the law allows representation, and to manage my income and assets (Art. 32 ff. OR).',
+          'I authorise **{recipient.name}** to represent me before authorities, banks, insurers and private parties in all matters in which the law allows representation, and to manage my income and assets (Art. 32 ff. CO).',
           'Ich bevollmächtige **{recipient.name}**, mich gegenüber Behörden, Banken, Versicherungen und Privaten in allen Angelegenheiten zu vertreten, in denen eine Vertretung zulässig ist, und mein Einkommen und Vermögen zu verwalten (Art. 32 ff. OR).',
           'Je donne à **{recipient.name}** le pouvoir de me représenter envers les autorités, banques, assurances et particuliers dans toutes les affaires où la représentation est admise, et de gérer mes revenus et ma fortune (art. 32 ss CO).',
           'Conferisco a **{recipient.name}** il potere di rappresentarmi verso autorità, banche, assicurazioni e privati in tutti gli affari in cui la rappresentanza è ammessa e di amministrare il mio reddito e la mia sostanza (art. 32 segg. CO).',
@@ -111,7 +111,7 @@ export const grantContent: readonly ContentNode[] = [
       {
         when: { expiryDate: true },
         text: [
-          'This power of attorney is valid up to and including {expiryDate}. I can restrict or revoke it at any time (Art. 34 OR).',
+          'This power of attorney is valid up to and including {expiryDate}. I can restrict or revoke it at any time (Art. 34 CO).',
           'Die Vollmacht gilt bis und mit {expiryDate}. Ich kann sie jederzeit beschränken oder widerrufen (Art. 34 OR).',
           'La procuration vaut jusqu’au {expiryDate} inclus. Je peux la restreindre ou la révoquer en tout temps (art. 34 CO).',
           'La procura vale fino al {expiryDate} compreso. Posso limitarla o revocarla in ogni tempo (art. 34 CO).',
@@ -122,7 +122,7 @@ export const grantContent: readonly ContentNode[] = [
       {
         when: { expiryDate: false },
         text: [
-          'This power of attorney has no time limit. I can restrict or revoke it at any time (Art. 34 OR).',
+          'This power of attorney has no time limit. I can restrict or revoke it at any time (Art. 34 CO).',
           'Die Vollmacht ist unbefristet. Ich kann sie jederzeit beschränken oder widerrufen (Art. 34 OR).',
           'La procuration est de durée indéterminée. Je peux la restreindre ou la révoquer en tout temps (art. 34 CO).',
           'La procura è di durata indeterminata. Posso limitarla o revocarla in ogni tempo (art. 34 CO).',
@@ -131,12 +131,12 @@ export const grantContent: readonly ContentNode[] = [
         ],
       },
       [
-        'If I lose my capacity to act, it {survivesIncapacity|continues|ends}. On my death, it {survivesDeath|continues|ends} (Art. 35 OR). Once it has ended, this document must be returned (Art. 36 OR). Swiss law applies.',
-        'Verliere ich die Handlungsfähigkeit, so {survivesIncapacity|gilt sie weiter|erlischt sie}. {survivesDeath|Sie gilt über meinen Tod hinaus|Mit meinem Tod erlischt sie} (Art. 35 OR). Nach dem Erlöschen ist diese Urkunde zurückzugeben (Art. 36 OR). Es gilt schweizerisches Recht.',
-        'Si je perds l’exercice des droits civils, elle {survivesIncapacity|subsiste|s’éteint}. À mon décès, elle {survivesDeath|subsiste|s’éteint} (art. 35 CO). Ce titre doit être restitué à la fin des pouvoirs (art. 36 CO). Le droit suisse s’applique.',
-        'Se perdo l’esercizio dei diritti civili, {survivesIncapacity|resta valida|si estingue}. Alla mia morte {survivesDeath|resta valida|si estingue} (art. 35 CO). Dopo l’estinzione questo documento va restituito (art. 36 CO). Si applica il diritto svizzero.',
-        'При утрате мной дееспособности она {survivesIncapacity|сохраняет силу|прекращается}. После моей смерти она {survivesDeath|сохраняет силу|прекращается} (ст. 35 OR). По её прекращении этот документ нужно вернуть (ст. 36 OR). Применяется швейцарское право.',
-        'Ako izgubim poslovnu sposobnost, ono {survivesIncapacity|ostaje na snazi|prestaje}. U slučaju moje smrti ono {survivesDeath|ostaje na snazi|prestaje} (čl. 35 OR). Po prestanku se ova isprava mora vratiti (čl. 36 OR). Primenjuje se švajcarsko pravo.',
+        'If I lose my capacity to act, the power of attorney {survivesIncapacity|continues|ends}. On my death, it {survivesDeath|continues|ends} (Art. 35 CO). Once it has ended, this document must be returned (Art. 36 CO). Swiss law applies.',
+        'Verliere ich die Handlungsfähigkeit, so {survivesIncapacity|gilt die Vollmacht weiter|erlischt die Vollmacht}. {survivesDeath|Sie gilt über meinen Tod hinaus|Mit meinem Tod erlischt sie} (Art. 35 OR). Nach dem Erlöschen ist diese Urkunde zurückzugeben (Art. 36 OR). Es gilt schweizerisches Recht.',
+        'Si je perds l’exercice des droits civils, la procuration {survivesIncapacity|subsiste|s’éteint}. À mon décès, elle {survivesDeath|subsiste|s’éteint} (art. 35 CO). Ce titre doit être restitué à la fin des pouvoirs (art. 36 CO). Le droit suisse s’applique.',
+        'Se perdo l’esercizio dei diritti civili, la procura {survivesIncapacity|resta valida|si estingue}. Alla mia morte {survivesDeath|resta valida|si estingue} (art. 35 CO). Dopo l’estinzione questo documento va restituito (art. 36 CO). Si applica il diritto svizzero.',
+        'При утрате мной дееспособности доверенность {survivesIncapacity|сохраняет силу|прекращается}. После моей смерти она {survivesDeath|сохраняет силу|прекращается} (ст. 35 OR). По её прекращении этот документ нужно вернуть (ст. 36 OR). Применяется швейцарское право.',
+        'Ako izgubim poslovnu sposobnost, punomoćje {survivesIncapacity|ostaje na snazi|prestaje}. U slučaju moje smrti ono {survivesDeath|ostaje na snazi|prestaje} (čl. 35 OR). Po prestanku se ova isprava mora vratiti (čl. 36 OR). Primenjuje se švajcarsko pravo.',
       ],
     ],
   },
@@ -167,7 +167,7 @@ export const revocationContent: readonly ContentNode[] = [
     when: { grantDate: true },
     isLocked: true,
     text: [
-      '**I hereby revoke, with immediate effect, the power of attorney that I gave you on {grantDate}**, and any substitute powers based on it (Art. 34 OR).',
+      '**I hereby revoke, with immediate effect, the power of attorney that I gave you on {grantDate}**, and any substitute powers based on it (Art. 34 CO).',
       '**Hiermit widerrufe ich die Ihnen am {grantDate} erteilte Vollmacht mit sofortiger Wirkung**, samt allfälligen Untervollmachten (Art. 34 OR).',
       '**Par la présente, je révoque avec effet immédiat la procuration que je vous ai donnée le {grantDate}**, y compris toute substitution (art. 34 CO).',
       '**con la presente revoco con effetto immediato la procura conferitaLe il {grantDate}**, comprese eventuali subdeleghe (art. 34 CO).',
@@ -179,7 +179,7 @@ export const revocationContent: readonly ContentNode[] = [
     when: { grantDate: false },
     isLocked: true,
     text: [
-      '**I hereby revoke, with immediate effect, all powers of attorney that I have given you**, and any substitute powers based on them (Art. 34 OR).',
+      '**I hereby revoke, with immediate effect, all powers of attorney that I have given you**, and any substitute powers based on them (Art. 34 CO).',
       '**Hiermit widerrufe ich sämtliche Ihnen erteilten Vollmachten mit sofortiger Wirkung**, samt allfälligen Untervollmachten (Art. 34 OR).',
       '**Par la présente, je révoque avec effet immédiat toutes les procurations que je vous ai données**, y compris toute substitution (art. 34 CO).',
       '**con la presente revoco con effetto immediato tutte le procure conferiteLe**, comprese eventuali subdeleghe (art. 34 CO).',
@@ -188,7 +188,7 @@ export const revocationContent: readonly ContentNode[] = [
     ],
   },
   [
-    'You may no longer act in my name on that basis. Please return every original document and copy to me without delay (Art. 36 OR), tell me to whom you have shown them, and confirm this revocation in writing.',
+    'You may no longer act in my name on that basis. Please return every original document and copy to me without delay (Art. 36 CO), tell me to whom you have shown them, and confirm this revocation in writing.',
     'Sie dürfen gestützt darauf nicht mehr in meinem Namen handeln. Bitte geben Sie mir alle betreffenden Urkunden und Kopien umgehend zurück (Art. 36 OR), teilen Sie mir mit, wem Sie diese vorgelegt haben, und bestätigen Sie den Widerruf schriftlich.',
     'Vous ne pouvez plus agir en mon nom sur cette base. Veuillez me restituer sans délai tous les titres et copies (art. 36 CO), m’indiquer à qui vous les avez présentés et confirmer cette révocation par écrit.',
     'Su tale base non può più agire in mio nome. La prego di restituirmi senza indugio tutti gli originali e le copie (art. 36 CO), di indicarmi a chi li ha presentati e di confermare la revoca per scritto.',

@@ -14,7 +14,7 @@ test('excludes an unchecked special power even from a general power of attorney'
 
 test('ends with incapacity and death by default', async () => {
   const { text } = await generateSample(TEMPLATE_ID);
-  expect(text).toContain('If I lose my capacity to act, it ends. On my death, it ends');
+  expect(text).toContain('capacity to act, the power of attorney ends. On my death, it ends');
 });
 
 test('recommends an incapacity mandate when it survives incapacity', async () => {

@@ -13,7 +13,7 @@ export const content: readonly ContentNode[] = [
   { letterHead: REGISTERED_LETTER_HEAD },
   {
     heading: [
-      'Application for conciliation: challenge to a rent increase (Art. 270b OR)',
+      'Application for conciliation: challenge to a rent increase (Art. 270b CO)',
       'Schlichtungsgesuch: Anfechtung der Mietzinserhöhung (Art. 270b OR)',
       'Requête de conciliation : contestation de la hausse de loyer (art. 270b CO)',
       'Istanza di conciliazione: contestazione dell’aumento della pigione (art. 270b CO)',
@@ -61,7 +61,7 @@ export const content: readonly ContentNode[] = [
       {
         when: { claimsReduction: true },
         text: [
-          'The monthly net rent is to be reduced to {calculatedRent:money} from the next possible termination date (Art. 270a para. 3 OR).',
+          'The monthly net rent is to be reduced to {calculatedRent:money} from the next possible termination date (Art. 270a para. 3 CO).',
           'Der monatliche Nettomietzins sei auf den nächstmöglichen Kündigungstermin auf {calculatedRent:money} herabzusetzen (Art. 270a Abs. 3 OR).',
           'Ramener le loyer mensuel net à {calculatedRent:money} pour le prochain terme de résiliation (art. 270a al. 3 CO).',
           'La pigione mensile netta è ridotta a {calculatedRent:money} per la prossima scadenza di disdetta (art. 270a cpv. 3 CO).',
@@ -105,7 +105,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { usesOfficialForm: false },
     text: [
-      'The increase is void because it was not notified on the form approved by the canton (Art. 269d para. 2 OR).',
+      'The increase is void because it was not notified on the form approved by the canton (Art. 269d para. 2 CO).',
       'Die Erhöhung ist nichtig, weil sie nicht mit dem vom Kanton genehmigten Formular mitgeteilt wurde (Art. 269d Abs. 2 OR).',
       'La hausse est nulle, faute d’avoir été notifiée sur la formule agréée par le canton (art. 269d al. 2 CO).',
       'L’aumento è nullo perché non è stato comunicato con il modulo approvato dal Cantone (art. 269d cpv. 2 CO).',
@@ -116,7 +116,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { hasReasons: false },
     text: [
-      'The increase is void because no reasons were given (Art. 269d para. 2 OR).',
+      'The increase is void because no reasons were given (Art. 269d para. 2 CO).',
       'Die Erhöhung ist nichtig, weil sie nicht begründet wurde (Art. 269d Abs. 2 OR).',
       'La hausse est nulle, faute d’être motivée (art. 269d al. 2 CO).',
       'L’aumento è nullo perché non è motivato (art. 269d cpv. 2 CO).',
@@ -127,7 +127,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { hasTerminationThreat: true },
     text: [
-      'The increase is void because notice was threatened or given with it (Art. 269d para. 2 OR).',
+      'The increase is void because notice was threatened or given with it (Art. 269d para. 2 CO).',
       'Die Erhöhung ist nichtig, weil mit ihr die Kündigung angedroht oder ausgesprochen wurde (Art. 269d Abs. 2 OR).',
       'La hausse est nulle, car elle est assortie d’une résiliation ou d’une menace de résiliation (art. 269d al. 2 CO).',
       'L’aumento è nullo perché accompagnato dalla disdetta o dalla sua minaccia (art. 269d cpv. 2 CO).',
@@ -161,7 +161,7 @@ export const content: readonly ContentNode[] = [
   {
     when: { postponedDate: true },
     text: [
-      'The increase cannot take effect on {statedEffectiveDate}: it must be set for a termination date and arrive at least 10 days before the notice period begins (Art. 269d para. 1 OR).',
+      'The increase cannot take effect on {statedEffectiveDate}: it must be set for a termination date and arrive at least 10 days before the notice period begins (Art. 269d para. 1 CO).',
       'Per {statedEffectiveDate} kann die Erhöhung nicht wirksam werden: Sie muss auf einen Kündigungstermin erfolgen und mindestens 10 Tage vor Beginn der Kündigungsfrist eintreffen (Art. 269d Abs. 1 OR).',
       'La hausse ne peut prendre effet le {statedEffectiveDate} : elle doit viser un terme de résiliation et parvenir au moins 10 jours avant le début du délai de congé (art. 269d al. 1 CO).',
       'L’aumento non può avere effetto dal {statedEffectiveDate}: deve riferirsi a una scadenza di disdetta e giungere almeno 10 giorni prima dell’inizio del preavviso (art. 269d cpv. 1 CO).',

@@ -170,7 +170,7 @@ export const template = defineTemplate({
     {
       isLocked: true,
       text: [
-        '{coTenants|We|I} ask you to reduce the monthly net rent **to {calculatedRent:money} from {effectiveDate:date}**, or else from the next possible termination date (Art. 270a para. 1 OR).',
+        '{coTenants|We|I} ask you to reduce the monthly net rent **to {calculatedRent:money} from {effectiveDate:date}**, or else from the next possible termination date (Art. 270a para. 1 CO).',
         '{coTenants|Wir ersuchen|Ich ersuche} Sie, den monatlichen Nettomietzins **ab dem {effectiveDate:date} auf {calculatedRent:money}** herabzusetzen, andernfalls auf den nächstmöglichen Kündigungstermin (Art. 270a Abs. 1 OR).',
         '{coTenants|Nous vous demandons|Je vous demande} de ramener le loyer mensuel net **à {calculatedRent:money} dès le {effectiveDate:date}**, à défaut pour le prochain terme de résiliation (art. 270a al. 1 CO).',
         'Vi {coTenants|chiediamo|chiedo} di ridurre la pigione mensile netta **a {calculatedRent:money} dal {effectiveDate:date}**, altrimenti per la prossima scadenza di disdetta (art. 270a cpv. 1 CO).',
@@ -179,7 +179,7 @@ export const template = defineTemplate({
       ],
     },
     [
-      'Please reply in writing within 30 days. If you refuse all or part of the reduction, please send your calculation and the supporting documents. {coTenants|We|I} reserve the right to apply to the conciliation authority (Art. 270a para. 2 OR).',
+      'Please reply in writing within 30 days. If you refuse all or part of the reduction, please send your calculation and the supporting documents. {coTenants|We|I} reserve the right to apply to the conciliation authority (Art. 270a para. 2 CO).',
       'Bitte nehmen Sie innert 30 Tagen schriftlich Stellung. Lehnen Sie die Senkung ganz oder teilweise ab, legen Sie bitte Ihre Berechnung samt Belegen bei. Die Anrufung der Schlichtungsbehörde bleibt vorbehalten (Art. 270a Abs. 2 OR).',
       'Merci de vous déterminer par écrit dans les 30 jours. En cas de refus total ou partiel, veuillez joindre votre calcul et les justificatifs. La saisine de l’autorité de conciliation est réservée (art. 270a al. 2 CO).',
       'Vogliate prendere posizione per scritto entro 30 giorni. In caso di rifiuto totale o parziale, allegate il Vostro calcolo e i giustificativi. Resta riservato il ricorso all’autorità di conciliazione (art. 270a cpv. 2 CO).',

@@ -34,7 +34,7 @@ export const template = defineTemplate({
   ],
   warnings: [
     [
-      'Never withhold or cut the rent yourself: arrears can cost you the lease (Art. 257d OR).',
+      'Never withhold or cut the rent yourself: arrears can cost you the lease (Art. 257d CO).',
       'Behalten Sie den Mietzins nie zurück und kürzen Sie ihn nicht selbst: Bei Rückstand droht die Kündigung (Art. 257d OR).',
       'Ne retenez ni ne réduisez jamais le loyer vous-même : un retard expose à la résiliation (art. 257d CO).',
       'Non trattenga né riduca mai la pigione di Sua iniziativa: la mora può costarle la disdetta (art. 257d CO).',
@@ -78,7 +78,7 @@ export const template = defineTemplate({
     {
       isLocked: true,
       text: [
-        '{coTenants|We|I} call on you **to remedy the defects by {repairDate}** at your expense (Art. 259a OR).',
+        '{coTenants|We|I} call on you **to remedy the defects by {repairDate}** at your expense (Art. 259a CO).',
         '{coTenants|Wir fordern|Ich fordere} Sie auf, die Mängel auf Ihre Kosten **bis zum {repairDate} zu beheben** (Art. 259a OR).',
         '{coTenants|Nous vous mettons|Je vous mets} en demeure **de remédier aux défauts d’ici au {repairDate}**, à vos frais (art. 259a CO).',
         'Vi {coTenants|invitiamo|invito} a **eliminare i difetti entro il {repairDate}** a Vostre spese (art. 259a CO).',
@@ -89,7 +89,7 @@ export const template = defineTemplate({
     {
       when: { requestsReduction: true, reductionPercent: true },
       text: [
-        'From the day you learnt of the defects until they are remedied, {coTenants|we|I} request a **reduction of the net rent by {reductionPercent} %** (Art. 259d OR).',
+        'From the day you learnt of the defects until they are remedied, {coTenants|we|I} request a **reduction of the net rent by {reductionPercent} %** (Art. 259d CO).',
         'Ab Ihrer Kenntnis der Mängel bis zu deren Behebung {coTenants|verlangen wir|verlange ich} eine **Herabsetzung des Nettomietzinses um {reductionPercent} %** (Art. 259d OR).',
         'Dès votre connaissance des défauts et jusqu’à leur élimination, {coTenants|nous demandons|je demande} une **réduction du loyer net de {reductionPercent} %** (art. 259d CO).',
         'Da quando avete avuto conoscenza dei difetti e fino alla loro eliminazione {coTenants|chiediamo|chiedo} una **riduzione della pigione netta pari a {reductionPercent} %** (art. 259d CO).',
@@ -100,7 +100,7 @@ export const template = defineTemplate({
     {
       when: { requestsReduction: true, reductionPercent: false },
       text: [
-        'From the day you learnt of the defects until they are remedied, {coTenants|we|I} request an **appropriate reduction of the rent** (Art. 259d OR).',
+        'From the day you learnt of the defects until they are remedied, {coTenants|we|I} request an **appropriate reduction of the rent** (Art. 259d CO).',
         'Ab Ihrer Kenntnis der Mängel bis zu deren Behebung {coTenants|verlangen wir|verlange ich} eine **angemessene Herabsetzung des Mietzinses** (Art. 259d OR).',
         'Dès votre connaissance des défauts et jusqu’à leur élimination, {coTenants|nous demandons|je demande} une **réduction proportionnelle du loyer** (art. 259d CO).',
         'Da quando avete avuto conoscenza dei difetti e fino alla loro eliminazione {coTenants|chiediamo|chiedo} una **riduzione proporzionale della pigione** (art. 259d CO).',
@@ -112,7 +112,7 @@ export const template = defineTemplate({
       when: { warnsOfDeposit: true },
       isLocked: true,
       text: [
-        'If the defects are not remedied by {repairDate}, {coTenants|we|I} will **deposit the rent that falls due after that date** with the office designated by the canton (Art. 259g OR).',
+        'If the defects are not remedied by {repairDate}, {coTenants|we|I} will **deposit the rent that falls due after that date** with the office designated by the canton (Art. 259g CO).',
         'Sind die Mängel bis zum {repairDate} nicht behoben, {coTenants|werden wir|werde ich} die **künftig fälligen Mietzinse bei der vom Kanton bezeichneten Stelle hinterlegen** (Art. 259g OR).',
         'Si les défauts ne sont pas éliminés d’ici au {repairDate}, {coTenants|nous|je} **{coTenants|consignerons|consignerai} les loyers à échoir** auprès de l’office désigné par le canton (art. 259g CO).',
         'Se i difetti non saranno eliminati entro il {repairDate}, **{coTenants|depositeremo|depositerò} le pigioni che giungeranno a scadenza** presso l’ufficio designato dal Cantone (art. 259g CO).',

@@ -27,7 +27,7 @@ export const employeeLetter: readonly ContentNode[] = [
     ],
   },
   [
-    'Please issue me, by my last day, a full reference that covers my duties, performance and conduct (Art. 330a OR).',
+    'Please issue me, by my last day, a full reference that covers my duties, performance and conduct (Art. 330a CO).',
     'Bitte stellen Sie mir auf den Austritt ein Arbeitszeugnis aus, das sich über Art und Dauer der Anstellung sowie über Leistung und Verhalten ausspricht (Art. 330a OR).',
     'Je vous prie de me remettre à mon départ un certificat de travail portant sur la nature et la durée de l’emploi, mon travail et ma conduite (art. 330a CO).',
     'Vi prego di rilasciarmi all’uscita un attestato di lavoro sulla natura e la durata dell’impiego, sulle prestazioni e sulla condotta (art. 330a CO).',
@@ -70,7 +70,7 @@ export const employerLetter: readonly ContentNode[] = [
   {
     when: { extendedEndDate: true },
     text: [
-      'As far as we know today, a blocking period suspends the notice period, so that the employment is extended to **{extendedEndDate:date}** (Art. 336c OR).',
+      'As far as we know today, a blocking period suspends the notice period, so that the employment is extended to **{extendedEndDate:date}** (Art. 336c CO).',
       'Nach heutigem Kenntnisstand wird die Kündigungsfrist durch eine Sperrfrist unterbrochen, sodass sich das Arbeitsverhältnis bis zum **{extendedEndDate:date}** verlängert (Art. 336c OR).',
       'À notre connaissance, une période de protection suspend le délai de congé, de sorte que le contrat se prolonge jusqu’au **{extendedEndDate:date}** (art. 336c CO).',
       'Per quanto ci è noto, un periodo di protezione sospende il termine di disdetta, per cui il rapporto si protrae fino al **{extendedEndDate:date}** (art. 336c CO).',
@@ -92,7 +92,7 @@ export const employerLetter: readonly ContentNode[] = [
   {
     when: { isReleasedFromWork: false },
     text: [
-      'We will agree with you on remaining holidays and overtime, and give you the time that you need to look for a job (Art. 329 para. 3 OR).',
+      'We will agree with you on remaining holidays and overtime, and give you the time that you need to look for a job (Art. 329 para. 3 CO).',
       'Restferien und Überstunden sprechen wir mit Ihnen ab. Für die Stellensuche gewähren wir Ihnen die erforderliche Zeit (Art. 329 Abs. 3 OR).',
       'Nous conviendrons avec vous du solde de vacances et des heures supplémentaires. Vous disposerez du temps nécessaire pour chercher un emploi (art. 329 al. 3 CO).',
       'Concorderemo con Lei vacanze residue e ore supplementari. Le concediamo il tempo necessario per cercare un impiego (art. 329 cpv. 3 CO).',

@@ -36,7 +36,7 @@ export const tenantLetter: readonly ContentNode[] = [
       {
         isLocked: true,
         text: [
-          '{coTenants|We|I} will **return the premises early, on {earlyReturnDate}**, and ask to be released from the lease from that day (Art. 264 OR).',
+          '{coTenants|We|I} will **return the premises early, on {earlyReturnDate}**, and ask to be released from the lease from that day (Art. 264 CO).',
           '{coTenants|Wir geben|Ich gebe} das Mietobjekt **vorzeitig am {earlyReturnDate} zurück** und {coTenants|ersuchen|ersuche} um Entlassung aus dem Vertrag auf diesen Tag (Art. 264 OR).',
           '{coTenants|Nous restituerons|Je restituerai} l’objet loué **de manière anticipée le {earlyReturnDate}** et {coTenants|demandons notre|demande ma} libération du bail pour cette date (art. 264 CO).',
           '{coTenants|Restituiremo|Restituirò} l’ente locato **anticipatamente il {earlyReturnDate}** e {coTenants|chiediamo|chiedo} la liberazione dal contratto per tale data (art. 264 CO).',
@@ -72,7 +72,7 @@ export const tenantLetter: readonly ContentNode[] = [
     when: { spouseName: true },
     isLocked: true,
     text: [
-      'The premises are the family home. By signing, {spouseName} expressly consents to this termination (Art. 266m OR).',
+      'The premises are the family home. By signing, {spouseName} expressly consents to this termination (Art. 266m CO).',
       'Das Mietobjekt dient als Wohnung der Familie. {spouseName} stimmt dieser Kündigung mit der Unterschrift ausdrücklich zu (Art. 266m OR).',
       'L’objet loué sert de logement à la famille. Par sa signature, {spouseName} consent expressément à cette résiliation (art. 266m CO).',
       'L’ente locato è l’abitazione familiare. Con la propria firma, {spouseName} acconsente espressamente alla disdetta (art. 266m CO).',
@@ -159,7 +159,7 @@ export const landlordChecklist: readonly ContentNode[] = [
       {
         when: NEEDS_OFFICIAL_FORM,
         text: [
-          'Get the form approved by the canton of the premises, from the commune or the conciliation authority. Notice by an ordinary letter is void (Art. 266l para. 2 OR).',
+          'Get the form approved by the canton of the premises, from the commune or the conciliation authority. Notice by an ordinary letter is void (Art. 266l para. 2 CO).',
           'Besorgen Sie bei der Gemeinde oder der Schlichtungsbehörde das Formular, das der Kanton des Mietobjekts genehmigt hat. Eine Kündigung per Brief ist nichtig (Art. 266l Abs. 2 OR).',
           'Procurez-vous auprès de la commune ou de l’autorité de conciliation la formule agréée par le canton de l’objet loué. Un congé par simple lettre est nul (art. 266l al. 2 CO).',
           'Si procuri dal Comune o dall’autorità di conciliazione il modulo approvato dal Cantone dell’ente locato. Una disdetta per lettera è nulla (art. 266l cpv. 2 CO).',
@@ -170,7 +170,7 @@ export const landlordChecklist: readonly ContentNode[] = [
       {
         when: { propertyType: 'parkingSpace' },
         text: [
-          'A separately let parking space needs no official form; observe the form in the contract. If it is let together with a home or business premises, their rules apply (Art. 253a OR).',
+          'A separately let parking space needs no official form; observe the form in the contract. If it is let together with a home or business premises, their rules apply (Art. 253a CO).',
           'Ein separat vermieteter Einstellplatz braucht kein amtliches Formular; beachten Sie die Form laut Vertrag. Gehört er zu Wohn- oder Geschäftsräumen, gelten deren Regeln (Art. 253a OR).',
           'Une place de parc louée séparément n’exige pas de formule officielle ; respectez la forme du contrat. Louée avec un logement ou un local commercial, elle en suit les règles (art. 253a CO).',
           'Un posteggio locato separatamente non richiede il modulo ufficiale; osservi la forma del contratto. Se è locato con un’abitazione o un locale commerciale, ne segue le regole (art. 253a CO).',
@@ -197,7 +197,7 @@ export const landlordChecklist: readonly ContentNode[] = [
       {
         when: { propertyType: 'dwelling' },
         text: [
-          '{isFamilyHome|Serve|If the tenant has since married or registered a partnership, serve} a form on each partner in a separate envelope, even if only one is on the lease. Otherwise the notice is void (Art. 266n OR).',
+          '{isFamilyHome|Serve|If the tenant has since married or registered a partnership, serve} a form on each partner in a separate envelope, even if only one is on the lease. Otherwise the notice is void (Art. 266n CO).',
           '{isFamilyHome|Stellen|Besteht inzwischen eine Ehe oder eingetragene Partnerschaft, stellen} Sie beiden Partnern je ein Formular in einem eigenen Umschlag zu, auch wenn nur eine Person im Vertrag steht. Sonst ist die Kündigung nichtig (Art. 266n OR).',
           '{isFamilyHome|Notifiez|En cas de mariage ou de partenariat enregistré, notifiez} une formule à chaque partenaire sous pli séparé, même si un seul figure au bail. Sinon le congé est nul (art. 266n CO).',
           '{isFamilyHome|Notifichi|In caso di matrimonio o unione registrata, notifichi} un modulo a ciascun partner in busta separata, anche se uno solo figura nel contratto. Altrimenti la disdetta è nulla (art. 266n CO).',
@@ -206,7 +206,7 @@ export const landlordChecklist: readonly ContentNode[] = [
         ],
       },
       [
-        'Send it by registered mail at least a week before {arrivalDate:date}. A late notice takes effect on the next end date (Art. 266a para. 2 OR).',
+        'Send it by registered mail at least a week before {arrivalDate:date}. A late notice takes effect on the next end date (Art. 266a para. 2 CO).',
         'Senden Sie die Kündigung mindestens eine Woche vor dem {arrivalDate:date} eingeschrieben. Trifft sie zu spät ein, gilt sie für den nächsten Termin (Art. 266a Abs. 2 OR).',
         'Envoyez le congé en recommandé au moins une semaine avant le {arrivalDate:date}. Tardif, il vaut pour le terme suivant (art. 266a al. 2 CO).',
         'Invii la disdetta per raccomandata almeno una settimana prima del {arrivalDate:date}. Se tardiva, vale per la scadenza successiva (art. 266a cpv. 2 CO).',
@@ -216,7 +216,7 @@ export const landlordChecklist: readonly ContentNode[] = [
       {
         when: NEEDS_OFFICIAL_FORM,
         text: [
-          'Give your true reason on request. Notice in retaliation, during proceedings or within 3 years of a dispute that you lost or settled can be annulled (Art. 271a OR).',
+          'Give your true reason on request. Notice in retaliation, during proceedings or within 3 years of a dispute that you lost or settled can be annulled (Art. 271a CO).',
           'Nennen Sie auf Verlangen den wahren Grund. Anfechtbar ist eine Kündigung aus Rache, während eines Verfahrens oder innert 3 Jahren nach einem verlorenen oder verglichenen Streit (Art. 271a OR).',
           'Donnez le vrai motif sur demande. Un congé de représailles, donné pendant une procédure ou dans les 3 ans après un litige perdu ou transigé est annulable (art. 271a CO).',
           'Su richiesta indichi il vero motivo. È contestabile la disdetta per ritorsione, durante un procedimento o entro 3 anni da una vertenza persa o transatta (art. 271a CO).',
@@ -227,7 +227,7 @@ export const landlordChecklist: readonly ContentNode[] = [
       {
         when: NEEDS_OFFICIAL_FORM,
         text: [
-          'Before letting again, wait out the 30 days in which the tenant can contest the notice or ask for an extension (Art. 273 OR).',
+          'Before letting again, wait out the 30 days in which the tenant can contest the notice or ask for an extension (Art. 273 CO).',
           'Warten Sie vor einer Neuvermietung die 30 Tage ab, in denen die Mieterschaft anfechten oder eine Erstreckung verlangen kann (Art. 273 OR).',
           'Avant de relouer, attendez les 30 jours durant lesquels le locataire peut contester le congé ou demander une prolongation (art. 273 CO).',
           'Prima di rilocare attenda i 30 giorni in cui il conduttore può contestare la disdetta o chiedere una protrazione (art. 273 CO).',
@@ -239,7 +239,7 @@ export const landlordChecklist: readonly ContentNode[] = [
   },
   {
     note: [
-      'These dates are for an ordinary notice. Notice for arrears first needs a written payment period with a warning (Art. 257d OR).',
+      'These dates are for an ordinary notice. Notice for arrears first needs a written payment period with a warning (Art. 257d CO).',
       'Diese Daten gelten für die ordentliche Kündigung. Bei Zahlungsrückstand braucht es zuerst eine schriftliche Zahlungsfrist mit Kündigungsandrohung (Art. 257d OR).',
       'Ces dates valent pour un congé ordinaire. En cas de retard de paiement, il faut d’abord un délai écrit avec menace de résiliation (art. 257d CO).',
       'Queste date valgono per la disdetta ordinaria. In caso di mora serve prima un termine scritto con comminatoria di disdetta (art. 257d CO).',
@@ -250,7 +250,7 @@ export const landlordChecklist: readonly ContentNode[] = [
   {
     when: NEEDS_OFFICIAL_FORM,
     note: [
-      'A rent increase also needs an official form (Art. 269d OR).',
+      'A rent increase also needs an official form (Art. 269d CO).',
       'Auch eine Mietzinserhöhung braucht ein amtliches Formular (Art. 269d OR).',
       'Une hausse de loyer exige elle aussi une formule officielle (art. 269d CO).',
       'Anche un aumento della pigione richiede un modulo ufficiale (art. 269d CO).',

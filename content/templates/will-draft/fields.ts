@@ -163,12 +163,12 @@ export const fields = {
         keyboard: 'code',
         label: ['Share', 'Anteil', 'Part', 'Quota', 'Доля', 'Udeo'],
         hint: [
-          'For example 1/2 or 25 %.',
-          'Zum Beispiel 1/2 oder 25 %.',
-          'Par exemple 1/2 ou 25 %.',
-          'Per esempio 1/2 o 25 %.',
-          'Например, 1/2 или 25 %.',
-          'Na primer 1/2 ili 25 %.',
+          'For example 1/2, 25 % or 100 %.',
+          'Zum Beispiel 1/2, 25 % oder 100 %.',
+          'Par exemple 1/2, 25 % ou 100 %.',
+          'Per esempio 1/2, 25 % o 100 %.',
+          'Например, 1/2, 25 % или 100 %.',
+          'Na primer 1/2, 25 % ili 100 %.',
         ],
       },
       substitute: {

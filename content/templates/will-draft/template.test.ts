@@ -16,6 +16,11 @@ test('rejects shares that do not total 1', async () => {
   expect(await listErrorPaths(TEMPLATE_ID, { heirs })).toEqual(['heirs']);
 });
 
+test('reports an ambiguous share at its field', async () => {
+  const heirs = [{ name: 'Petar', relation: 'spouse', share: '100' }];
+  expect(await listErrorPaths(TEMPLATE_ID, { heirs })).toEqual(['heirs.0.share']);
+});
+
 test('warns when children are left out', async () => {
   const heirs = [{ name: 'Petar', relation: 'spouse', share: '1' }];
   const { warnings } = await generateSample(TEMPLATE_ID, { heirs });

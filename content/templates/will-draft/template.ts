@@ -1,11 +1,20 @@
-import { addMonths } from '../../../src/domain/calendarDate';
+import type { RuleIssue } from '../../../src/domain/forms/FormDefinition';
+import type { LocalizedText } from '../../../src/domain/forms/localizedText';
 import { LANGUAGES } from '../../../src/domain/language';
-import { checkWillShares } from '../../../src/domain/templates/checkWillShares';
+import { checkWillShares, isValidShare } from '../../../src/domain/templates/checkWillShares';
 import { defineTemplate } from '../../../src/domain/templates/Template';
+import { isMinorOn } from '../common/representation';
 import { content } from './content';
 import { fields } from './fields';
 
-const MIN_AGE_MONTH_COUNT = 18 * 12;
+const INVALID_SHARE: LocalizedText = [
+  'Write each share as a fraction (1/2) or with a percent sign (25 %).',
+  'Schreiben Sie jeden Anteil als Bruch (1/2) oder mit Prozentzeichen (25 %).',
+  'Écrivez chaque part en fraction (1/2) ou avec le signe pour cent (25 %).',
+  'Scriva ogni quota come frazione (1/2) o con il segno di percentuale (25 %).',
+  'Запишите каждую долю дробью (1/2) или со знаком процента (25 %).',
+  'Napišite svaki udeo kao razlomak (1/2) ili sa znakom procenta (25 %).',
+];
 
 export const template = defineTemplate({
   isHandwrittenDraft: true,
@@ -16,8 +25,8 @@ export const template = defineTemplate({
     born: [
       'born {heirBirthDate}',
       'geb. {heirBirthDate}',
-      'naissance le {heirBirthDate}',
-      'nascita il {heirBirthDate}',
+      'date de naissance : {heirBirthDate}',
+      'data di nascita: {heirBirthDate}',
       'род. {heirBirthDate}',
       'rođ. {heirBirthDate}',
     ],
@@ -27,13 +36,19 @@ export const template = defineTemplate({
       values.heirs.filter(heir => heir.relation === relation).length;
     return {
       ...checkWillShares(values, today),
-      isMinor: addMonths(values.birthDate, MIN_AGE_MONTH_COUNT) > today,
+      isMinor: isMinorOn(today, values.birthDate),
       hasSoleHeir: values.heirs.length === 1,
       hasUnmarriedPartner: countHeirs('partner') > 0,
       contradictsFamily:
         countHeirs('spouse') > Number(values.hasSpouse) || countHeirs('child') > values.childCount,
     };
   },
+  checkValues: ({ heirs }) =>
+    heirs.flatMap(({ share }, index): RuleIssue[] =>
+      isValidShare(share)
+        ? []
+        : [{ path: `heirs.${index}.share`, severity: 'error', message: INVALID_SHARE }],
+    ),
   rules: [
     {
       field: 'birthDate',
@@ -51,20 +66,7 @@ export const template = defineTemplate({
     {
       field: 'heirs',
       severity: 'error',
-      when: { hasInvalidShare: true },
-      text: [
-        'Write each share as a fraction (1/2) or with a percent sign (25 %).',
-        'Schreiben Sie jeden Anteil als Bruch (1/2) oder mit Prozentzeichen (25 %).',
-        'Écrivez chaque part en fraction (1/2) ou avec le signe pour cent (25 %).',
-        'Scriva ogni quota come frazione (1/2) o con il segno di percentuale (25 %).',
-        'Запишите каждую долю дробью (1/2) или со знаком процента (25 %).',
-        'Napišite svaki udeo kao razlomak (1/2) ili sa znakom procenta (25 %).',
-      ],
-    },
-    {
-      field: 'heirs',
-      severity: 'error',
-      when: values => values.totalShare !== '1',
+      when: values => !values.hasInvalidShare && values.totalShare !== '1',
       text: [
         'The shares add up to {totalShare}. They must make up the whole estate.',
         'Die Anteile ergeben {totalShare}. Sie müssen den ganzen Nachlass ergeben.',

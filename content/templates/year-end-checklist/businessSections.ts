@@ -37,7 +37,7 @@ export const accountsSection: TaskSection = {
     {
       when: { needsFullAccounts: false },
       text: [
-        'List income and expenses, assets and debts, and private withdrawals and contributions. These simple accounts are enough (Art. 957 para. 2 OR).',
+        'List income and expenses, assets and debts, and private withdrawals and contributions. These simple accounts are enough (Art. 957 para. 2 CO).',
         'Einnahmen und Ausgaben, Vermögenslage sowie Privatentnahmen und -einlagen aufstellen. Diese vereinfachte Buchführung genügt (Art. 957 Abs. 2 OR).',
         'Dresser l’état des recettes et dépenses, du patrimoine et des prélèvements et apports privés. Cette comptabilité simplifiée suffit (art. 957 al. 2 CO).',
         'Allestire la distinta di entrate e uscite, del patrimonio e di prelevamenti e apporti privati. Questa contabilità semplificata basta (art. 957 cpv. 2 CO).',
@@ -61,7 +61,7 @@ export const accountsSection: TaskSection = {
       articleIds: ['OR 957', 'OR 958'],
       deadline: { dateKey: 'annualReportDate', title: ACCOUNTS_HEADING },
       text: [
-        'Prepare and sign the balance sheet, the income statement and any required notes, and submit them for approval by {annualReportDate:date} (Art. 958 OR).',
+        'Prepare and sign the balance sheet, the income statement and any required notes, and submit them for approval by {annualReportDate:date} (Art. 958 CO).',
         'Bilanz, Erfolgsrechnung und, soweit verlangt, Anhang erstellen, unterzeichnen und bis {annualReportDate:date} zur Genehmigung vorlegen (Art. 958 OR).',
         'Établir et signer le bilan, le compte de résultat et, si elle est requise, l’annexe, puis les soumettre pour approbation d’ici au {annualReportDate:date} (art. 958 CO).',
         'Allestire e firmare bilancio, conto economico e, se richiesto, allegato, e sottoporli per approvazione entro il {annualReportDate:date} (art. 958 CO).',
@@ -72,7 +72,7 @@ export const accountsSection: TaskSection = {
     {
       when: { legalForm: 'company' },
       text: [
-        'Hold the ordinary general meeting by {annualReportDate:date} and take minutes (Art. 699 and 805 OR).',
+        'Hold the ordinary general meeting by {annualReportDate:date} and take minutes (Art. 699 and 805 CO).',
         'Ordentliche General- oder Gesellschafterversammlung bis {annualReportDate:date} abhalten und protokollieren (Art. 699 und 805 OR).',
         'Tenir l’assemblée ordinaire d’ici au {annualReportDate:date} et en dresser le procès-verbal (art. 699 et 805 CO).',
         'Tenere l’assemblea ordinaria entro il {annualReportDate:date} e redigerne il verbale (art. 699 e 805 CO).',
@@ -93,7 +93,7 @@ export const accountsSection: TaskSection = {
     },
     {
       text: [
-        'Archive books and receipts until at least {retentionEndDate:date} (Art. 958f OR).',
+        'Archive books and receipts until at least {retentionEndDate:date} (Art. 958f CO).',
         'Bücher und Belege mindestens bis {retentionEndDate:date} aufbewahren (Art. 958f OR).',
         'Conserver livres et pièces au moins jusqu’au {retentionEndDate:date} (art. 958f CO).',
         'Conservare libri e giustificativi almeno fino al {retentionEndDate:date} (art. 958f CO).',
@@ -123,7 +123,7 @@ export const vatSection: TaskSection = {
         ],
       },
       text: [
-        'File and pay the year’s last VAT return by {vatReturnDate:date}, to stay within the 60 days (Art. 71 and 86 MWSTG).',
+        'File and pay the year’s last VAT return by {vatReturnDate:date}, to stay within the 60 days (Art. 71 and 86 VAT Act).',
         'Letzte Abrechnung des Jahres bis {vatReturnDate:date} einreichen und bezahlen; so sind die 60 Tage gewahrt (Art. 71 und 86 MWSTG).',
         'Remettre et payer le dernier décompte de l’année d’ici au {vatReturnDate:date} pour respecter les 60 jours (art. 71 et 86 LTVA).',
         'Presentare e pagare l’ultimo rendiconto dell’anno entro il {vatReturnDate:date}, per rispettare i 60 giorni (art. 71 e 86 LIVA).',
@@ -146,7 +146,7 @@ export const vatSection: TaskSection = {
         ],
       },
       text: [
-        'Reconcile the VAT returns with the accounts. Correct errors at the latest in the return for the period that contains {vatCorrectionDate:date} (Art. 72 MWSTG).',
+        'Reconcile the VAT returns with the accounts. Correct errors at the latest in the return for the period that contains {vatCorrectionDate:date} (Art. 72 VAT Act).',
         'Abrechnungen mit dem Jahresabschluss abstimmen. Fehler spätestens in der Abrechnung der Periode korrigieren, in die der {vatCorrectionDate:date} fällt (Art. 72 MWSTG).',
         'Rapprocher les décomptes des comptes annuels. Corriger les erreurs au plus tard dans le décompte de la période qui comprend le {vatCorrectionDate:date} (art. 72 LTVA).',
         'Riconciliare i rendiconti con i conti annuali. Correggere gli errori al più tardi nel rendiconto del periodo in cui cade il {vatCorrectionDate:date} (art. 72 LIVA).',
@@ -157,7 +157,7 @@ export const vatSection: TaskSection = {
     {
       when: { isVatRegistered: false },
       text: [
-        'Check whether turnover, without exempt supplies, has reached CHF 100,000. If so, register within 30 days of becoming liable (Art. 10 and 66 MWSTG).',
+        'Check whether turnover, without exempt supplies, has reached CHF 100,000. If so, register within 30 days of becoming liable (Art. 10 and 66 VAT Act).',
         'Prüfen, ob der Umsatz ohne ausgenommene Leistungen CHF 100’000 erreicht hat. Wenn ja, innert 30 Tagen nach Beginn der Steuerpflicht anmelden (Art. 10 und 66 MWSTG).',
         'Vérifier si le chiffre d’affaires, hors prestations exclues, a atteint CHF 100’000. Si oui, s’annoncer dans les 30 jours dès l’assujettissement (art. 10 et 66 LTVA).',
         'Verificare se la cifra d’affari, senza le prestazioni escluse, ha raggiunto CHF 100’000. Se sì, annunciarsi entro 30 giorni dall’assoggettamento (art. 10 e 66 LIVA).',

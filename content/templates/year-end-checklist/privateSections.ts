@@ -60,12 +60,12 @@ export const insuranceSection: TaskSection = {
     {
       when: { limitWithFund: true },
       text: [
-        'Stay within the pillar 3a limit for {year}: {limitWithFund:money} with a pension fund; without one, 20 % of earned income up to {limitWithoutFund:money}.',
-        'Höchstbetrag der Säule 3a für {year} einhalten: mit Pensionskasse {limitWithFund:money}; sonst 20 % des Erwerbseinkommens, höchstens {limitWithoutFund:money}.',
-        'Respecter le plafond 3a pour {year} : {limitWithFund:money} avec caisse de pension ; sinon 20 % du revenu, au plus {limitWithoutFund:money}.',
-        'Rispettare il massimo 3a per il {year}: {limitWithFund:money} con cassa pensioni; senza, il 20 % del reddito fino a {limitWithoutFund:money}.',
-        'Не превышать лимит 3a за {year} год: {limitWithFund:money} с пенсионной кассой; без неё 20 % заработка, но не более {limitWithoutFund:money}.',
-        'Poštovati limit stuba 3a za {year}: {limitWithFund:money} uz penzijski fond; bez njega 20 % prihoda, najviše {limitWithoutFund:money}.',
+        'Stay within the pillar 3a limit for {year}: {limitWithFund:money} with a pension fund; without one, 20 % of earned income up to {limitWithoutFund:money}. The amounts are calculated as 8 % and 40 % of the upper limit in Art. 8 BVG; have your bank confirm them.',
+        'Höchstbetrag der Säule 3a für {year} einhalten: mit Pensionskasse {limitWithFund:money}; sonst 20 % des Erwerbseinkommens, höchstens {limitWithoutFund:money}. Die Beträge sind als 8 % und 40 % des oberen Grenzbetrags nach Art. 8 BVG berechnet; von der Bank bestätigen lassen.',
+        'Respecter le plafond 3a pour {year} : {limitWithFund:money} avec caisse de pension ; sinon 20 % du revenu, au plus {limitWithoutFund:money}. Ces montants sont calculés à 8 % et 40 % de la limite supérieure de l’art. 8 LPP ; les faire confirmer par la banque.',
+        'Rispettare il massimo 3a per il {year}: {limitWithFund:money} con cassa pensioni; senza, il 20 % del reddito fino a {limitWithoutFund:money}. Gli importi sono calcolati come 8 % e 40 % del limite superiore dell’art. 8 LPP; farli confermare dalla banca.',
+        'Не превышать лимит 3a за {year} год: {limitWithFund:money} с пенсионной кассой; без неё 20 % заработка, но не более {limitWithoutFund:money}. Суммы рассчитаны как 8 % и 40 % верхнего предела по ст. 8 BVG; уточнить их в банке.',
+        'Poštovati limit stuba 3a za {year}: {limitWithFund:money} uz penzijski fond; bez njega 20 % prihoda, najviše {limitWithoutFund:money}. Iznosi su izračunati kao 8 % i 40 % gornje granice iz čl. 8 BVG; proveriti ih u banci.',
       ],
     },
     {

@@ -17,7 +17,7 @@ export const template = defineTemplate({
       severity: 'error',
       when: { ...IS_EMAIL, hasPermission: false },
       text: [
-        'Electronic mass advertising is otherwise unlawful (Art. 3 para. 1 let. o UWG). Write to the other recipients by post.',
+        'Electronic mass advertising is otherwise unlawful (Art. 3 para. 1 let. o UCA). Write to the other recipients by post.',
         'Elektronische Massenwerbung ist sonst unlauter (Art. 3 Abs. 1 Bst. o UWG). Schreiben Sie den übrigen per Post.',
         'Sinon, la publicité électronique de masse est déloyale (art. 3 al. 1 let. o LCD). Écrivez aux autres par la poste.',
         'Altrimenti la pubblicità elettronica di massa è sleale (art. 3 cpv. 1 lett. o LCSl). Scriva agli altri per posta.',

@@ -72,7 +72,7 @@ function FieldView({ field, path }: FieldProps) {
 function FieldControl({ field, path }: FieldProps) {
   const { t } = useTranslation(['documents', 'common']);
   const localize = useTextLocalizer();
-  const { input, error, setInput } = useFormField(path);
+  const { input, error, isReadOnly, setInput } = useFormField(path);
   const name = localize(field.label);
   const label = field.isOptional ? t('common:form.optional', { label: name }) : name;
   const hint = field.hint && localize(field.hint);
@@ -82,7 +82,13 @@ function FieldControl({ field, path }: FieldProps) {
       return <Banner tone={field.tone} text={name} />;
     case 'boolean':
       return (
-        <CheckboxRow title={name} subtitle={hint} value={input === true} onChange={setInput} />
+        <CheckboxRow
+          title={name}
+          subtitle={hint}
+          value={input === true}
+          isDisabled={isReadOnly}
+          onChange={setInput}
+        />
       );
     case 'party':
       return <PartyFields path={path} role={field.role} label={name} />;
@@ -95,11 +101,12 @@ function FieldControl({ field, path }: FieldProps) {
         </GroupItems>
       );
     case 'select': {
-      const options = Object.entries(field.options).map(([value, text]) => ({
+      const labels = field.isOptional ? { ...field.options, '': t('noSelection') } : field.options;
+      const options = Object.entries(labels).map(([value, text]) => ({
         value,
         label: localize(text),
+        isDisabled: isReadOnly,
       }));
-      if (field.isOptional) options.push({ value: '', label: t('noSelection') });
       const choiceProps = { label, options, value: readText(input), onChange: setInput };
       return options.length > MAX_INLINE_OPTION_COUNT ? (
         <SelectField {...choiceProps} hint={hint} error={error} />

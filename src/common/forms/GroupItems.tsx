@@ -25,10 +25,10 @@ export function GroupItems({ field, path, children: renderItem }: GroupItemsProp
   const localize = useTextLocalizer();
   const dialogs = useDialogs();
   const { clock } = useServices();
-  const { input, setInput } = useFormField(path);
+  const { input, isReadOnly, setInput } = useFormField(path);
   const items = readItems(input);
-  const canRemove = field.isOptional || items.length > 1;
-  const canAdd = items.length < (field.maxCount ?? DEFAULT_MAX_ITEM_COUNT);
+  const canRemove = !isReadOnly && (field.isOptional || items.length > 1);
+  const canAdd = !isReadOnly && items.length < (field.maxCount ?? DEFAULT_MAX_ITEM_COUNT);
   const createItem = () => createInputs(field.fields, { today: toCalendarDate(clock.getTimeMs()) });
   const getItemName = (index: number) => `${localize(field.itemLabel)} ${index + 1}`;
 

@@ -29,7 +29,7 @@ interface PartyFieldsProps {
 export function PartyFields({ path, role, label }: PartyFieldsProps) {
   const { t } = useTranslation('documents');
   const { issues } = useFormContext().form;
-  const { input, setInput } = useFormField(path);
+  const { input, isReadOnly, setInput } = useFormField(path);
   const party = readParty(input);
   const hasIssue = issues.some(issue => issue.path.startsWith(`${path}.`));
   const [isExpanded, setIsExpanded] = useState(role === 'recipient' || party.name === '');
@@ -61,7 +61,7 @@ export function PartyFields({ path, role, label }: PartyFieldsProps) {
 
   return (
     <Column>
-      {role === 'recipient' && <RecipientSources onSelect={setInput} />}
+      {role === 'recipient' && !isReadOnly && <RecipientSources onSelect={setInput} />}
       {renderInput('name', 'name')}
       <Row style={{ alignItems: 'flex-start' }}>
         {renderInput('street', 'name', 3)}

@@ -20,7 +20,7 @@ export function PhotoInput({ path, ...texts }: FieldTexts & { path: string }) {
   const { t } = useTranslation('documents');
   const services = useServices();
   const { isRunning, runTask } = useTask();
-  const { input, error, setInput } = useFormField(path);
+  const { input, error, isReadOnly, setInput } = useFormField(path);
   const photo = readPhoto(input);
   return (
     <FieldFrame {...texts} error={error}>
@@ -32,7 +32,12 @@ export function PhotoInput({ path, ...texts }: FieldTexts & { path: string }) {
             resizeMode="contain"
             style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }}
           />
-          <IconButton icon="trash-2" label={t('photo.remove')} onPress={() => setInput(null)} />
+          <IconButton
+            icon="trash-2"
+            label={t('photo.remove')}
+            isDisabled={isReadOnly}
+            onPress={() => setInput(null)}
+          />
         </Row>
       ) : (
         <Button
@@ -40,6 +45,7 @@ export function PhotoInput({ path, ...texts }: FieldTexts & { path: string }) {
           icon="image"
           label={t('photo.choose')}
           isBusy={isRunning}
+          isDisabled={isReadOnly}
           onPress={() => runTask(async () => setInput(await pickPhoto(services)))}
         />
       )}

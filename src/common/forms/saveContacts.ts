@@ -1,6 +1,6 @@
 import { getSenderProfile, saveRecipient, saveSenderProfile } from '../../database/contacts';
 import type { UnknownValues } from '../../domain/forms/condition';
-import type { Fields } from '../../domain/forms/FormDefinition';
+import type { Fields, TypedField } from '../../domain/forms/FormDefinition';
 import { readParty, readText } from '../../domain/forms/formInputs';
 import { parseTypedInput } from '../../domain/forms/parseTypedInput';
 import { EMPTY_PARTY } from '../../domain/party';
@@ -21,10 +21,14 @@ export async function saveContacts(
       if (field.role === 'recipient') await saveRecipient(services, readParty(value));
       else if (profile.name === '') profile = { ...profile, ...readParty(value) };
     } else if ('profileKey' in field && field.profileKey && !(field.profileKey in EMPTY_PARTY)) {
-      const isValid = 'value' in parseTypedInput(field, readText(value));
-      if (isValid && profile[field.profileKey] === '')
+      if (isValidInput(field, readText(value)) && profile[field.profileKey] === '')
         profile = { ...profile, [field.profileKey]: value };
     }
   }
   if (profile !== storedProfile) await saveSenderProfile(services.database, profile);
+}
+
+/** A mistyped IBAN or VAT number only raises a warning, and must not prefill later documents. */
+function isValidInput(field: TypedField, text: string): boolean {
+  return 'value' in parseTypedInput(field, text) && field.getWarning?.(text) === undefined;
 }

@@ -19,6 +19,7 @@ export const PAGE_MM = {
   recipientLeft: 95,
   recipientTop: 27,
   letterHeadHeight: 62,
+  titleMarginTop: 10,
 };
 
 export const FONT_SIZE_PT = { body: 10.5, note: 8.5 };
@@ -43,6 +44,12 @@ export function isKeptWithNext(blocks: readonly Block[], index: number): boolean
 /** The heading after a letter head is the subject, which stands apart from the salutation. */
 export function isLetterSubject(blocks: readonly Block[], block: Block): boolean {
   return blocks[0]?.type === 'letterHead' && blocks[1] === block;
+}
+
+/** A title at the start of a document or after a letter head already has space above it. */
+export function needsTitleMargin(blocks: readonly Block[], block: Block): boolean {
+  const isTitle = block.type === 'heading' && block.level === 1;
+  return isTitle && block !== blocks[0] && !isLetterSubject(blocks, block);
 }
 
 /** Arranges signature captions in rows of two. */

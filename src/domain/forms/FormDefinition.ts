@@ -37,6 +37,8 @@ export interface MultilineField extends BaseTypedField {
 export interface DateField extends BaseTypedField {
   kind: 'date';
   isInitiallyToday?: boolean;
+  /** Rejects a two-digit year that would be read as 20xx, because it can also mean 19xx. */
+  isBirthDate?: boolean;
 }
 
 export interface NumberField extends BaseTypedField {
@@ -158,6 +160,7 @@ export type InputErrorCode =
   | 'tooLong'
   | 'tooManyItems'
   | 'invalidDate'
+  | 'ambiguousYear'
   | 'invalidNumber'
   | 'notInteger'
   | 'tooManyDecimals'

@@ -29,6 +29,8 @@ function parseField(field: Field, input: unknown) {
 
 test.each<[Field, string, unknown]>([
   [{ kind: 'date', label }, '8.1.27', '2027-01-08'],
+  [{ kind: 'date', label, isBirthDate: true }, '14.3.61', '1961-03-14'],
+  [{ kind: 'date', label, isBirthDate: true }, '14.3.2005', '2005-03-14'],
   [{ kind: 'money', label }, 'Fr. 20.–', 2000],
   [{ kind: 'number', label, maxDecimalCount: 2 }, '1,25 %', 1.25],
   [{ kind: 'iban', label }, 'IBAN ch93 0076 2011 6238 5295 7', 'CH9300762011623852957'],
@@ -41,6 +43,7 @@ test.each<[string, Field, unknown]>([
   ['required', { kind: 'text', label }, '  '],
   ['tooLong', { kind: 'text', label, maxLength: 2 }, 'abc'],
   ['invalidDate', { kind: 'date', label }, '30.2.27'],
+  ['ambiguousYear', { kind: 'date', label, isBirthDate: true }, '2.6.38'],
   ['notInteger', { kind: 'number', label }, '1.5'],
   ['notInteger', { kind: 'number', label }, '1.000'],
   ['tooLarge', { kind: 'number', label, max: 3 }, '4'],

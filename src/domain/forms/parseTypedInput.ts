@@ -1,7 +1,7 @@
 import { parseDateInput } from '../calendarDate';
 import { parseIbanInput } from '../iban';
 import { parseAmountInput, parseDecimalInput } from '../money';
-import type { InputIssue, NumberField, TypedField } from './FormDefinition';
+import type { DateField, InputIssue, NumberField, TypedField } from './FormDefinition';
 
 const DEFAULT_MAX_LENGTHS = { text: 200, multiline: 10_000 };
 const DEFAULT_MAX_NUMBER = 999_999_999;
@@ -16,10 +16,8 @@ export function parseTypedInput(field: TypedField, text: string): ParsedInput {
       const limit = field.maxLength ?? DEFAULT_MAX_LENGTHS[field.kind];
       return text.length > limit ? { code: 'tooLong', limit } : { value: text };
     }
-    case 'date': {
-      const value = parseDateInput(text);
-      return value === null ? { code: 'invalidDate' } : { value };
-    }
+    case 'date':
+      return parseDate(field, text);
     case 'number':
       return parseNumber(field, text);
     case 'money': {
@@ -32,6 +30,14 @@ export function parseTypedInput(field: TypedField, text: string): ParsedInput {
       return value === null ? { code: 'invalidIban' } : { value };
     }
   }
+}
+
+function parseDate({ isBirthDate }: DateField, text: string): ParsedInput {
+  const value = parseDateInput(text);
+  if (value === null) return { code: 'invalidDate' };
+  const year = value.slice(0, 4);
+  const isYearAmbiguous = isBirthDate && year.startsWith('20') && !text.includes(year);
+  return isYearAmbiguous ? { code: 'ambiguousYear' } : { value };
 }
 
 function parseNumber(field: NumberField, text: string): ParsedInput {

@@ -17,7 +17,7 @@ import { priceLines } from './priceLines';
 
 const DEFAULT_TERM_DAYS = 30;
 const SENDER_KEYS = ['iban', 'vatNumber'] as const;
-const HABIT_KEYS = ['currency', 'isVatIncluded', 'priceType', 'isNonBinding', 'closingText'];
+const REMEMBERED_KEYS = ['currency', 'isVatIncluded', 'priceType', 'isNonBinding', 'closingText'];
 /** A copy keeps its prices, but takes a new number, reference and dates, and the current sender. */
 const COPIED_KEYS = [
   'recipient',
@@ -59,16 +59,16 @@ export function createInvoice({
 }: NewInvoiceOptions): Invoice {
   const { today } = defaults;
   const sameTypeSummaries = summaries.filter(summary => getDocumentType(summary) === documentType);
-  const [last = { inputs: {} }] = sameTypeSummaries;
-  const endDate = formatDate(addDays(today, getTermDays(last)));
+  const [lastSummary = { inputs: {} }] = sameTypeSummaries;
+  const endDate = formatDate(addDays(today, getTermDays(lastSummary)));
   const inputs = createInputs(INVOICE_FIELDS, defaults, {
-    ...getSenderInputs(defaults, last.inputs),
-    ...pickInputs(last.inputs, HABIT_KEYS),
+    ...getSenderInputs(defaults, lastSummary.inputs),
+    ...pickInputs(lastSummary.inputs, REMEMBERED_KEYS),
     ...(source && pickInputs(source.inputs, COPIED_KEYS)),
     documentType,
     invoiceNumber: getNextNumber({
-      lastNumber: getInvoiceNumber(last),
-      lastYear: getYear(getIssueDate(last) ?? today),
+      lastNumber: getInvoiceNumber(lastSummary),
+      lastYear: getYear(getIssueDate(lastSummary) ?? today),
       currentYear: getYear(today),
       usedNumbers: new Set(sameTypeSummaries.map(getInvoiceNumber)),
     }),

@@ -10,7 +10,7 @@ import {
 import type { QrBill } from './QrBill';
 import { generateReference, normalizeReference } from './reference';
 
-export const IBAN_PLACEHOLDER = 'CH__ ____ ____ ____ ____ _';
+const IBAN_PLACEHOLDER = 'CH__ ____ ____ ____ ____ _';
 
 /** iban and reference are as the user typed them. Without reference, one is generated. */
 export interface PaymentRequest {

@@ -25,12 +25,8 @@ export const TEMPLATE_CATALOG: readonly CatalogEntry[] = TEMPLATE_TOPICS.flatMap
 
 export type LoadedTemplate = Template & Pick<CatalogEntry, 'id' | 'title'>;
 
-export function findCatalogEntry(templateId: string): CatalogEntry | undefined {
-  return TEMPLATE_CATALOG.find(entry => entry.id === templateId);
-}
-
 export async function loadTemplate(templateId: string): Promise<LoadedTemplate> {
-  const entry = findCatalogEntry(templateId);
+  const entry = TEMPLATE_CATALOG.find(({ id }) => id === templateId);
   if (!entry?.importTemplate) throw new Error(`No template has templateId=${templateId}`);
   const { template } = await entry.importTemplate();
   return { ...template, id: entry.id, title: entry.title };

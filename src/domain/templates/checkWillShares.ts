@@ -43,6 +43,10 @@ export function parseShare(input: string): Fraction | null {
   return createFraction(Number(`${percent[1]}${(percent[2] ?? '').padEnd(2, '0')}`), 10_000);
 }
 
+export function isValidShare(input: string): boolean {
+  return (parseShare(input) ?? ZERO).numerator > 0;
+}
+
 /** Compares the shares of a will with the compulsory portions in force on today (ZGB 470, 471). */
 export function checkWillShares(will: WillShares, today: CalendarDate): WillCheck {
   const { hasSpouse, isQualifyingDivorcePending, childCount } = will;
@@ -68,7 +72,7 @@ export function checkWillShares(will: WillShares, today: CalendarDate): WillChec
     ).length;
 
   return {
-    hasInvalidShare: heirs.some(heir => heir.share.numerator === 0),
+    hasInvalidShare: will.heirs.some(heir => !isValidShare(heir.share)),
     totalShare: formatFraction(heirs.map(heir => heir.share).reduce(addFractions, ZERO)),
     spousePortion,
     childPortion,

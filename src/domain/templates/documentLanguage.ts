@@ -28,7 +28,7 @@ export function selectDocumentLanguage(
   template: Template,
   values: UnknownValues,
   uiLanguage: Language,
-  requestedLanguage?: unknown,
+  requestedLanguage?: string | null,
 ): Language {
   const languages = getDocumentLanguages(template);
   const candidates = [

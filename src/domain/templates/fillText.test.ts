@@ -22,6 +22,19 @@ test.each([
   expect(fillText('{count|неделя|недели|недель}', createTestScope({ count }, 'ru'))).toBe(expected);
 });
 
+test.each([
+  ['(Art. 74 Abs. 3 SchKG)', '(Art.\u00a074 Abs.\u00a03 SchKG)'],
+  ['по ст. 8 BVG', 'по ст.\u00a08 BVG'],
+  ['5 % pro Jahr', '5\u00a0% pro Jahr'],
+  ['motif : « hausse »', 'motif\u00a0: «\u00a0hausse\u00a0»'],
+])('inserts no-break spaces into "%s"', (text, expected) => {
+  expect(fillText(text, createTestScope({}))).toBe(expected);
+});
+
+test('keeps the spaces of a value', () => {
+  expect(fillText('{reason}', createTestScope({ reason: 'Art. 8' }))).toBe('Art. 8');
+});
+
 test('treats a group without items as not set', () => {
   expect(fillText('{coTenants|we|I}', createTestScope({ coTenants: [] }))).toBe('I');
 });

@@ -11,13 +11,18 @@ import type { Scope } from './Scope';
 
 /** Matches {path}, {path:format} and {path|first|second}. */
 const PLACEHOLDER_PATTERN = /\{([\w.]+)(?::(\w+))?(?:\|([^{}]*))?\}/g;
+/** Matches the marker of an article, paragraph or letter, and the space after it. */
+const CITATION_MARKER_PATTERN =
+  /((?:^|[\s(’])(?:art|abs|bst|paras?|al|cpv|lett?|ст|ч|п|абз|čl|st|t|tač)\.) /gi;
+/** Matches the space before a percent sign, and the spaces of French punctuation. */
+const PUNCTUATION_SPACE_PATTERN = /(«) | (?=[%:;?!»])/g;
 const BOLD_MARKER = '**';
 /** Smaller numbers, years among them, get no group separator. */
 const MIN_GROUPED_NUMBER = 10_000;
 
 /** Replaces the placeholders of text. A value is inserted as it is, and never read as markup. */
 export function fillText(text: FormText, scope: Scope): string {
-  return localizeText(text, scope.language).replace(
+  return insertNoBreakSpaces(localizeText(text, scope.language)).replace(
     PLACEHOLDER_PATTERN,
     (placeholder, path: string, format?: string, alternatives?: string) => {
       const filledText =
@@ -51,6 +56,12 @@ export function isLocalizedText(value: unknown): value is LocalizedText {
     value.length === LANGUAGES.length &&
     value.every(text => typeof text === 'string')
   );
+}
+
+function insertNoBreakSpaces(text: string): string {
+  return text
+    .replace(CITATION_MARKER_PATTERN, '$1\u00a0')
+    .replace(PUNCTUATION_SPACE_PATTERN, '$1\u00a0');
 }
 
 function getValue(path: string, scope: Scope): unknown {

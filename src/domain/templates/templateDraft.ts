@@ -16,7 +16,12 @@ const outputSchema = z.object({
   isEdited: z.boolean(),
 });
 
-const draftSchema = z.object({ inputs: inputsSchema, output: outputSchema.nullable().catch(null) });
+const draftSchema = z.object({
+  inputs: inputsSchema,
+  output: outputSchema.nullable().catch(null),
+  /** The user's choice, or the language of the incoming letter. It overrides the default. */
+  requestedLanguage: z.string().optional(),
+});
 
 export type TemplateOutput = z.infer<typeof outputSchema>;
 /** The formData of a stored document that was made from a template. */

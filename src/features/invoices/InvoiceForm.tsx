@@ -56,7 +56,8 @@ export function InvoiceForm({ initialInvoice, summaries, isNew }: InvoiceFormPro
   const flushChanges = useAutosave(invoice, storeInvoice);
   const totals = priceLines(lines, inputs);
 
-  async function storeInvoice(newInvoice: Invoice) {
+  async function storeInvoice(typedInvoice: Invoice) {
+    const newInvoice = clearUsedNumber(typedInvoice, usedNumbers);
     const storedInvoice = storedInvoiceRef.current;
     await saveInvoice(services, {
       invoice: newInvoice,
@@ -109,4 +110,10 @@ function getOtherNumbers(invoice: Invoice, summaries: readonly InvoiceSummary[])
     summary => summary.id !== invoice.id && getDocumentType(summary) === getDocumentType(invoice),
   );
   return new Set(otherSummaries.map(getInvoiceNumber));
+}
+
+/** An invoice without a number reopens as a form, so that a duplicate can never be exported. */
+function clearUsedNumber(invoice: Invoice, usedNumbers: ReadonlySet<string>): Invoice {
+  if (!usedNumbers.has(getInvoiceNumber(invoice))) return invoice;
+  return { ...invoice, inputs: { ...invoice.inputs, invoiceNumber: '' } };
 }

@@ -123,16 +123,20 @@ function InvoiceRow({ summary, today }: { summary: InvoiceSummary; today: Calend
   const issueDate = getIssueDate(summary);
   const documentType = getDocumentType(summary);
   const state = getInvoiceState(summary, today);
+  const title = getCustomerName(summary) || t('list.noCustomer');
+  const subtitle = [getInvoiceNumber(summary), issueDate && formatDate(issueDate)]
+    .filter(Boolean)
+    .join(' · ');
+  const total = formatMoney(summary.totalCents, getPricing(summary.inputs).currency);
   return (
     <ListRow
-      title={getCustomerName(summary) || t('list.noCustomer')}
-      subtitle={[getInvoiceNumber(summary), issueDate && formatDate(issueDate)]
-        .filter(Boolean)
-        .join(' · ')}
+      title={title}
+      subtitle={subtitle}
+      aria-label={[title, subtitle, total, t(`${documentType}.states.${state}`)].join(', ')}
       maxLineCount={2}
       accessory={
         <View style={{ alignItems: 'flex-end' }}>
-          <Text>{formatMoney(summary.totalCents, getPricing(summary.inputs).currency)}</Text>
+          <Text>{total}</Text>
           <StateLabel documentType={documentType} state={state} />
         </View>
       }

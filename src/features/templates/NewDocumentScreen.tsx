@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useInputDefaults } from '../../common/forms/useInputDefaults';
 import type { FormInputs } from '../../domain/forms/FormDefinition';
-import { createInputs } from '../../domain/forms/formInputs';
+import { createInputs, readText } from '../../domain/forms/formInputs';
 import { useServices } from '../../services/useServices';
 import { LoadingIndicator } from '../../ui/Progress';
 import { TemplateForm } from './TemplateForm';
@@ -24,7 +24,7 @@ export function NewDocumentScreen({ templateId, initialValues }: NewDocumentScre
       documentId={documentId}
       template={template}
       initialInputs={createInputs(template.fields, defaults, initialValues)}
-      requestedLanguage={initialValues?.documentLanguage}
+      requestedLanguage={readText(initialValues?.documentLanguage)}
     />
   );
 }

@@ -5,10 +5,11 @@ import { useAccess } from '../../common/access/useAccess';
 import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
 import { useForm } from '../../common/forms/useForm';
 import { useAutosave } from '../../common/useAutosave';
-import { createDocument } from '../../database/documents';
+import { createDocument, documentsTable } from '../../database/documents';
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { UnknownValues } from '../../domain/forms/condition';
 import type { Field, FormInputs } from '../../domain/forms/FormDefinition';
+import { readParty } from '../../domain/forms/formInputs';
 import { localizeText } from '../../domain/forms/localizedText';
 import type { LoadedTemplate } from '../../domain/templates/catalog';
 import { selectDocumentLanguage } from '../../domain/templates/documentLanguage';
@@ -17,7 +18,7 @@ import {
   generateText,
   isChecklistOnly,
 } from '../../domain/templates/generateDocument';
-import { isGeneratedFrom } from '../../domain/templates/templateDraft';
+import { isGeneratedFrom, type TemplateDraft } from '../../domain/templates/templateDraft';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices, useSetting } from '../../services/useServices';
 import { loadDraft, updateDraft } from './draftStorage';
@@ -30,7 +31,8 @@ interface TemplateFormProps {
   initialInputs: FormInputs;
   /** A new document is stored at its first change, so that merely opening a form leaves no file. */
   isNew?: boolean;
-  requestedLanguage?: unknown;
+  /** Stored with a new document. */
+  requestedLanguage?: string;
 }
 
 export function TemplateForm(props: TemplateFormProps) {
@@ -59,7 +61,7 @@ export function TemplateForm(props: TemplateFormProps) {
       templateId: template.id,
       kind: template.isHandwrittenDraft ? 'pdf' : 'docx',
       title,
-      formData: { inputs, output: null },
+      formData: { inputs, output: null, requestedLanguage },
     });
     isStoredRef.current = true;
   }
@@ -69,22 +71,23 @@ export function TemplateForm(props: TemplateFormProps) {
     await flushChanges();
     // A prefilled form can be submitted unchanged, and a failed autosave must fail here too.
     await saveInputs(inputs);
-    const { output } = await loadDraft(services.database, documentId);
-    if (!isGeneratedFrom(output, inputs) && (await confirmRegeneration(output))) {
-      const language = isChecklistOnly(template, values, { language: uiLanguage, today })
-        ? uiLanguage
-        : selectDocumentLanguage(
-            template,
-            values,
-            uiLanguage,
-            output?.language ?? requestedLanguage,
-          );
-      const text = generateText(template, values, { language, today });
-      await updateDraft(services, documentId, {
-        output: { ...text, inputs, generatedDate: today, isEdited: false },
-      });
+    const draft = await loadDraft(services.database, documentId);
+    if (!isGeneratedFrom(draft.output, inputs) && (await confirmRegeneration(draft.output))) {
+      await saveOutput(draft, values);
     }
     navigation.openRoute({ name: 'templatePreview', documentId });
+  }
+
+  async function saveOutput(draft: TemplateDraft, values: UnknownValues) {
+    const language = isChecklistOnly(template, values, { language: uiLanguage, today })
+      ? uiLanguage
+      : selectDocumentLanguage(template, values, uiLanguage, draft.requestedLanguage);
+    const text = generateText(template, values, { language, today });
+    const output = { ...text, inputs: draft.inputs, generatedDate: today, isEdited: false };
+    const summary = await services.database.findRow(documentsTable, documentId);
+    const isRenamed = summary?.title !== appendRecipientName(title, draft.output?.inputs);
+    const newTitle = isRenamed ? undefined : appendRecipientName(title, draft.inputs);
+    await updateDraft(services, documentId, { output }, newTitle);
   }
 
   function renderFieldAction(field: Field, path: string) {
@@ -102,4 +105,10 @@ export function TemplateForm(props: TemplateFormProps) {
       renderFieldAction={renderFieldAction}
     />
   );
+}
+
+/** Tells letters of the same template apart in Files. */
+function appendRecipientName(title: string, inputs: FormInputs = {}): string {
+  const name = readParty(inputs.recipient).name.trim();
+  return name === '' ? title : `${title} – ${name}`;
 }

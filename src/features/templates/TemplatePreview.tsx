@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
-import { DocumentPreview } from '../../common/documents/DocumentPreview';
-import { getLanguageOptions } from '../../common/documents/getLanguageOptions';
+import { DocumentPreviewScreen, LanguageChip } from '../../common/documents/DocumentPreviewScreen';
 import { useDocumentExport } from '../../common/documents/useDocumentExport';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
-import { useTask } from '../../common/useTask';
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { UnknownValues } from '../../domain/forms/condition';
-import { LANGUAGE_NAMES } from '../../domain/language';
+import type { Language } from '../../domain/language';
 import {
   createDocumentModel,
   generateText,
@@ -17,14 +14,8 @@ import {
 import { generateGuidance } from '../../domain/templates/generateGuidance';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices, useSetting } from '../../services/useServices';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { useDialogs } from '../../ui/dialogs/useDialogs';
-import { IconButton } from '../../ui/IconButton';
-import { Column, Row } from '../../ui/Layout';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import type { GeneratedDocument } from './DraftLoader';
 import { updateDraft } from './draftStorage';
 import { useRegenerationConfirmation } from './useRegenerationConfirmation';
@@ -34,20 +25,15 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
   const { t } = useTranslation(['templates', 'common']);
   const services = useServices();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
   const showDocumentMenu = useDocumentMenu();
   const confirmRegeneration = useRegenerationConfirmation();
   const { requestAccess } = useAccess('edit');
-  const { runTask } = useTask();
   const { isExporting, exportDocument } = useDocumentExport();
-  const [isTranslationSelected, setIsTranslationSelected] = useState(false);
 
   const documentId = summary.id;
+  const model = createDocumentModel(template, output);
   const uiContext = { language: useSetting('uiLanguage'), today: output.generatedDate };
   const isChecklist = values !== null && isChecklistOnly(template, values, uiContext);
-  const canTranslate = values !== null && output.language !== uiContext.language;
-  const referenceTranslation =
-    canTranslate && isTranslationSelected ? generateText(template, values, uiContext) : null;
   const isOutdated =
     template.validUntilDate !== undefined &&
     template.validUntilDate < toCalendarDate(services.clock.getTimeMs());
@@ -56,6 +42,9 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
     ...(isOutdated ? [t('preview.outdated')] : []),
     ...(values ? generateGuidance(template, values, uiContext).warnings : []),
   ];
+  const createTranslation = values
+    ? () => createDocumentModel(template, generateText(template, values, uiContext))
+    : undefined;
 
   const openNextSteps = () => navigation.openRoute({ name: 'templateNextSteps', documentId });
 
@@ -63,84 +52,49 @@ export function TemplatePreview(props: GeneratedDocument & { onOpenForm: () => v
     if (requestAccess()) navigation.openRoute({ name: 'templateText', documentId });
   }
 
-  async function changeLanguage(formValues: UnknownValues) {
-    if (!requestAccess()) return;
-    const language = await dialogs.chooseOption({
-      title: t('preview.language'),
-      options: getLanguageOptions(template),
-      selectedValue: output.language,
-    });
-    if (language === null || language === output.language) return;
+  async function changeLanguage(formValues: UnknownValues, language: Language) {
     if (!(await confirmRegeneration(output))) return;
     const text = generateText(template, formValues, { ...uiContext, language });
-    await updateDraft(services, documentId, { output: { ...output, ...text, isEdited: false } });
+    await updateDraft(services, documentId, {
+      output: { ...output, ...text, isEdited: false },
+      requestedLanguage: language,
+    });
   }
 
   async function exportOutput() {
     const format = template.isHandwrittenDraft ? 'pdf' : undefined;
-    if (await exportDocument(createDocumentModel(template, output), format)) openNextSteps();
+    if (await exportDocument(model, format)) openNextSteps();
   }
 
   return (
-    <Screen
+    <DocumentPreviewScreen
       title={summary.title}
-      actions={
-        <IconButton
-          icon="ellipsis"
-          label={t('common:more')}
-          onPress={() => void showDocumentMenu(summary, { onDeleted: navigation.goHome })}
-        />
-      }
-      footer={
-        referenceTranslation ? (
-          <Button
-            variant="secondary"
-            label={t('preview.showOriginal')}
-            onPress={() => setIsTranslationSelected(false)}
-          />
-        ) : (
-          <Button
-            icon="share"
-            label={template.isHandwrittenDraft ? t('preview.exportPdf') : t('common:export')}
-            isBusy={isExporting}
-            onPress={() => void exportOutput()}
-          />
-        )
-      }
-    >
-      <Column>
-        <Row isWrapping style={{ rowGap: 0 }}>
+      model={model}
+      warnings={warnings}
+      chips={
+        <>
           <Chip icon="list-checks" label={t('preview.editInputs')} onPress={onOpenForm} />
           {!isChecklist && <Chip icon="pencil" label={t('text.title')} onPress={openTextEditor} />}
           {!isChecklist && values && (
-            <Chip
-              icon="globe"
-              label={LANGUAGE_NAMES[output.language]}
-              onPress={() => void runTask(() => changeLanguage(values))}
+            <LanguageChip
+              template={template}
+              language={output.language}
+              onChange={language => changeLanguage(values, language)}
             />
           )}
-          {canTranslate && (
-            <Chip
-              icon="languages"
-              label={t('preview.translation')}
-              isSelected={isTranslationSelected}
-              onPress={() => setIsTranslationSelected(!isTranslationSelected)}
-            />
-          )}
-        </Row>
-        {warnings.map(warning => (
-          <Banner key={warning} tone="warning" text={warning} />
-        ))}
-        {referenceTranslation ? (
-          <Banner title={t('preview.doNotSend')} text={t('preview.translationLimits')} />
-        ) : (
-          <Text variant="caption" color="secondaryText">
-            {t('preview.disclaimer')}
-          </Text>
-        )}
-        <DocumentPreview model={createDocumentModel(template, referenceTranslation ?? output)} />
-        <Button variant="secondary" label={t('nextSteps.title')} onPress={openNextSteps} />
-      </Column>
-    </Screen>
+        </>
+      }
+      exportButton={
+        <Button
+          icon="share"
+          label={template.isHandwrittenDraft ? t('preview.exportPdf') : t('common:export')}
+          isBusy={isExporting}
+          onPress={() => void exportOutput()}
+        />
+      }
+      createTranslation={createTranslation}
+      onOpenMenu={() => void showDocumentMenu(summary, { onDeleted: navigation.goHome })}
+      onOpenNextSteps={openNextSteps}
+    />
   );
 }

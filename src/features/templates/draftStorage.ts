@@ -16,8 +16,9 @@ export async function updateDraft(
   storage: DocumentStorage,
   documentId: string,
   changes: Partial<TemplateDraft>,
+  newTitle?: string,
 ): Promise<void> {
   const draft = { ...(await loadDraft(storage.database, documentId)), ...changes };
   const body = draft.output ? getPlainText(draft.output) : '';
-  await updateDocument(storage, documentId, { formData: draft, body });
+  await updateDocument(storage, documentId, { formData: draft, body, title: newTitle });
 }

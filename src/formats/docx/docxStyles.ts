@@ -38,7 +38,8 @@ export function createStyles(language: Language): IStylesOptions {
           size: FONT_SIZE_PT.body * 2,
           language: { value: PROOFING_LOCALES[language] },
         },
-        paragraph: { spacing: { line: 276 } },
+        // Without lineRule, LibreOffice fixes the line height and clips an image to one line.
+        paragraph: { spacing: { line: 276, lineRule: 'auto' } },
       },
       heading1: createHeadingStyle(1, 0, 160),
       heading2: createHeadingStyle(2, 260, 80),

@@ -43,6 +43,11 @@ test('embeds an image with its description', async () => {
   expect(html).toContain('<img alt="Photo" src="data:image/jpeg;base64,/9j/2Q==" />');
 });
 
+test('uses proportional line spacing, so that an image is not clipped', async () => {
+  const bytes = await renderDocx({ title: 'Test', language: 'en', blocks: [] });
+  expect(readDocxXml(bytes, 'word/styles.xml')).toMatch(/w:lineRule="auto".*<\/w:pPrDefault>/);
+});
+
 test('numbers the pages with fields', async () => {
   const bytes = await renderDocx({ title: 'Test', language: 'en', blocks: [] });
   expect(readDocxXml(bytes, 'word/footer1.xml')).toMatch(/PAGE.*NUMPAGES/);

@@ -11,7 +11,12 @@ import {
   TextRun,
 } from 'docx';
 import type { Block, DocumentModel, ListBlock } from '../../domain/document/DocumentModel';
-import { isKeptWithNext, isLetterSubject, PAGE_MM } from '../../domain/document/pageLayout';
+import {
+  isKeptWithNext,
+  isLetterSubject,
+  needsTitleMargin,
+  PAGE_MM,
+} from '../../domain/document/pageLayout';
 import { toBoldText, toPrintableString } from '../../domain/document/richText';
 import { createParagraph } from './createParagraph';
 import { createListLevel, createStyles } from './docxStyles';
@@ -33,6 +38,8 @@ const PAGE_PROPERTIES = {
     bottom: toTwips(PAGE_MM.marginBottom),
   },
 };
+
+const TITLE_SPACING = { before: toTwips(PAGE_MM.titleMarginTop) };
 
 export async function renderDocx(model: DocumentModel): Promise<Uint8Array> {
   const { title, language, blocks, pageHeader = '' } = model;
@@ -62,10 +69,12 @@ function createBlock(
   blocks: readonly Block[],
 ): (Paragraph | Table)[] {
   switch (block.type) {
-    case 'heading':
+    case 'heading': {
       if (isLetterSubject(blocks, block))
         return [createParagraph(block.text, { style: 'Subject' })];
-      return [createParagraph(block.text, { heading: `Heading${block.level}` })];
+      const spacing = needsTitleMargin(blocks, block) ? TITLE_SPACING : undefined;
+      return [createParagraph(block.text, { heading: `Heading${block.level}`, spacing })];
+    }
     case 'paragraph': {
       const style = block.isNote ? 'Note' : 'BodyText';
       return [createParagraph(block.text, { style, keepNext: isKeptWithNext(blocks, blockIndex) })];

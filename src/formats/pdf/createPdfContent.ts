@@ -16,6 +16,7 @@ import {
   HEADING_SIZE_PT,
   isKeptWithNext,
   isLetterSubject,
+  needsTitleMargin,
   NOTE_COLOR,
   PAGE_MM,
   RULE_COLOR,
@@ -53,6 +54,7 @@ export function createPdfContent(blocks: readonly Block[]): Content[] {
 
     const stack = keptBlocks.map(kept => ({
       stack: [createBlock(kept)],
+      marginTop: needsTitleMargin(blocks, kept) ? toPoints(PAGE_MM.titleMarginTop) : 0,
       marginBottom: isLetterSubject(blocks, kept) ? 2 * BLOCK_GAP_PT : getGap(kept),
     }));
     content.push({ stack, unbreakable: isUnbreakable(keptBlocks) });

@@ -1,8 +1,7 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { CheckboxRow, type Option } from '../ChoiceRows';
+import { CheckboxRow } from '../ChoiceRows';
 import type { FieldTexts } from '../FieldFrame';
-import { SelectField } from '../SelectField';
 import { TextField, type TextFieldProps } from '../TextField';
 import { FieldAnchor } from './FormScreen';
 
@@ -24,23 +23,6 @@ export function FormTextField({ name, ...fieldProps }: FormFieldProps & TextFiel
         error={touched ? error : undefined}
         onChangeText={setValue}
         onBlur={() => setTouched(true)}
-      />
-    </FieldAnchor>
-  );
-}
-
-export function FormSelectField({
-  name,
-  ...fieldProps
-}: FormFieldProps & { options: readonly Option<string>[] }) {
-  const [{ value }, { error, touched }, { setValue }] = useField<string>(name);
-  return (
-    <FieldAnchor name={name}>
-      <SelectField
-        {...fieldProps}
-        value={value}
-        error={touched ? error : undefined}
-        onChange={setValue}
       />
     </FieldAnchor>
   );
