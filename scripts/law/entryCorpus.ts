@@ -29,24 +29,33 @@ export function assignId(idsByValue: Map<string, number>, value: string): number
   return id;
 }
 
-export function createEntryCorpus(
-  sources: readonly SourceEntry[],
+interface WeightedText {
+  text: string;
+  weight: number;
+}
+
+export function listEntryTexts({ texts }: SourceEntry, language: Language): WeightedText[] {
+  const { title, summary, sampleQuestions, keywords } = texts[language];
+  return [
+    { text: title, weight: FIELD_WEIGHTS.title },
+    { text: summary, weight: FIELD_WEIGHTS.summary },
+    { text: keywords.join(' '), weight: FIELD_WEIGHTS.keywords },
+    ...sampleQuestions.map(text => ({ text, weight: FIELD_WEIGHTS.sampleQuestion })),
+  ];
+}
+
+/** Each of documents is an entry's or a search hint's texts. */
+export function createCorpus(
+  documents: readonly WeightedText[][],
   language: Language,
 ): EntryCorpus {
   const idsByWord = new Map<string, number>();
-  const segments = sources.flatMap(({ texts }, entryIndex) => {
-    const createSegment = (text: string, weight: number): Segment => ({
+  const segments = documents.flatMap((texts, entryIndex) =>
+    texts.map(({ text, weight }) => ({
       entryIndex,
       weight,
       wordIds: splitContentWords(text, language).map(word => assignId(idsByWord, word)),
-    });
-    const { title, summary, sampleQuestions, keywords } = texts[language];
-    return [
-      createSegment(title, FIELD_WEIGHTS.title),
-      createSegment(summary, FIELD_WEIGHTS.summary),
-      createSegment(keywords.join(' '), FIELD_WEIGHTS.keywords),
-      ...sampleQuestions.map(question => createSegment(question, FIELD_WEIGHTS.sampleQuestion)),
-    ];
-  });
+    })),
+  );
   return { language, words: [...idsByWord.keys()], segments };
 }

@@ -6,10 +6,12 @@ import { formatArticleId } from '../../src/domain/law/articleId';
 import { getFedlexLanguage } from '../../src/domain/law/getFedlexUrl';
 import type { LawEntry } from '../../src/domain/law/LawEntry';
 import { buildEntryIndex } from './buildEntryIndex';
-import { createEntryCorpus } from './entryCorpus';
+import { buildHintIndexes } from './buildHintIndexes';
+import { createCorpus, listEntryTexts } from './entryCorpus';
 import { readSourceEntries, type SourceEntry } from './entryFiles';
 import { learnWordAssociations } from './learnWordAssociations';
 import { readLayTerms } from './readLayTerms';
+import { readSearchHints } from './readSearchHints';
 
 const OUTPUT_DIRECTORY = 'generated/law';
 
@@ -18,12 +20,14 @@ const LOADER_DECLARATIONS = `import type { Language } from '../../src/domain/lan
 import type { LawEntry } from '../../src/domain/law/LawEntry';
 import type { OfficialTextHashes } from '../../src/domain/law/officialText';
 import type { EntryIndex } from '../../src/domain/retrieval/scoreEntries';
+import type { HintIndex } from '../../src/domain/retrieval/scoreHints';
 import type { WordAssociations } from '../../src/domain/retrieval/wordAssociations';
 
 type Loader<Value> = () => Promise<Value>;
 
 export const ENTRY_LOADERS: Record<Language, Loader<LawEntry[]>>;
 export const INDEX_LOADERS: Record<Language, Loader<EntryIndex>>;
+export const HINT_LOADERS: Partial<Record<Language, Loader<HintIndex>>>;
 /** By the language of the question, then by each language in which its speakers download acts. */
 export const ASSOCIATION_LOADERS: Record<Language, Partial<Record<Language, Loader<WordAssociations>>>>;
 /** Has a key for every entry id. The value is null until the entry's hashes are recorded. */
@@ -68,13 +72,20 @@ const entryLoaders = LANGUAGES.map(language => {
   const entries = sources.map(source => toLawEntry(source, language));
   return `  '${language}': ${writeDataFile(`entries-${language}.json`, entries)},`;
 });
-const corpora = LANGUAGES.map(language => createEntryCorpus(sources, language));
+const corpora = LANGUAGES.map(language =>
+  createCorpus(
+    sources.map(source => listEntryTexts(source, language)),
+    language,
+  ),
+);
 const indexLoaders = corpora.map(corpus => {
   const { language } = corpus;
-  const otherCorpora = corpora.filter(otherCorpus => otherCorpus !== corpus);
-  const index = buildEntryIndex(sources, corpus, otherCorpora);
+  const index = buildEntryIndex(sources, corpus, corpora);
   return `  '${language}': ${writeDataFile(`index-${language}.json`, index)},`;
 });
+const hintLoaders = [...buildHintIndexes(readSearchHints(), sources)].map(
+  ([language, index]) => `  '${language}': ${writeDataFile(`hints-${language}.json`, index)},`,
+);
 const associationLoaders = LANGUAGES.map(language => {
   const textLanguages = new Set(ACTS.map(act => getFedlexLanguage(act, language)));
   const loaders = [...textLanguages].map(textLanguage => {
@@ -94,6 +105,7 @@ writeOutputFile(
   'loaders.js',
   `export const ENTRY_LOADERS = {\n${entryLoaders.join('\n')}\n};
 export const INDEX_LOADERS = {\n${indexLoaders.join('\n')}\n};
+export const HINT_LOADERS = {\n${hintLoaders.join('\n')}\n};
 export const ASSOCIATION_LOADERS = {\n${associationLoaders.join('\n')}\n};
 export const loadHashesByEntryId = ${writeDataFile('hashes.json', hashesByEntryId)};
 `,

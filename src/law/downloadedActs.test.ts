@@ -4,8 +4,10 @@ import {
   FAKE_CONSOLIDATION_DATES,
   HTML_SHELL_RESPONSE,
 } from '../../dev/fakes/respondAsFedlex';
+import { readSearchHints } from '../../scripts/law/readSearchHints';
 import { openResearchServices } from '../../test/support/research';
 import { type Act, ACTS, findAct } from '../domain/law/acts';
+import { parseArticleId } from '../domain/law/articleId';
 import type { HttpRequest, HttpResponse } from '../ports/HttpClient';
 import { ActStorage, getActPath } from './ActStorage';
 import { createLawLibrary, type LawQuery } from './createLawLibrary';
@@ -320,4 +322,15 @@ describe('researchLaw', () => {
       expect(findings).toEqual({ links: [], notes: [] });
     });
   });
+});
+
+test('a search hint finds an article whose text shares no word with the question', async () => {
+  const [hint] = readSearchHints().filter(({ articleId }) => articleId.startsWith('OR '));
+  const articleXml = `<article eId="art_1"><num>Art. ${parseArticleId(hint.articleId).article}</num><paragraph><content><p>Lorem ipsum.</p></content></paragraph></article>`;
+  replaceResponses(isFileRequest, createResponse(createActXml(OR, articleXml)));
+  await downloadOr();
+
+  const passages = await findPassagesAfterRelaunch({ question: hint.texts.en, uiLanguage: 'en' });
+
+  expect(passages.map(({ id }) => id)).toContain(hint.articleId);
 });

@@ -1,6 +1,7 @@
 import {
   ASSOCIATION_LOADERS,
   ENTRY_LOADERS,
+  HINT_LOADERS,
   INDEX_LOADERS,
   loadHashesByEntryId,
 } from '../../generated/law/loaders';
@@ -13,6 +14,7 @@ import { type EntryQuery, findEntries } from '../domain/retrieval/findEntries';
 import type { IndexedAct } from '../domain/retrieval/IndexedAct';
 import { rankArticles } from '../domain/retrieval/rankArticles';
 import type { ActCollection } from '../domain/retrieval/scoreArticles';
+import { scoreHints } from '../domain/retrieval/scoreHints';
 
 export interface SearchResult {
   /** Best first. */
@@ -45,7 +47,9 @@ export async function searchLaw(
     id => !findDownloadedArticle(acts, id),
   );
   const citedIds = citedArticleIds.filter(id => !missingArticleIds.includes(id));
-  const ranking = rankArticles(collections, entryMatches, { ...query, citedIds });
+  const hintIndex = acts.length > 0 ? await HINT_LOADERS[query.language]?.() : undefined;
+  const hintScores = new Map(hintIndex && scoreHints(hintIndex, entryMatches.words));
+  const ranking = rankArticles(collections, entryMatches, { ...query, citedIds, hintScores });
 
   const matches = ranking.articleIds.map((id): ArticleMatch => {
     const entry = entries.find(candidate => candidate.id === id) ?? null;

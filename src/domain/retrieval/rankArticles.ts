@@ -14,6 +14,14 @@ export interface ArticleRanking {
   isWeakMatch: boolean;
 }
 
+interface RankingOptions {
+  language: Language;
+  limit: number;
+  citedIds: string[];
+  /** By article id. */
+  hintScores: ReadonlyMap<string, number>;
+}
+
 interface Candidate {
   id: string;
   score: number;
@@ -28,7 +36,13 @@ const RESERVED_TEXT_SHARE = 1.1;
 const MIN_TEXT_SHARE = 0.2;
 /** The weights of an article's scores. The score of its entry has weight 1. */
 const WEIGHTS_WITH_ENTRY = { text: 0.2 };
-const WEIGHTS_WITHOUT_ENTRY = { text: 0.8, feedback: 0.04, topEntry: 0.22, neighbour: 0.27 };
+const WEIGHTS_WITHOUT_ENTRY = {
+  text: 1,
+  hint: 0.5,
+  feedback: 0.04,
+  topEntry: 0.15,
+  neighbour: 0.15,
+};
 /** The share of an entry's score that passes from one article to the next. */
 const NEIGHBOUR_DECAY = 0.97;
 /** What the official text typically adds, for an entry whose act is not downloaded. */
@@ -38,7 +52,7 @@ const MISSING_TEXT_FACTOR = 1.1;
 export function rankArticles(
   collections: readonly ActCollection[],
   matches: EntryMatches,
-  { language, limit, citedIds }: { language: Language; limit: number; citedIds: string[] },
+  { language, limit, citedIds, hintScores }: RankingOptions,
 ): ArticleRanking {
   const entryIds = matches.entries.map(entry => entry.id);
   const [firstCollection] = collections;
@@ -54,7 +68,7 @@ export function rankArticles(
   });
   const results = collections.map(collection => {
     const scores = scoreArticles(collection, matches, language);
-    const combinedScores = combineScores(collection, scores, matches.scores);
+    const combinedScores = combineScores(collection, scores, matches.scores, hintScores);
     return {
       ...scores,
       candidates: selectCandidates(collection.acts, combinedScores, limit),
@@ -109,6 +123,7 @@ function combineScores(
   { acts, entries }: ActCollection,
   { textScores, feedbackScores }: ArticleScores,
   entryScores: readonly number[],
+  hintScores: ReadonlyMap<string, number>,
 ): Float64Array {
   const topEntryScore = Math.max(...entryScores);
   const scores = new Float64Array(textScores.length);
@@ -118,14 +133,17 @@ function combineScores(
       entryIndex === undefined ? undefined : entryScores[entryIndex],
     );
     const neighbourScores = spreadScores(ownScores);
-    ownScores.forEach((ownScore, articleIndex) => {
+    act.articles.forEach((article, articleIndex) => {
+      const ownScore = ownScores[articleIndex];
+      const hintScore = hintScores.get(formatArticleId(article)) ?? 0;
       const index = firstIndex + articleIndex;
       const textScore = textScores[index] ?? 0;
       if (ownScore !== undefined) {
         scores[index] = ownScore + WEIGHTS_WITH_ENTRY.text * textScore;
-      } else if (textScore > MIN_TEXT_SHARE * topEntryScore) {
+      } else if (hintScore > 0 || textScore > MIN_TEXT_SHARE * topEntryScore) {
         scores[index] =
           WEIGHTS_WITHOUT_ENTRY.text * textScore +
+          WEIGHTS_WITHOUT_ENTRY.hint * hintScore +
           WEIGHTS_WITHOUT_ENTRY.feedback * (feedbackScores[index] ?? 0) +
           WEIGHTS_WITHOUT_ENTRY.topEntry * topEntryScore +
           WEIGHTS_WITHOUT_ENTRY.neighbour * (neighbourScores[articleIndex] ?? 0);
