@@ -6,6 +6,8 @@ import { useDialogs } from '../ui/dialogs/useDialogs';
 import { logError } from './logError';
 
 const AUTOSAVE_DELAY_MS = 500;
+/** Retries a failed save, and bounds how long continuous changes can postpone a save. */
+const AUTOSAVE_INTERVAL_MS = 5000;
 
 /**
  * Saves value shortly after it changes, when the app leaves the foreground and when the screen
@@ -54,7 +56,9 @@ export function useAutosave<Value>(
 
   useEffect(() => {
     const unsubscribe = appLifecycle.observeState(flushChanges);
+    const timer = setInterval(flushChanges, AUTOSAVE_INTERVAL_MS);
     return () => {
+      clearInterval(timer);
       unsubscribe();
       void flushChanges();
     };
