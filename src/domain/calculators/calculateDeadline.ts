@@ -18,7 +18,6 @@ import { findServiceDate, type Receipt } from './findServiceDate';
 import { getWorkingDayOnOrAfter, getWorkingDayOnOrBefore, isWorkingDay } from './holidays';
 
 export const MAX_COURT_DAY_COUNT = 365;
-export const CIVIL_PROCEDURES = ['summary', 'conciliation', 'simplified', 'ordinary'] as const;
 
 export interface DeadlineInput extends Receipt {
   deadlineType: DeadlineType;
@@ -27,7 +26,7 @@ export interface DeadlineInput extends Receipt {
   isOrdinaryMail?: boolean;
   /** The period that a civil court has set. */
   dayCount?: number;
-  procedure?: (typeof CIVIL_PROCEDURES)[number];
+  procedure?: 'summary' | 'conciliation' | 'simplified' | 'ordinary';
   /** The year in which the new health insurance premium applies. */
   premiumYear?: number;
   cantonalHolidays?: readonly CalendarDate[];

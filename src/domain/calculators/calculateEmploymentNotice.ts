@@ -32,17 +32,10 @@ const DEFAULT_PROBATION_MONTHS = 1;
 const MAX_PROBATION_MONTHS = 3;
 const PROBATION_NOTICE_DAY_COUNT = 7;
 
-export const EMPLOYMENT_TYPES = [
-  'openEnded',
-  'fixedTerm',
-  'apprenticeship',
-  'publicEmployment',
-  'summaryDismissal',
-] as const;
-
 export interface EmploymentNoticeInput {
   /** Only `openEnded`, the default, is computed. */
-  employmentType?: (typeof EMPLOYMENT_TYPES)[number];
+  employmentType?:
+    'openEnded' | 'fixedTerm' | 'apprenticeship' | 'publicEmployment' | 'summaryDismissal';
   employmentStartDate: CalendarDate;
   noticeReceiptDate: CalendarDate;
   noticeGivenBy: 'employer' | 'employee';

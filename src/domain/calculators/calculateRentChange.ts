@@ -19,20 +19,12 @@ const DECEMBER_2025_INDEX_BY_BASE = { '2020': 106.9, '2025': 100 };
 /** A lower inflation component (an index fall above 2.5 %) suggests values on different bases. */
 const MIN_PLAUSIBLE_INFLATION_PERCENT = -1;
 
-export const RENT_TYPES = [
-  'ordinary',
-  'indexedRent',
-  'steppedRent',
-  'controlledRent',
-  'renovation',
-] as const;
-
 type PriceIndexBase = keyof typeof DECEMBER_2025_INDEX_BY_BASE;
 
 /** Rates are in percent and netRent is in francs. The old values are those of the last rent fixing. */
 export interface RentChangeInput {
   /** Only `ordinary`, the default, is computed. */
-  rentType?: (typeof RENT_TYPES)[number];
+  rentType?: 'ordinary' | 'indexedRent' | 'steppedRent' | 'controlledRent' | 'renovation';
   oldReferenceRate: number;
   newReferenceRate: number;
   netRent?: number;

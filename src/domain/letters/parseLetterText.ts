@@ -44,7 +44,7 @@ export function parseLetterText(text: string): LetterText {
   return { lines: lines.map(createSegment), sentences, headings: selectHeadings(sentences) };
 }
 
-export function createSegment(text: string): TextSegment {
+function createSegment(text: string): TextSegment {
   return { text, foldedText: foldOcrText(text) };
 }
 
