@@ -10,7 +10,8 @@ import type {
   RuleIssue,
 } from '../../../src/domain/forms/FormDefinition';
 import type { NextStep, RowItem, TextItem } from '../../../src/domain/templates/Template';
-import { checkReceiptDates, RECEIPT_FIELDS } from './housing/challengeDeadline';
+import { RECEIPT_FIELDS } from '../../calculators/receiptFields';
+import { checkReceiptDates } from './housing/challengeDeadline';
 
 export const CASE_NUMBER_FIELD = {
   kind: 'text',

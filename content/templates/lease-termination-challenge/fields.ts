@@ -1,7 +1,7 @@
 import type { Fields } from '../../../src/domain/forms/FormDefinition';
 import { leaseNoticeForm } from '../../calculators/leaseNoticeForm';
 import { RECEIPT_TEXTS } from '../../calculators/receiptTexts';
-import { HAS_COLLECTION_SLIP, RECEIPT_FIELDS } from '../common/housing/challengeDeadline';
+import { HAS_COLLECTION_SLIP, RECEIPT_FIELDS } from '../../calculators/receiptFields';
 import { APPLICATION_FIELDS, STATED_REASONS_FIELD } from '../common/housing/conciliation';
 
 const { propertyType, noticeGivenBy, isNotInWriting, usesOfficialForm, isFamilyHome } =

@@ -3,7 +3,7 @@ import { restrictFields } from '../../../src/domain/forms/restrictFields';
 import { LEASE_TERMS_FIELDS } from '../../calculators/leaseTermsFields';
 import { rentChangeForm } from '../../calculators/rentChangeForm';
 import { rentIncreaseTimingForm } from '../../calculators/rentIncreaseTimingForm';
-import { RECEIPT_FIELDS } from '../common/housing/challengeDeadline';
+import { RECEIPT_FIELDS } from '../../calculators/receiptFields';
 import { APPLICATION_FIELDS, STATED_REASONS_FIELD } from '../common/housing/conciliation';
 
 const { netRent, ...calculationFields } = rentChangeForm.fields;

@@ -6,8 +6,6 @@ import type { RuleIssue } from '../../../../src/domain/forms/FormDefinition';
 import type { TemplateRule } from '../../../../src/domain/templates/Template';
 import { checkReceiptValues, type ReceiptDates } from '../../../calculators/receiptFields';
 
-export { HAS_COLLECTION_SLIP, RECEIPT_FIELDS } from '../../../calculators/receiptFields';
-
 type ReceiptValues = ReceiptDates & { signingDate: CalendarDate };
 
 export function checkReceiptDates(values: ReceiptValues): RuleIssue[] {
