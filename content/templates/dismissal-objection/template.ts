@@ -5,6 +5,7 @@ import {
   checkEmploymentDates,
   EMPLOYMENT_TYPE_RULE,
 } from '../common/employmentNotice';
+import { DEADLINE_TITLES } from '../../calculators/deadlineTitles';
 import { KEEP_COPY_AND_RECEIPT, SIGN_IN_INK } from '../common/nextSteps';
 import { computeValues } from './computeValues';
 import { content } from './content';
@@ -120,14 +121,7 @@ export const template = defineTemplate({
       deadline: {
         dateKey: 'objectionDate',
         delivery: 'arrive',
-        title: [
-          'Objection to the dismissal',
-          'Einsprache gegen die Kündigung',
-          'Opposition au congé',
-          'Opposizione alla disdetta',
-          'Возражение против увольнения',
-          'Prigovor na otkaz',
-        ],
+        title: DEADLINE_TITLES.abusiveDismissalObjection,
       },
     },
     { text: KEEP_COPY_AND_RECEIPT },
