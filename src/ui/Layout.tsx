@@ -9,6 +9,7 @@ export function Column({ gap = 'md', style, ...props }: LayoutProps) {
   return <View style={[{ gap: SPACING[gap] }, style]} {...props} />;
 }
 
+/** Wrapped lines have no gap, because chips and link buttons include their vertical spacing. */
 export function Row({
   gap = 'sm',
   isWrapping,
@@ -18,7 +19,10 @@ export function Row({
   const flexWrap = isWrapping ? 'wrap' : 'nowrap';
   return (
     <View
-      style={[{ flexDirection: 'row', alignItems: 'center', flexWrap, gap: SPACING[gap] }, style]}
+      style={[
+        { flexDirection: 'row', alignItems: 'center', flexWrap, columnGap: SPACING[gap] },
+        style,
+      ]}
       {...props}
     />
   );

@@ -48,7 +48,7 @@ function LanguageChips() {
   const uiLanguage = useSetting('uiLanguage');
   const updateSettings = useSettingsUpdate();
   return (
-    <Row isWrapping style={styles.languages}>
+    <Row isWrapping>
       {LANGUAGES.map(language => (
         <View key={language} style={styles.language}>
           <Chip
@@ -66,6 +66,5 @@ const styles = StyleSheet.create({
   rule: { height: 2 },
   benefit: { alignItems: 'flex-start' },
   benefitTexts: { flex: 1 },
-  languages: { rowGap: 0 },
   language: { flexGrow: 1, minWidth: '30%' },
 });

@@ -13,7 +13,7 @@ export function PurchaseConditions() {
       <Text variant="caption" color="secondaryText">
         {t('paywall.conditions')}
       </Text>
-      <Row isWrapping gap="xl" style={{ rowGap: 0 }}>
+      <Row isWrapping gap="xl">
         {termsUrl !== null && <PolicyLink label={t('paywall.terms')} url={termsUrl} />}
         {privacyUrl !== null && <PolicyLink label={t('paywall.privacy')} url={privacyUrl} />}
       </Row>
