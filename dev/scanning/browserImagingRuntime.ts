@@ -1,3 +1,4 @@
+import type { PDFWorker } from 'pdfjs-dist';
 import type { ImagingRuntime } from './ImagingRuntime';
 
 // Vite resolves only literal file URLs. Without them, both libraries would ask a CDN.
@@ -19,6 +20,9 @@ const FILE_URLS = {
   ),
 };
 
+/** Shared, since PDF.js would otherwise start a worker for every rendered page. */
+let pdfWorker: PDFWorker | undefined;
+
 function getDirectoryUrl(fileUrl: URL): string {
   return new URL('.', fileUrl).href;
 }
@@ -37,7 +41,9 @@ export const browserImagingRuntime: ImagingRuntime = {
   async loadPdf(bytes) {
     const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
     pdfjs.GlobalWorkerOptions.workerSrc = FILE_URLS.pdfWorker.href;
+    pdfWorker ??= new pdfjs.PDFWorker();
     return pdfjs.getDocument({
+      worker: pdfWorker,
       data: bytes,
       standardFontDataUrl: getDirectoryUrl(FILE_URLS.pdfFont),
       wasmUrl: getDirectoryUrl(FILE_URLS.pdfDecoder),

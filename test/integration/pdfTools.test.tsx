@@ -2,14 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocument, queryDocuments } from '../../src/database/documents';
 import type { Services } from '../../src/services/Services';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
+import { LONG_WAIT } from '../support/longWait';
 import { createTextPdf } from '../support/pdfFixtures';
 import { readPdfPageTexts } from '../support/readPdfText';
 import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
 
-jest.setTimeout(120_000);
+jest.setTimeout(240_000);
 
-/** Covers transforming the PDF libraries with a cold cache, or recognizing a page. */
-const LONG_WAIT = { timeout: 60_000 };
 let ports: TestPorts;
 let services: Services;
 
@@ -27,7 +26,8 @@ async function pickPdf(bytes: Uint8Array) {
 
 async function openTool(bytes: Uint8Array, toolName: string) {
   await pickPdf(bytes);
-  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }, LONG_WAIT));
+  await screen.findByRole('button', { name: 'Edit' }, LONG_WAIT);
+  await pressButton('Edit');
   await pressButton(toolName);
 }
 
@@ -69,9 +69,13 @@ test('opening a 200-page PDF renders only the visible pages', async () => {
   await pressButton('Page 1 of 200');
   await fillField('Page number', '150');
   await pressButton('OK');
-  await waitFor(() =>
-    expect(renderPage.mock.calls.map(([request]) => request.pageIndex)).toEqual([0, 1, 149, 150]),
+  await waitFor(
+    () =>
+      expect(renderPage.mock.calls.map(([request]) => request.pageIndex)).toEqual([0, 1, 149, 150]),
+    LONG_WAIT,
   );
+  // The text extraction must not outlive the test.
+  await screen.findByRole('img', { name: 'Page 150. Clause 149' }, LONG_WAIT);
 });
 
 test('spreading two fingers zooms in', async () => {
@@ -162,6 +166,13 @@ test('pages are moved, deleted and merged into a copy', async () => {
     'Two',
     'Three',
   ]);
+});
+
+test('a copy of a long PDF has the text that the import deferred', async () => {
+  const pageTexts = Array.from({ length: 11 }, (_, index) => `Clause ${index}`);
+  await openTool(await createTextPdf(pageTexts), 'Arrange and merge pages');
+  await pressButton('Delete page');
+  expect((await saveCopy(/\(rearranged\)/)).body).toBe(pageTexts.slice(1).join('\f'));
 });
 
 test('the Files search finds a redacted name only in the original', async () => {

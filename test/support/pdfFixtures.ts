@@ -66,6 +66,7 @@ export async function importAndOpenPdf(
 ): Promise<OpenedPdf> {
   const result = await importPdfDocument(services, await createPickedFile(services, bytes), {
     shouldRecognizeText: false,
+    canDeferText: true,
   });
   return unwrapResult(await openPdf(services, unwrapResult(result).documentId));
 }

@@ -8,16 +8,14 @@ import { importPdfDocument, type PdfImportOptions } from './importPdfDocument';
  * null. Without pickedFile it opens the document picker. It checks the entitlement, asks for a
  * password, shows progress and explains each failure.
  */
-export function usePdfImport({
-  shouldRecognizeText,
-}: Pick<PdfImportOptions, 'shouldRecognizeText'> = {}): (
-  pickedFile?: PickedFile,
-) => Promise<string | null> {
+export function usePdfImport(
+  textOptions: Pick<PdfImportOptions, 'shouldRecognizeText' | 'canDeferText'> = {},
+): (pickedFile?: PickedFile) => Promise<string | null> {
   const services = useServices();
   const runPickedPdfTask = usePickedPdfTask();
   return async pickedFile => {
     const result = await runPickedPdfTask(
-      (file, options) => importPdfDocument(services, file, { ...options, shouldRecognizeText }),
+      (file, options) => importPdfDocument(services, file, { ...options, ...textOptions }),
       pickedFile,
     );
     return result?.documentId ?? null;

@@ -10,6 +10,8 @@ export interface OpenedPdf {
   /** Upright, in points. */
   pageSizes: Size[];
   pageTexts: string[];
+  /** The import deferred the text extraction, so pageTexts are still empty. */
+  isTextPending: boolean;
   fields: FormField[];
   isDigitallySigned: boolean;
 }

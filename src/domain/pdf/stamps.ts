@@ -9,6 +9,9 @@ export interface Signature extends Size {
 export const SIGNATURE_STROKE_WIDTH = 2.5;
 export const SIGNATURE_COLOR = '#12246B';
 
+/** A fraction of the page's height that keeps a new text clear of a new signature. */
+const STAMP_SPACING = 0.04;
+
 export type StampContent =
   { type: 'signature'; signature: Signature } | { type: 'text'; text: string };
 
@@ -61,4 +64,16 @@ export function getStampOrigin(center: Point, size: Size, pageSize: Size): Point
     x: clampNumber(center.x * pageSize.width - size.width / 2, 0, pageSize.width - size.width),
     y: clampNumber(center.y * pageSize.height - size.height / 2, 0, pageSize.height - size.height),
   };
+}
+
+/** Returns preferredCenter, moved down until it is on a line without any of pageStamps. */
+export function findFreeCenter(
+  preferredCenter: Point,
+  pageStamps: readonly Pick<Stamp, 'center'>[],
+): Point {
+  const isOccupied = (y: number) =>
+    pageStamps.some(({ center }) => Math.abs(center.y - y) < STAMP_SPACING);
+  let { y } = preferredCenter;
+  while (isOccupied(y)) y += STAMP_SPACING;
+  return { x: preferredCenter.x, y: Math.min(y, 1) };
 }

@@ -56,7 +56,7 @@ export function measureColumnWidth(
   );
 }
 
-/** Keeps a document's database row well below Android's limit of 2 MB per row. */
+/** Bounds the text that every autosave writes to the database. */
 const MAX_SEARCH_TEXT_LENGTH = 500_000;
 
 /** Returns the distinct sheet names, texts and typed numbers of a workbook, for Files search. */

@@ -19,7 +19,7 @@ export type StyleChange = Partial<Pick<CellStyle, 'isBold' | 'numberFormat'>>;
 /** In characters, as in XLSX. */
 export const DEFAULT_COLUMN_WIDTH = 14;
 export const MIN_COLUMN_WIDTH = 3;
-export const MAX_COLUMN_WIDTH = 60;
+const MAX_COLUMN_WIDTH = 60;
 const COLUMN_PADDING_WIDTH = 3;
 
 /** A cell that is not stored has the style of its column. */

@@ -1,37 +1,26 @@
-import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentLoader } from '../../common/documents/DocumentLoader';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
 import { useTextActions } from '../../common/pdf/useTextActions';
-import { useAsyncValue } from '../../common/useAsyncValue';
-import { logError } from '../../common/logError';
 import { useFileExport } from '../../common/useFileExport';
 import type { DocumentSummary } from '../../database/documents';
 import type { OpenedPdf } from '../../domain/pdf/OpenedPdf';
 import { useNavigation } from '../../navigation/useNavigation';
-import { useServices } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipSelector } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { LoadingIndicator } from '../../ui/Progress';
 import { FixedScreen, Screen } from '../../ui/Screen';
-import { closePdf, openPdf } from './operations/openPdf';
+import { useOpenedPdf } from './useOpenedPdf';
 import { usePdfActions } from './usePdfActions';
 import { PdfViewer } from './viewer/PdfViewer';
 import { usePdfViewport } from './viewer/usePdfViewport';
 
 export function PdfEditorScreen({ documentId }: { documentId: string }) {
   const { t } = useTranslation('pdf');
-  const services = useServices();
-  const result = useAsyncValue(
-    useCallback(() => openPdf(services, documentId), [services, documentId]),
-  );
+  const result = useOpenedPdf(documentId);
   const pdf = result && !('error' in result) ? result : undefined;
-  useEffect(
-    () => pdf && (() => void closePdf(services.fileSystem, pdf).catch(logError)),
-    [services, pdf],
-  );
 
   return (
     <DocumentLoader documentId={documentId}>

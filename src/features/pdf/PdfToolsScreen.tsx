@@ -13,7 +13,7 @@ const PDF_KINDS = ['pdf'] as const;
 export function PdfToolsScreen() {
   const { t } = useTranslation('pdf');
   const navigation = useNavigation();
-  const importPdf = usePdfImport({ shouldRecognizeText: false });
+  const importPdf = usePdfImport({ shouldRecognizeText: false, canDeferText: true });
 
   async function openPickedPdf() {
     const documentId = await importPdf();

@@ -13,6 +13,7 @@ import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { createSearchableCopy } from './operations/createSearchableCopy';
+import { ensurePageTexts } from './operations/ensurePageTexts';
 import { useSaveCopy } from './useSaveCopy';
 
 /** The actions of the viewer. A saved copy replaces the original on the screen. */
@@ -59,25 +60,34 @@ export function usePdfActions(pdf: OpenedPdf, title: string) {
     });
   }
 
-  async function makeSearchable() {
+  /** Resolves to pdf with its page texts, or to undefined if the user cancels the wait. */
+  async function waitForPageTexts(): Promise<OpenedPdf | undefined> {
+    if (!pdf.isTextPending) return pdf;
+    return runPageTask(t('import.progress'), () => ensurePageTexts(services, pdf));
+  }
+
+  async function makeSearchable(source: OpenedPdf) {
     const script = await chooseScript();
     if (script)
       await saveCopy(t('searchable.copyTitle', { title }), reportProgress =>
-        createSearchableCopy(services, pdf, script, reportProgress),
+        createSearchableCopy(services, source, script, reportProgress),
       );
   }
 
   async function openTool() {
     const name = requestAccess() ? await chooseTool() : null;
     if (name === null || (pdf.isDigitallySigned && !(await confirmSignatureLoss()))) return;
-    if (name === 'searchable') await makeSearchable();
+    const source = await waitForPageTexts();
+    if (!source) return;
+    if (name === 'searchable') await makeSearchable(source);
     else if (name === 'pdfRedact' && pdf.pageSizes.length > MAX_REDACTED_PAGE_COUNT)
       await showFailure({ error: 'too-many-pages', maxPageCount: MAX_REDACTED_PAGE_COUNT });
-    else navigation.openRoute({ name, pdf, title, onSaved });
+    else navigation.openRoute({ name, pdf: source, title, onSaved });
   }
 
   /** Recognizes the body of a scanned PDF that has none. Resolves to whether the PDF has text. */
   async function ensureBody(): Promise<boolean> {
+    if (!(await waitForPageTexts())) return false;
     if ((await getDocument(services.database, pdf.documentId))?.body.trim()) return true;
     const script = requestAccess() ? await chooseScript() : null;
     const copy =

@@ -1,16 +1,13 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccess } from '../../common/access/useAccess';
 import { useDocumentMenu } from '../../common/documents/useDocumentMenu';
 import { useTextActions } from '../../common/pdf/useTextActions';
 import { useCopyText } from '../../common/useCopyText';
-import { logError } from '../../common/logError';
 import { useFileExport } from '../../common/useFileExport';
-import { useTask } from '../../common/useTask';
 import { getPageText, isRecognized } from '../../domain/scanning/scan';
 import type { Route } from '../../navigation/routes';
-import { useIsFocused, useNavigation } from '../../navigation/useNavigation';
+import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -34,24 +31,17 @@ export function ScanScreen({ documentId }: { documentId: string }) {
 }
 
 function ScanView({ document }: { document: ScanDocument }) {
-  const { id: documentId, title, scan, body, filePath } = document;
+  const { id: documentId, title, scan, body } = document;
   const { t } = useTranslation('scanner');
   const { t: tCommon } = useTranslation('common');
   const services = useServices();
   const navigation = useNavigation();
   const { requestAccess } = useAccess('edit');
-  const { runTask } = useTask();
   const { isExporting, exportFile } = useFileExport();
   const showDocumentMenu = useDocumentMenu();
   const { understand, translate, ask } = useTextActions(documentId);
   const isFinished = isRecognized(scan);
   const hasText = isFinished && body.trim() !== '';
-
-  // A correction removes the outdated PDF. If writing fails here, the export tries again and reports it.
-  const needsPdf = useIsFocused() && isFinished && filePath === '';
-  useEffect(() => {
-    if (needsPdf) ensureScanPdf(services, documentId).catch(logError);
-  }, [needsPdf, services, documentId]);
 
   const openEditor = (route: Route) => requestAccess() && navigation.openRoute(route);
   const editPages = () => openEditor({ name: 'scanner', documentId });
@@ -61,11 +51,7 @@ function ScanView({ document }: { document: ScanDocument }) {
       extension: 'pdf',
       sourcePath: await ensureScanPdf(services, documentId),
     }));
-  const openPdf = () =>
-    runTask(async () => {
-      await ensureScanPdf(services, documentId);
-      navigation.openRoute({ name: 'pdfEditor', documentId });
-    });
+  const openPdf = () => navigation.openRoute({ name: 'pdfEditor', documentId });
 
   return (
     <Screen

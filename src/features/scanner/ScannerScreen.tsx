@@ -16,6 +16,9 @@ import { PageStrip } from './PageStrip';
 import { SelectedPage } from './SelectedPage';
 import { useScanCapture } from './useScanCapture';
 
+/** The four language names do not fit into a header. */
+const LATIN_LANGUAGE_CODES = 'DE · FR · IT · EN';
+
 interface ScannerScreenProps {
   documentId?: string;
   onScanned?: (documentId: string) => void;
@@ -31,7 +34,7 @@ export function ScannerScreen({ documentId: existingId, onScanned }: ScannerScre
   const { pages, script } = capture.scan;
   const hasPages = pages.length > 0;
   const selectedPage = selectedIndex === null ? undefined : pages[selectedIndex];
-  useDiscardGuard(hasPages && !existingId ? documentId : null);
+  useUnfinishedScanGuard(hasPages && !existingId ? documentId : null);
 
   async function saveScan() {
     if (!(await capture.finishScan())) return;
@@ -43,7 +46,7 @@ export function ScannerScreen({ documentId: existingId, onScanned }: ScannerScre
   return (
     <FixedScreen
       title={t('title')}
-      subtitle={t(`script.${script}`)}
+      subtitle={script === 'latin' ? LATIN_LANGUAGE_CODES : t(`script.${script}`)}
       actions={
         <IconButton icon="languages" label={t('script.title')} onPress={capture.selectScript} />
       }
@@ -99,7 +102,7 @@ export function ScannerScreen({ documentId: existingId, onScanned }: ScannerScre
 }
 
 /** Asks on leaving whether the unfinished scan with documentId stays in Files. */
-function useDiscardGuard(documentId: string | null): void {
+function useUnfinishedScanGuard(documentId: string | null): void {
   const { t } = useTranslation('scanner');
   const services = useServices();
   const dialogs = useDialogs();

@@ -10,6 +10,7 @@ import {
   PDFOptionList,
   PDFRadioGroup,
   PDFTextField,
+  type PDFWidgetAnnotation,
 } from '@cantoo/pdf-lib';
 import type { FormValue, FormValues } from '../../domain/pdf/formFields';
 import type { PdfFailure } from '../../domain/pdf/pdfLimits';
@@ -25,6 +26,10 @@ const MIN_FONT_SIZE = 3;
 const WIDGET_INSET = 6;
 /** The share of a multiline field's line that text fills before a word wraps. */
 const LINE_FILL_RATIO = 0.85;
+/** In points: what pdf-lib clips above and below the text together. */
+const VERTICAL_PADDING = 2;
+/** In points. A lower widget has no room for legible text. */
+const MIN_WIDGET_HEIGHT = 11;
 const LINE_HEIGHT_RATIO = 1.35;
 
 /** Sets the fields named in values. The form stays editable. */
@@ -39,7 +44,7 @@ export async function fillForm(pdf: PDFDocument, values: FormValues): Promise<Pd
   const valueByName = new Map(Object.entries(values));
   for (const field of listFields(pdf)) {
     const value = valueByName.get(field.getName());
-    if (value !== undefined) setFieldValue(field, value, font);
+    if (value !== undefined) setFieldValue(field, value);
   }
   for (const field of listStaleFields(pdf)) updateAppearance(field, font);
   const form = pdf.getForm();
@@ -74,6 +79,7 @@ export function updateAppearance(field: PDFField, font: PDFFont): void {
     field.defaultUpdateAppearances(font);
     setChoiceValues(field, values);
   } else {
+    if (field instanceof PDFTextField) fitFontSize(field, font);
     field.defaultUpdateAppearances(font);
   }
 }
@@ -82,12 +88,11 @@ function isChoiceList(field: PDFField): field is PDFDropdown | PDFOptionList {
   return field instanceof PDFDropdown || field instanceof PDFOptionList;
 }
 
-function setFieldValue(field: PDFField, value: FormValue, font: PDFFont): void {
+function setFieldValue(field: PDFField, value: FormValue): void {
   if (field instanceof PDFTextField && typeof value === 'string') {
     field.disableRichFormatting();
     if (field.getMaxLength() === 0) field.removeMaxLength();
     field.setText(value);
-    fitFontSize(field, value, font);
   } else if (field instanceof PDFCheckBox) {
     if (value === true) field.check();
     else field.uncheck();
@@ -113,10 +118,21 @@ function setChoiceValues(
   dict.delete(PDFName.of('I'));
 }
 
-/** Reduces the field's font size until text fits, since a widget clips what overflows. */
-function fitFontSize(field: PDFTextField, text: string, font: PDFFont): void {
-  const unitWidths = text.split(/\r?\n/).map(line => font.widthOfTextAtSize(line, 1));
+function ensureMinHeight(widget: PDFWidgetAnnotation): void {
+  const rectangle = orderCorners(widget.getRectangle());
+  // A height of zero hides a widget on purpose.
+  if (rectangle.height === 0 || rectangle.height >= MIN_WIDGET_HEIGHT) return;
+  const y = rectangle.y - (MIN_WIDGET_HEIGHT - rectangle.height) / 2;
+  widget.setRectangle({ ...rectangle, y, height: MIN_WIDGET_HEIGHT });
+}
+
+/** Reduces the field's font size until its text fits, since a widget clips what overflows. */
+function fitFontSize(field: PDFTextField, font: PDFFont): void {
+  const text = field.acroField.getValue()?.decodeText() ?? '';
+  if (text === '') return;
+  const unitWidths = text.split(/\r\n?|\n/).map(line => font.widthOfTextAtSize(line, 1));
   for (const widget of field.acroField.getWidgets()) {
+    ensureMinHeight(widget);
     const rotationDegrees = normalizeRotation(
       widget.getAppearanceCharacteristics()?.getRotation() ?? 0,
     );
@@ -126,6 +142,7 @@ function fitFontSize(field: PDFTextField, text: string, font: PDFFont): void {
     );
     const width = outerWidth - WIDGET_INSET;
     const isFitting = (size: number) => {
+      if (size * LINE_HEIGHT_RATIO > height - VERTICAL_PADDING) return false;
       if (!field.isMultiline())
         return unitWidths.reduce((sum, unitWidth) => sum + unitWidth * size, 0) <= width;
       const lineCount = unitWidths.reduce(

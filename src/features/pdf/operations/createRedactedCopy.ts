@@ -40,7 +40,7 @@ export async function createRedactedCopy(
     MIN_IMAGE_SIDE_LENGTH,
     MAX_IMAGE_SIDE_LENGTH,
   );
-  const pages = await readPdfPages(fileSystem, source);
+  const pages = await readPdfPages(fileSystem, source.renderPath);
   const supportedScripts = await textRecognizer.listScripts();
   const builder = await createImagePdfBuilder();
   const pageTexts: string[] = [];

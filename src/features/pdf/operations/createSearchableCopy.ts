@@ -22,7 +22,7 @@ export async function createSearchableCopy(
   script: RecognitionScript,
   reportProgress?: ReportProgress,
 ): Promise<PdfCopy> {
-  const pages = await readPdfPages(services.fileSystem, source);
+  const pages = await readPdfPages(services.fileSystem, source.renderPath);
   const pdf = await loadPdf(await services.fileSystem.readBytes(source.path));
   const drawTextLayer = await createTextLayerDrawer(pdf);
   const pageTexts = [...source.pageTexts];

@@ -77,6 +77,23 @@ describe('createFilledCopy', () => {
     expect(box && (box.x + box.width) * 595).toBeLessThan(301);
   });
 
+  test('keeps a text inside a field that is lower than its font', async () => {
+    const bytes = await createTextPdf(['Form'], pdf => {
+      const field = pdf.getForm().createTextField('name');
+      field.addToPage(pdf.getPage(0), { x: 100, y: 600, width: 200, height: 4 });
+      field.setFontSize(12);
+      field.acroField.getWidgets()[0]?.setDefaultAppearance('/Helvetica 12 Tf');
+    });
+    const copy = await createFilledCopy(services, await importAndOpenPdf(services, bytes), {
+      name: 'Ana',
+    });
+    const pdf = await importAndOpenPdf(services, unwrapResult(copy).bytes);
+    const word = (await readPdfLines(services.fileSystem, pdf))
+      .flat(2)
+      .find(({ text }) => text === 'Ana');
+    expect(word?.box.height).toBeLessThan(pdf.fields[0]?.widgets[0]?.box.height ?? 0);
+  });
+
   test('keeps no trace of a replaced value', async () => {
     expect(
       await containsTextAnywhere(unwrapResult(await fillFields({ name: '' })).bytes, 'Previous'),

@@ -1,4 +1,5 @@
 import type { PdfServices } from '../../../common/pdf/pageImages';
+import { ensureScanPdf } from '../../../common/pdf/scanStorage';
 import { getDocument } from '../../../database/documents';
 import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
 import type { PdfFailure } from '../../../domain/pdf/pdfLimits';
@@ -11,23 +12,28 @@ import { type FileSystem, TEMPORARY_DIRECTORY } from '../../../ports/FileSystem'
 
 /** Reads the structure of a stored PDF or scan. It renders no page. Call closePdf afterwards. */
 export async function openPdf(
-  { cryptography, database, fileSystem }: PdfServices,
+  services: PdfServices,
   documentId: string,
 ): Promise<OpenedPdf | PdfFailure> {
+  const { cryptography, database, fileSystem } = services;
   const document = await getDocument(database, documentId);
-  if (!document?.filePath || (await fileSystem.getFileSize(document.filePath)) === null)
-    return { error: 'damaged' };
-  const pdf = await parsePdf(await fileSystem.readBytes(document.filePath), '');
+  if (!document) return { error: 'damaged' };
+  const path =
+    document.kind === 'scan' ? await ensureScanPdf(services, documentId) : document.filePath;
+  if (path === '' || (await fileSystem.getFileSize(path)) === null) return { error: 'damaged' };
+  const pdf = await parsePdf(await fileSystem.readBytes(path), '');
   if ('error' in pdf) return pdf;
 
   const pageSizes = pdf.getPages().map(readPageSize);
   const storedTexts = splitPageTexts(document.body);
   const openedPdf = {
     documentId,
-    path: document.filePath,
-    renderPath: document.filePath,
+    path,
+    renderPath: path,
     pageSizes,
     pageTexts: pageSizes.map((_, pageIndex) => storedTexts[pageIndex] ?? ''),
+    // An extracted body has page separators, even if no page has text.
+    isTextPending: document.body === '' && pageSizes.length > 1,
     fields: readFormFields(pdf),
     isDigitallySigned: hasDigitalSignature(pdf),
   };

@@ -7,9 +7,9 @@ import type { FileSystem } from '../../../ports/FileSystem';
 
 export async function readPdfPages(
   fileSystem: FileSystem,
-  source: OpenedPdf,
+  path: string,
 ): Promise<PdfContent['pages']> {
-  const bytes = await fileSystem.readBytes(source.renderPath);
+  const bytes = await fileSystem.readBytes(path);
   return (await readPdfContent(await loadPdf(bytes), bytes)).pages;
 }
 
@@ -19,7 +19,7 @@ export async function readPdfLines(
   source: OpenedPdf,
   reportProgress?: ReportProgress,
 ): Promise<RecognizedLine[][]> {
-  const pages = await readPdfPages(fileSystem, source);
+  const pages = await readPdfPages(fileSystem, source.renderPath);
   const linesByPage: RecognizedLine[][] = [];
   for (const [pageIndex, page] of pages.entries()) {
     await reportProgress?.(pageIndex, pages.length);

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
 import type { PlannedPage } from '../../../domain/pdf/pagePlan';
-import { fitSize } from '../../../domain/scanning/geometry';
+import { clampNumber, fitSize, type Size } from '../../../domain/scanning/geometry';
 import { Text } from '../../../ui/Text';
-import { CORNER_RADIUS, SPACING, useColors } from '../../../ui/theme';
+import { CORNER_RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../../ui/theme';
 import { PdfPageImage } from '../viewer/PdfPageImage';
 
 const MIN_CELL_WIDTH = 140;
@@ -23,12 +23,27 @@ interface PageGridProps {
 export function PageGrid({ sources, plan, selectedIndex, onSelect }: PageGridProps) {
   const { t } = useTranslation('pdf');
   const colors = useColors();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const { fontScale, ...windowSize } = useWindowDimensions();
+  const [{ width, height }, setSize] = useState<Size>(windowSize);
+  const listRef = useRef<FlatList<PlannedPage>>(null);
+  const scrollOffsetRef = useRef(0);
   const gridWidth = width - 2 * GRID_PADDING;
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_CELL_WIDTH));
   const sideLength = gridWidth / columnCount - 2 * (CELL_PADDING + CELL_BORDER_WIDTH);
   // A square holds the page in every rotation.
   const square = { width: sideLength, height: sideLength };
+  const rowHeight = gridWidth / columnCount + SPACING.xs + TYPOGRAPHY.label.lineHeight * fontScale;
+
+  // The toolbar acts on the selected page, so that page stays in view when it moves.
+  const selectedTop = GRID_PADDING + Math.floor(selectedIndex / columnCount) * rowHeight;
+  useEffect(() => {
+    const offset = clampNumber(
+      scrollOffsetRef.current,
+      selectedTop + rowHeight - height,
+      selectedTop,
+    );
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, [selectedTop, rowHeight, height]);
 
   function renderCell({ item: page, index }: { item: PlannedPage; index: number }) {
     const pdf = sources[page.sourceIndex];
@@ -43,7 +58,10 @@ export function PageGrid({ sources, plan, selectedIndex, onSelect }: PageGridPro
         onPress={() => onSelect(index)}
         style={({ pressed }) => [
           styles.cell,
-          { borderColor: isSelected || pressed ? colors.accent : colors.pressed },
+          {
+            height: rowHeight,
+            borderColor: isSelected || pressed ? colors.accent : colors.pressed,
+          },
         ]}
       >
         <View
@@ -63,13 +81,22 @@ export function PageGrid({ sources, plan, selectedIndex, onSelect }: PageGridPro
   return (
     <FlatList
       key={columnCount}
+      ref={listRef}
       data={plan}
       numColumns={columnCount}
       keyExtractor={page => `${page.sourceIndex}-${page.pageIndex}`}
       renderItem={renderCell}
       initialNumToRender={3}
       windowSize={2}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rowHeight,
+        offset: GRID_PADDING + index * rowHeight,
+      })}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      onScroll={event => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
       style={{ backgroundColor: colors.pressed }}
       contentContainerStyle={{ padding: GRID_PADDING }}
     />

@@ -12,7 +12,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { FixedScreen } from '../../../ui/Screen';
 import { createArrangedCopy } from '../operations/editPdf';
 import { useSaveCopy } from '../useSaveCopy';
-import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
+import { useDiscardGuard } from '../../../common/useDiscardGuard';
 import { PageGrid } from './PageGrid';
 import { useMergedPdfs } from './useMergedPdfs';
 
@@ -36,7 +36,7 @@ export function PdfPagesScreen({ pdf, title, onSaved }: PdfToolParameters) {
   } = useUndoableState(listPlannedPages(0, pdf.pageSizes.length));
   const [lastSelectedIndex, setSelectedIndex] = useState(0);
   const selectedIndex = Math.min(lastSelectedIndex, plan.length - 1);
-  useUnsavedChangesGuard(canUndo);
+  useDiscardGuard(canUndo);
 
   async function appendPdf() {
     const mergedPdf = await addPdf();

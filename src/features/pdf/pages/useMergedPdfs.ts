@@ -10,6 +10,7 @@ import type { OpenedPdf } from '../../../domain/pdf/OpenedPdf';
 import { useServices } from '../../../services/useServices';
 import type { Option } from '../../../ui/ChoiceRows';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
+import { ensurePageTexts } from '../operations/ensurePageTexts';
 import { closePdf, openPdf } from '../operations/openPdf';
 
 const MAX_OFFERED_DOCUMENT_COUNT = 100;
@@ -40,7 +41,7 @@ export function useMergedPdfs(): {
     const options: Option<() => Promise<string | null>>[] = [
       { label: t('pages.fromDevice'), icon: 'upload', value: () => importPdf() },
       ...documents
-        .filter(document => document.filePath.endsWith('.pdf'))
+        .filter(({ kind, filePath }) => kind === 'scan' || filePath !== '')
         .map(({ id, title, kind }) => ({
           label: title,
           icon: DOCUMENT_ICONS[kind],
@@ -51,10 +52,15 @@ export function useMergedPdfs(): {
     return getDocumentId && getDocumentId();
   }
 
+  async function openPdfWithTexts(documentId: string) {
+    const pdf = await openPdf(services, documentId);
+    return 'error' in pdf ? pdf : ensurePageTexts(services, pdf);
+  }
+
   async function addPdf(): Promise<OpenedPdf | null> {
     const documentId = await chooseDocumentId();
     const pdf =
-      documentId && (await runPageTask(t('import.progress'), () => openPdf(services, documentId)));
+      documentId && (await runPageTask(t('import.progress'), () => openPdfWithTexts(documentId)));
     if (!pdf) return null;
     if ('error' in pdf) {
       await showFailure(pdf);

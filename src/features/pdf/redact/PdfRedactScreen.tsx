@@ -16,7 +16,7 @@ import { Text } from '../../../ui/Text';
 import { createRedactedCopy } from '../operations/createRedactedCopy';
 import { readPdfLines } from '../operations/readPdfPages';
 import { useSaveCopy } from '../useSaveCopy';
-import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
+import { useDiscardGuard } from '../../../common/useDiscardGuard';
 import { PdfViewer } from '../viewer/PdfViewer';
 import { usePdfViewport } from '../viewer/usePdfViewport';
 import { MaskLayer } from './MaskLayer';
@@ -32,7 +32,7 @@ export function PdfRedactScreen({ pdf, onSaved }: PdfToolParameters) {
   const { value: masks, updateValue, undoChange, canUndo } = useUndoableState<Mask[]>([]);
   const [isDrawing, setIsDrawing] = useState(true);
   const linesByPageRef = useRef<RecognizedLine[][]>(undefined);
-  useUnsavedChangesGuard(masks.length > 0);
+  useDiscardGuard(masks.length > 0);
 
   const addMasks = (newMasks: Mask[]) => updateValue(current => [...current, ...newMasks]);
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, toCalendarDate } from '../../../domain/calendarDate';
 import type { PageFrame } from '../../../domain/pdf/pageLayout';
-import type { Stamp, StampContent } from '../../../domain/pdf/stamps';
+import { findFreeCenter, type Stamp, type StampContent } from '../../../domain/pdf/stamps';
 import { clampNumber } from '../../../domain/scanning/geometry';
 import type { PdfToolParameters } from '../../../navigation/routes/pdf';
 import { useNavigation } from '../../../navigation/useNavigation';
@@ -16,7 +16,7 @@ import { FixedScreen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { createSignedCopy } from '../operations/editPdf';
 import { useSaveCopy } from '../useSaveCopy';
-import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
+import { useDiscardGuard } from '../../../common/useDiscardGuard';
 import { PdfViewer } from '../viewer/PdfViewer';
 import { usePdfViewport } from '../viewer/usePdfViewport';
 import { StampView, TapLayer } from './StampLayer';
@@ -39,11 +39,16 @@ export function PdfSignScreen({ pdf, title, onSaved }: PdfToolParameters) {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
   const selectedStamp = stamps[selectedIndex];
-  useUnsavedChangesGuard(stamps.length > 0);
+  useDiscardGuard(stamps.length > 0);
 
   function addStamp(content: StampContent) {
-    const position = { pageIndex: viewport.currentIndex, center: viewport.getFocusPoint() };
-    setStamps([...stamps, { ...content, ...position, height: INITIAL_HEIGHTS[content.type] }]);
+    const pageIndex = viewport.currentIndex;
+    const pageStamps = stamps.filter(stamp => stamp.pageIndex === pageIndex);
+    const center = findFreeCenter(viewport.getFocusPoint(), pageStamps);
+    setStamps([
+      ...stamps,
+      { ...content, pageIndex, center, height: INITIAL_HEIGHTS[content.type] },
+    ]);
     setSelectedIndex(stamps.length);
   }
 

@@ -41,9 +41,9 @@ export function PdfPageImage({
     Math.ceil(pixelLength / SIDE_LENGTH_STEP) * SIDE_LENGTH_STEP,
   );
   const needsImage = isVisible && sideLength > (image?.sideLength ?? 0);
+  const pageSize = pdf.pageSizes[pageIndex];
 
   useEffect(() => {
-    const pageSize = pdf.pageSizes[pageIndex];
     if (!needsImage || !pageSize) return;
     let isCancelled = false;
     runExclusively(async () => {
@@ -65,7 +65,7 @@ export function PdfPageImage({
     return () => {
       isCancelled = true;
     };
-  }, [fileSystem, needsImage, pageIndex, pdf, pdfRenderer, sideLength]);
+  }, [fileSystem, needsImage, pageIndex, pageSize, pdf.renderPath, pdfRenderer, sideLength]);
 
   useEffect(
     () => image && (() => void fileSystem.removePath(image.path).catch(logError)),
