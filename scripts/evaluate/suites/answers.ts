@@ -1,27 +1,19 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { z } from 'zod';
-import {
-  createGgufLoader,
-  createNodeLanguageModel,
-} from '../../../dev/node/createNodeLanguageModel';
 import { LANGUAGES } from '../../../src/domain/language';
-import { detectLanguage } from '../../../src/domain/text/detectLanguage';
-import {
-  type AnswerDependencies,
-  AnswerGenerator,
-} from '../../../src/features/chat/answering/AnswerGenerator';
-import { checkAnswer } from '../../../src/features/chat/answering/checkAnswer';
-import { createLawLibrary } from '../../../src/law/createLawLibrary';
+import type { Prediction } from '../answerWorker';
 import { formatShare, readJsonLines, type Suite } from '../Suite';
 
-const caseSchema = z.object({ language: z.enum(LANGUAGES), question: z.string() });
-const labelledCaseSchema = caseSchema.extend({
+const WORKER_PATH = 'scripts/evaluate/answerWorker.ts';
+
+const labelSchema = z.object({
   id: z.string(),
+  language: z.enum(LANGUAGES),
   expectedArticles: z.array(z.string()),
 });
 
-type Case = z.infer<typeof caseSchema>;
-type Prediction = Awaited<ReturnType<typeof answerCase>>;
-type Result = z.infer<typeof labelledCaseSchema> & { prediction: Prediction };
+type Result = z.infer<typeof labelSchema> & { prediction: Prediction };
 
 const DEFECT_CHECKS: Record<string, (result: Result) => boolean> = {
   'unverified citations': ({ prediction }) => prediction.unverifiedCitations.length > 0,
@@ -30,39 +22,19 @@ const DEFECT_CHECKS: Record<string, (result: Result) => boolean> = {
   'cut off or looping': ({ prediction }) => prediction.finishReason !== 'completed',
 };
 
-/** Answers the question as the law expert does in a new conversation. */
-async function answerCase(dependencies: AnswerDependencies, { question, language }: Case) {
-  const context = { expertId: 'law', uiLanguage: language, exchanges: [] } as const;
-  const generator = new AnswerGenerator(dependencies, 'evaluation', context);
-  const sources = await generator.findSources(question);
-  const { signal } = new AbortController();
-  const result = await generator.generateAnswer({
-    questionId: question,
-    question,
-    sources,
-    signal,
-  });
-  const findings = await checkAnswer(dependencies.lawLibrary, result.text, sources, [question]);
-  return { ...result, ...findings, language: detectLanguage(result.text, language) };
-}
-
-async function answerCases<Input extends Case>(filePath: string, schema: z.ZodType<Input>) {
+/** llama.node writes its native log to stdout, so it runs in a process whose stdout is our stderr. */
+async function predictAnswers(filePath: string): Promise<Prediction[]> {
   const modelPath = process.env.MODEL_PATH;
   if (!modelPath) throw new Error('Set MODEL_PATH to the GGUF file to evaluate');
-  const cases = z.array(schema).parse(readJsonLines(filePath));
-  const clock = { getTimeMs: Date.now };
-  const languageModel = createNodeLanguageModel(createGgufLoader(modelPath));
-  const dependencies = { languageModel, lawLibrary: createLawLibrary({ clock }), clock };
-  const results: (Input & { prediction: Prediction })[] = [];
-  try {
-    for (const input of cases) {
-      results.push({ ...input, prediction: await answerCase(dependencies, input) });
-      console.error(`Answered ${results.length} of ${cases.length}`);
-    }
-  } finally {
-    await languageModel.releaseModel();
-  }
-  return results;
+  const worker = fork(WORKER_PATH, [modelPath, filePath], {
+    execArgv: ['--import', 'tsx'],
+    stdio: ['ignore', process.stderr, process.stderr, 'ipc'],
+  });
+  const predictions: Prediction[] = [];
+  worker.on('message', (prediction: Prediction) => predictions.push(prediction));
+  const [exitCode] = await once(worker, 'close');
+  if (exitCode !== 0) throw new Error(`${WORKER_PATH} failed with exitCode=${exitCode}`);
+  return predictions;
 }
 
 function citesExpectedArticle({ prediction, expectedArticles }: Result): boolean {
@@ -70,11 +42,16 @@ function citesExpectedArticle({ prediction, expectedArticles }: Result): boolean
 }
 
 export const suite: Suite = {
-  predictCases: async ({ filePath }) =>
-    (await answerCases(filePath, caseSchema)).map(result => result.prediction),
+  predictCases: ({ filePath }) => predictAnswers(filePath),
 
   async scoreCases({ filePath }) {
-    const results = await answerCases(filePath, labelledCaseSchema);
+    const labels = z.array(labelSchema).parse(readJsonLines(filePath));
+    const predictions = await predictAnswers(filePath);
+    const results = labels.map((label, index): Result => {
+      const prediction = predictions[index];
+      if (!prediction) throw new Error(`No prediction exists for id=${label.id}`);
+      return { ...label, prediction };
+    });
     const answerable = results.filter(result => result.expectedArticles.length > 0);
     const misses = answerable.filter(result => !citesExpectedArticle(result));
     const failures = misses.map(
