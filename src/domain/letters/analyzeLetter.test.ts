@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { getLetterText } from '../../../test/support/letters';
 import { addDays, formatDate } from '../calendarDate';
 import { analyzeLetter } from './analyzeLetter';
+import { findLetterDates } from './findLetterDates';
+import { parseLetterText } from './parseLetterText';
 import { findSpecialCase } from './findSpecialCase';
 import { getEmploymentEndDate } from './letterDeadline';
 import { LETTER_TYPES } from './letterTypes';
@@ -212,4 +214,12 @@ test('any text yields a letter type', () => {
       expect(LETTER_TYPES).toContain(analyzeLetter(parts.join('')).letterType);
     }),
   );
+});
+
+test.each([
+  ['a reference row with initials', 'Ihr Zeichen Kunden-Nr. Datum\nrw/cd 12-345 3.2.27'],
+  ['a row under a dispatch date column', 'Incarto Data di spedizione Anno\n1.234 03.02.2027 2026'],
+  ['a dateline with a weekday', 'Le Locle, le mercredi 3 février 2027'],
+])('finds the letter date in %s', (_layout, text) => {
+  expect(findLetterDates(parseLetterText(text), 'other').letterDate).toBe('2027-02-03');
 });

@@ -37,16 +37,22 @@ const ISSUE_LABEL_PATTERN = compilePattern(
   /\b(date( d'(émission|envoi|expédition|établissement)| de (la )?décision)?|(établie?|émise?|expédiée?|rendue?|fait)( à [a-z -]+,?)? le)[ :.]*$/,
   /((?<!in )\bdata( (di |d'|della )(emissione|intimazione|spedizione|invio|decisione))?|(emess|intimat|allestit)[oa] (il|in data))[ :.]*$/,
 );
-const ISSUE_COLUMN_PATTERN = compilePattern(/\bdat(um|e|a)\b(?! d)/);
+const ISSUE_COLUMN_PATTERN = compilePattern(
+  /\b(versand|ausstell(ungs)?)?dat(um|e|a)\b(?! d)/,
+  /\b(date d'(émission|envoi|expédition)|data (di |d')(emissione|spedizione|invio))/,
+);
 const PERIOD_START_SUFFIX_PATTERN = compilePattern(/^ ?([–-]|bis|au|al) ?\d\d?\.\d/);
 const PERIOD_END_PREFIX_PATTERN = /\.\d{2,4} ?[–-] ?$/;
 /** Matches a dateline even if OCR has garbled its characters: "Biel, 5. M#rz 2O2?". */
 const DATELINE_SHAPE_PATTERN =
   /^(?:St\. |L[ae] )?\p{Lu}[\p{L}-]+, (?:den |le |il )?(?:\S{1,3} \S{3,10} 2\S{3}|\S{1,2}\.\S{1,2}\.\S{2,4})$/u;
-const PLACE_PATTERN = compilePattern(/[a-z).] ?[,;] ?((den|am|le|1e|ce|il|i1|1l|11|lì) |[l1]')?$/);
-const APPOINTMENT_PATTERN = compilePattern(
-  /(^|[^,] )((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same|lune|marte|mercole|giove|vener)di|dimanche|sabato|domenica),? (den |le )?$/,
+const WEEKDAY =
+  /((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same|lune|marte|mercole|giove|vener)di|dimanche|sabato|domenica),? (den |le )?$/;
+const PLACE_PATTERN = compilePattern(
+  /[a-z).] ?[,;] ?((den|am|le|1e|ce|il|i1|1l|11|lì) |[l1]')?$/,
+  new RegExp(`^[a-z .-]{3,24}, (le )?${WEEKDAY.source}`),
 );
+const APPOINTMENT_PATTERN = compilePattern(new RegExp(`(^|(?<!,|, le) )${WEEKDAY.source}`));
 const TITLE_REFERENCE =
   /(\w*verfügung|\w*entscheid|veranlagung|strafbefehl|zahlungsbefehl|décisione?|ordonnance pénale|commandement de payer|decreto d'accusa|precetto esecutivo)\b.{0,40} (vom |du |del |dell')$/;
 const TITLE_REFERENCE_PATTERN = compilePattern(TITLE_REFERENCE);
@@ -89,7 +95,8 @@ function isInDateRow({ prefix, suffix, previousLine }: LineDate): boolean {
   return (
     ISSUE_COLUMN_PATTERN.test(previousLine) &&
     !/\d/.test(previousLine) &&
-    /^[\d. ]+$/.test(prefix + suffix)
+    !/[a-z]{4}/.test(prefix + suffix) &&
+    !PREPOSITION_PATTERN.test(prefix)
   );
 }
 
