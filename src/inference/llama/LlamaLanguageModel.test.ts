@@ -256,6 +256,21 @@ describe('lifecycle', () => {
     expect(await model.getContextTokenCount()).toBe(4096);
   });
 
+  test('keeps the default profile after the user closed the app during a load', async () => {
+    await killDuringLoad();
+    const { removePath } = ports.fileSystem;
+    await new Promise<void>(resolve => {
+      ports.fileSystem.removePath = path => removePath(path).then(resolve);
+      ports.appLifecycle.setState('inactive');
+    });
+    expect(await model.getContextTokenCount()).toBe(4096);
+  });
+
+  test('loads with the smaller context when the disk is full', async () => {
+    ports.fileSystem.writeFile = () => Promise.reject(new Error('ENOSPC'));
+    expect(await model.getContextTokenCount()).toBe(3072);
+  });
+
   test('reports a model that cannot be loaded', async () => {
     model = createModel(() => Promise.reject(new Error('Failed to load model')));
     await expect(model.countTokens('Hi')).rejects.toMatchObject({ code: 'model-load-failed' });

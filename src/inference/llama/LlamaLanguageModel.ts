@@ -1,4 +1,3 @@
-import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type {
   GenerationRequest,
   GenerationResult,
@@ -9,10 +8,6 @@ import { waitUnlessAborted } from '../waitUnlessAborted';
 import type { LlamaEngine } from './LlamaEngine';
 import { type EngineDependencies, loadEngine } from './loadEngine';
 
-export interface LlamaDependencies extends EngineDependencies {
-  appLifecycle: AppLifecycle;
-}
-
 /** Loads the model on demand, runs requests one at a time and releases it in the background. */
 export class LlamaLanguageModel implements LanguageModel {
   private engine: LlamaEngine | null = null;
@@ -20,7 +15,7 @@ export class LlamaLanguageModel implements LanguageModel {
   private readonly requestControllers = new Set<AbortController>();
   private isInBackground = false;
 
-  constructor(private readonly dependencies: LlamaDependencies) {
+  constructor(private readonly dependencies: EngineDependencies) {
     dependencies.appLifecycle.observeState(state => {
       this.isInBackground = state === 'background';
       // iOS forbids GPU work in the background, and both platforms evict large apps first.

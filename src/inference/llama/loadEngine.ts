@@ -1,3 +1,4 @@
+import type { AppLifecycle } from '../../ports/AppLifecycle';
 import type { Device } from '../../ports/Device';
 import type { FileSystem } from '../../ports/FileSystem';
 import { InferenceError } from '../InferenceError';
@@ -16,6 +17,7 @@ export interface EngineDependencies {
   loadContext: LoadContext;
   fileSystem: FileSystem;
   device: Device;
+  appLifecycle: AppLifecycle;
 }
 
 /**
@@ -23,16 +25,32 @@ export interface EngineDependencies {
  * and selects the CPU and a smaller context until the app is updated.
  */
 export async function loadEngine(dependencies: EngineDependencies): Promise<LlamaEngine> {
-  const { fileSystem, device } = dependencies;
-  let engine: LlamaEngine | null = null;
-  if (!(await hasLoadMarker(dependencies))) {
-    await fileSystem.writeFile(LOAD_MARKER_PATH, device.getAppVersion());
-    engine = await loadProfile(dependencies, DEFAULT_PROFILE);
-    await fileSystem.removePath(LOAD_MARKER_PATH);
-  }
+  let engine = (await hasLoadMarker(dependencies)) ? null : await loadDefaultProfile(dependencies);
   engine ??= await loadProfile(dependencies, LOW_MEMORY_PROFILE);
   if (!engine) throw new InferenceError('model-load-failed', `Cannot load path=${MODEL_FILE_PATH}`);
   return engine;
+}
+
+async function loadDefaultProfile(dependencies: EngineDependencies): Promise<LlamaEngine | null> {
+  const { fileSystem, device, appLifecycle } = dependencies;
+  try {
+    await fileSystem.writeFile(LOAD_MARKER_PATH, device.getAppVersion());
+  } catch {
+    // On a full disk a kill would go unrecorded, so only LOW_MEMORY_PROFILE is safe.
+    return null;
+  }
+  // A kill outside the foreground, such as a swipe in the app switcher, is not caused by the load.
+  let stopObserving = () => {};
+  const foregroundExit = new Promise<void>(resolve => {
+    stopObserving = appLifecycle.observeState(state => {
+      if (state !== 'active') resolve();
+    });
+  });
+  const load = loadProfile(dependencies, DEFAULT_PROFILE);
+  await Promise.race([load, foregroundExit]);
+  stopObserving();
+  await fileSystem.removePath(LOAD_MARKER_PATH);
+  return load;
 }
 
 async function hasLoadMarker({ fileSystem, device }: EngineDependencies): Promise<boolean> {
