@@ -21,6 +21,12 @@ test('adds VAT and rounds to 5 centimes', async () => {
   expect(await screen.findByLabelText('Display: 27.05')).toBeOnTheScreen();
 });
 
+test('a calculation continues from the unrounded result', async () => {
+  await openCalculator();
+  await pressButtons('1', 'Divide', '3', 'Equals', 'Multiply', '3', 'Equals');
+  expect(await screen.findByLabelText('Display: 1')).toBeOnTheScreen();
+});
+
 test('explains a division by zero', async () => {
   await openCalculator();
   await pressButtons('1', 'Divide', '0', 'Equals');
@@ -44,6 +50,17 @@ test('the history can be saved to Files', async () => {
   await pressButtons('6', 'Multiply', '7', 'Equals', 'History', 'Save to Files');
   await screen.findByText('Saved to Files');
   expect(await queryDocuments(database, { searchText: '42', limit: 5 })).toHaveLength(1);
+});
+
+test('a result stays on the display when a full disk refuses its history entry', async () => {
+  const { database } = await openCalculator();
+  await pressButtons('6', 'Multiply', '7');
+  await waitFor(async () => expect(await getDraftExpression(database)).toBe('6*7'));
+  const logSpy = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(database, 'applyChanges').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButtons('Equals', 'OK');
+  logSpy.mockRestore();
+  expect(await screen.findByLabelText('Display: 42')).toBeOnTheScreen();
 });
 
 test('an unfinished expression survives a restart', async () => {

@@ -1,22 +1,42 @@
-import Big from 'big.js';
 import fc from 'fast-check';
-import { addVat, type Operation, removeVat, roundAmount } from './amountOperations';
+import {
+  addVat,
+  createOperation,
+  type Operation,
+  removeVat,
+  roundAmount,
+} from './amountOperations';
+import type { CalculationResult } from './evaluateExpression';
 
-function getValue({ evaluation }: Operation): Big {
+function getResult({ evaluation }: Operation): CalculationResult {
   if ('errorCode' in evaluation) throw new Error(`Unexpected errorCode=${evaluation.errorCode}`);
-  return evaluation.value;
+  return evaluation;
 }
 
+const createAmount = (expression: string) => getResult(createOperation(expression));
+const formatResult = (operation: Operation) => getResult(operation).value.toFixed();
+
+const amountArbitrary = fc.integer().map(cents => createAmount(`${cents}/100`));
+const rateArbitrary = fc.constantFrom('8.1', '2.6', '3.8');
+
 test('adds 8.1 % VAT to 200', () => {
-  expect(getValue(addVat(new Big(200), '8.1')).toFixed()).toBe('216.2');
+  expect(formatResult(addVat(createAmount('200'), '8.1'))).toBe('216.2');
 });
 
 test('removing VAT reverses adding it', () => {
   fc.assert(
-    fc.property(fc.integer(), fc.constantFrom('8.1', '2.6', '3.8'), (cents, ratePercent) => {
-      const netAmount = new Big(cents).div(100);
-      const grossAmount = getValue(addVat(netAmount, ratePercent));
-      expect(getValue(removeVat(grossAmount, ratePercent)).toFixed()).toBe(netAmount.toFixed());
+    fc.property(amountArbitrary, rateArbitrary, (netAmount, ratePercent) => {
+      const grossAmount = getResult(addVat(netAmount, ratePercent));
+      expect(formatResult(removeVat(grossAmount, ratePercent))).toBe(netAmount.value.toFixed());
+    }),
+  );
+});
+
+test('adding VAT reverses removing it', () => {
+  fc.assert(
+    fc.property(amountArbitrary, rateArbitrary, (grossAmount, ratePercent) => {
+      const netAmount = getResult(removeVat(grossAmount, ratePercent));
+      expect(formatResult(addVat(netAmount, ratePercent))).toBe(grossAmount.value.toFixed());
     }),
   );
 });
@@ -26,5 +46,5 @@ test.each([
   ['2.0249', '2'],
   ['-1.075', '-1.1'],
 ])('rounds %s to %s', (amount, expected) => {
-  expect(getValue(roundAmount(new Big(amount))).toFixed()).toBe(expected);
+  expect(formatResult(roundAmount(createAmount(amount)))).toBe(expected);
 });

@@ -1,7 +1,17 @@
 import Big from 'big.js';
 
 export type ExpressionErrorCode = 'incomplete' | 'division-by-zero' | 'overflow';
-export type Evaluation = { value: Big } | { errorCode: ExpressionErrorCode };
+export interface CalculationResult {
+  /** Rounded for display. */
+  value: Big;
+  unroundedValue: Big;
+}
+
+export type Evaluation = CalculationResult | { errorCode: ExpressionErrorCode };
+
+/** Divides precisely enough for 15 integer digits and RESULT_DECIMAL_COUNT decimals. */
+const Decimal = Big();
+Decimal.DP = 40;
 
 const RESULT_DECIMAL_COUNT = 10;
 const MAX_MAGNITUDE = new Big('1e15');
@@ -21,13 +31,21 @@ class ExpressionError extends Error {
 /**
  * Evaluates digits, + - * / ( ) and % in decimal arithmetic. Open parentheses close at the end.
  * As on a desk calculator, an added percentage refers to the sum before it: 200+10% is 220.
+ * If expression starts with the value of previousResult, it continues from the unrounded value.
  */
-export function evaluateExpression(expression: string): Evaluation {
-  const tokens = [...(expression.match(TOKEN_PATTERN) ?? [])];
+export function evaluateExpression(
+  expression: string,
+  previousResult?: CalculationResult,
+): Evaluation {
+  const unroundedExpression = expression.replace(/^-?[\d.]+/, number =>
+    number === previousResult?.value.toFixed() ? previousResult.unroundedValue.toFixed() : number,
+  );
+  const tokens = [...(unroundedExpression.match(TOKEN_PATTERN) ?? [])];
   try {
-    const value = parseSum(tokens).round(RESULT_DECIMAL_COUNT);
+    const unroundedValue = parseSum(tokens).round(Decimal.DP);
+    const value = unroundedValue.round(RESULT_DECIMAL_COUNT);
     if (tokens.length > 0) return { errorCode: 'incomplete' };
-    return value.abs().lt(MAX_MAGNITUDE) ? { value } : { errorCode: 'overflow' };
+    return value.abs().lt(MAX_MAGNITUDE) ? { value, unroundedValue } : { errorCode: 'overflow' };
   } catch (error) {
     if (error instanceof ExpressionError) return { errorCode: error.code };
     throw error;
@@ -68,7 +86,7 @@ function parseFactor(tokens: string[]): Operand {
 function parseSignedValue(tokens: string[]): Big {
   const token = tokens.shift() ?? '';
   if (token === '-') return parseSignedValue(tokens).neg();
-  if (/^\d/.test(token)) return new Big(token);
+  if (/^\d/.test(token)) return new Decimal(token);
   if (token !== '(') throw new ExpressionError('incomplete');
   const value = parseSum(tokens);
   if (tokens[0] === ')') tokens.shift();

@@ -13,10 +13,10 @@ import type { DisplayState } from './useCalculator';
 const MAX_LARGE_TEXT_LENGTH = 15;
 
 /** The expression, and under it its running result or its error. */
-export function Display({ expression, status }: DisplayState) {
+export function Display({ expression, status, previousResult }: DisplayState) {
   const { t } = useTranslation('calculator');
   const copyText = useCopyText();
-  const evaluation = evaluateExpression(expression);
+  const evaluation = evaluateExpression(expression, previousResult);
   const result = 'value' in evaluation ? evaluation.value.toFixed() : null;
   const text = formatExpression(expression) || '0';
   const hasError = status !== 'editing' && status !== 'result';

@@ -1,4 +1,3 @@
-import type Big from 'big.js';
 import { useAccess } from '../../common/access/useAccess';
 import { useAutosave } from '../../common/useAutosave';
 import { useErrorReporter } from '../../common/useErrorReporter';
@@ -7,7 +6,7 @@ import { saveCalculation, saveDraftExpression } from '../../database/calculation
 import { createOperation, type Operation } from '../../domain/arithmetic/amountOperations';
 import { appendKey } from '../../domain/arithmetic/editExpression';
 import {
-  evaluateExpression,
+  type CalculationResult,
   type ExpressionErrorCode,
 } from '../../domain/arithmetic/evaluateExpression';
 import { useServices } from '../../services/useServices';
@@ -16,6 +15,8 @@ export interface DisplayState {
   expression: string;
   /** After a `result`, a digit starts a new expression and an operator continues from it. */
   status: 'editing' | 'result' | ExpressionErrorCode;
+  /** The result that expression continues from. */
+  previousResult?: CalculationResult;
 }
 
 export function useCalculator(initialExpression: string) {
@@ -33,9 +34,8 @@ export function useCalculator(initialExpression: string) {
   });
   useAutosave(display.expression, expression => saveDraftExpression(database, expression));
 
-  function editExpression(getExpression: (current: DisplayState) => string) {
-    if (!requestAccess()) return;
-    updateValue(current => ({ expression: getExpression(current), status: 'editing' }));
+  function setExpression(expression: string, previousResult?: CalculationResult) {
+    if (requestAccess()) updateValue(() => ({ expression, previousResult, status: 'editing' }));
   }
 
   function completeOperation({ expression, evaluation }: Operation) {
@@ -45,7 +45,7 @@ export function useCalculator(initialExpression: string) {
       return;
     }
     const result = evaluation.value.toFixed();
-    updateValue(() => ({ expression: result, status: 'result' }));
+    updateValue(() => ({ expression: result, status: 'result', previousResult: evaluation }));
     if (result === expression) return;
     const calculation = {
       id: cryptography.createUuid(),
@@ -57,29 +57,27 @@ export function useCalculator(initialExpression: string) {
   }
 
   function pressKey(key: string) {
-    if (key === '=') completeOperation(createOperation(display.expression));
-    else if (key === 'clear') editExpression(() => '');
-    else if (key === 'backspace') editExpression(({ expression }) => expression.slice(0, -1));
-    else
-      editExpression(({ expression, status }) =>
-        appendKey(status === 'result' && /[\d.(]/.test(key) ? '' : expression, key),
-      );
+    const { expression, status, previousResult } = display;
+    if (key === '=') completeOperation(createOperation(expression, previousResult));
+    else if (key === 'clear') setExpression('');
+    else if (key === 'backspace') setExpression(expression.slice(0, -1), previousResult);
+    else if (status === 'result' && /[\d.(]/.test(key)) setExpression(appendKey('', key));
+    else setExpression(appendKey(expression, key), previousResult);
   }
 
   /** Applies a VAT or rounding operation to the value of the expression on the display. */
-  function applyOperation(getOperation: (amount: Big) => Operation) {
-    const { expression } = display;
-    const evaluation = evaluateExpression(expression);
+  function applyOperation(getOperation: (amount: CalculationResult) => Operation) {
+    const operation = createOperation(display.expression, display.previousResult);
     completeOperation(
-      'value' in evaluation ? getOperation(evaluation.value) : { expression, evaluation },
+      'value' in operation.evaluation ? getOperation(operation.evaluation) : operation,
     );
   }
 
   /** Uses an earlier result as the missing operand, or else as the new expression. */
   function insertResult(result: string) {
-    editExpression(({ expression }) =>
-      /[-+*/(]$/.test(expression) ? expression + result : result,
-    );
+    const { expression, previousResult } = display;
+    if (/[-+*/(]$/.test(expression)) setExpression(expression + result, previousResult);
+    else setExpression(result);
   }
 
   return { display, pressKey, applyOperation, insertResult, undoChange, canUndo };
