@@ -1,10 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { AppDatabase } from '../../src/database/AppDatabase';
-import { documentContentsTable, queryDocuments } from '../../src/database/documents';
+import {
+  documentContentsTable,
+  queryDocuments,
+  updateDocument,
+} from '../../src/database/documents';
 import { openFiles, readSharedText } from '../support/files';
 import { readDocxXml } from '../support/readDocxXml';
 import { readPdfText } from '../support/readPdfText';
-import { fillField, openTab, pressButton, pressControl } from '../support/renderApp';
+import { fillField, launchApp, openTab, pressButton, pressControl } from '../support/renderApp';
 
 const TWO_YEARS_MS = 730 * 24 * 3600 * 1000;
 
@@ -83,6 +87,14 @@ test('dictation continues the note', async () => {
   await expectStoredBody(database, 'Keys\nCall the caretaker');
 });
 
+test('an edit keeps a title that was changed outside the editor', async () => {
+  const app = await openNote('Keys');
+  await act(() => updateDocument(app, 'note', { title: 'New flat' }));
+  await fillField('Line 1', 'Boxes');
+  await expectStoredBody(app.database, 'Boxes');
+  expect(await queryDocuments(app.database, { limit: 1 })).toMatchObject([{ title: 'New flat' }]);
+});
+
 test('a note can be pinned', async () => {
   const { database } = await openNote('Keys');
   await pressButton('More actions');
@@ -101,6 +113,17 @@ test.each([
   await pressButton('Export');
   await pressButton(new RegExp(`^${format}.*, To `));
   expect(await readSharedText(systemActions, readText)).toContain('Договор Marjanović');
+});
+
+test('a note is listed after a kill in the background', async () => {
+  const app = await openNewNote();
+  await fillField('Line 1', 'Keys');
+  await act(async () => app.appLifecycle.setState('background'));
+  await expectStoredBody(app.database, 'Keys');
+  await screen.unmountAsync();
+  await launchApp(app);
+  await openTab('Files');
+  expect(await screen.findByRole('button', { name: /^Keys,/ })).toBeOnTheScreen();
 });
 
 test('text that a full disk refused is saved on leaving', async () => {

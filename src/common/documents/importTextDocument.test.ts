@@ -41,6 +41,14 @@ test('a Windows text file becomes a note', async () => {
   expect(document).toMatchObject({ kind: 'note', body: 'Grüsse\nAnna' });
 });
 
+test('the asterisks of a text file do not become emphasis', async () => {
+  expect(await importFile('a.txt', strToU8('2*3*4'))).toMatchObject({ body: '2\\*3\\*4' });
+});
+
+test('a Markdown file keeps its markup', async () => {
+  expect(await importFile('a.md', strToU8('- **Keys**'))).toMatchObject({ body: '- **Keys**' });
+});
+
 test.each([
   ['damaged', 'a.docx', zipSync({ 'other.txt': strToU8('text') })],
   ['no-text', 'a.txt', strToU8(' \n')],

@@ -45,7 +45,7 @@ export async function importTextDocument(
       kind: isDocx ? 'docx' : 'note',
       title: removeExtension(file.name),
       filePath,
-      body: content.text,
+      body: /\.te?xt$/i.test(file.name) ? await escapePlainText(content.text) : content.text,
     });
     return { documentId: id };
   } catch (error) {
@@ -58,4 +58,10 @@ function readPlainText(bytes: Uint8Array): { text: string } | TextImportFailure 
   // trim also removes a byte order mark.
   const text = strFromU8(bytes).replace(/\r\n?/g, '\n').trim();
   return text.includes('\ufffd') || text.includes('\0') ? { error: 'not-utf8' } : { text };
+}
+
+/** A note's body is Markdown, in which an unescaped "2*3*4" would read as "234". */
+async function escapePlainText(text: string): Promise<string> {
+  const { convertTextToNoteBody } = await import('../../domain/notes/noteLines');
+  return convertTextToNoteBody(text);
 }

@@ -8,25 +8,16 @@ import {
   type StoredDocument,
 } from '../../database/documents';
 import { formatDateTime } from '../../domain/calendarDate';
-import { MIME_TYPES } from '../../domain/fileTypes';
-import { formatByteCount } from '../../domain/formatByteCount';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
-import { useAccess } from '../access/useAccess';
 import { useLiveQuery } from '../useLiveQuery';
 import { useTask } from '../useTask';
 import { DOCUMENT_ICONS } from './DocumentList';
-import {
-  importTextDocument,
-  MAX_TEXT_FILE_BYTE_COUNT,
-  type TextImportFailure,
-} from './importTextDocument';
-import { usePdfImport } from './usePdfImport';
+import { useDocumentImport } from './useDocumentImport';
 
-const IMPORT_MIME_TYPES = [MIME_TYPES.pdf, MIME_TYPES.docx, MIME_TYPES.txt];
 /** The sheet is not virtualized. Its search finds the other documents. */
 const MAX_LISTED_DOCUMENT_COUNT = 20;
 
@@ -46,34 +37,19 @@ export function useDocumentPicker({
   onScan,
 }: PickerOptions = {}): () => Promise<StoredDocument | null> {
   const { t } = useTranslation('chat');
-  const services = useServices();
+  const { database } = useServices();
   const dialogs = useDialogs();
-  const importPdf = usePdfImport();
-  const { requestAccess } = useAccess('edit');
+  const importDocument = useDocumentImport();
   const { runTask } = useTask();
 
-  async function explainFailure({ error }: TextImportFailure): Promise<null> {
+  async function loadDocument(documentId: string | null): Promise<StoredDocument | null> {
+    const document = documentId === null ? null : await getDocument(database, documentId);
+    if (document?.body.trim() !== '') return document;
     await dialogs.showMessage({
       title: t('picker.failureTitle'),
-      message: t(`picker.failure.${error}`, { size: formatByteCount(MAX_TEXT_FILE_BYTE_COUNT) }),
+      message: t('picker.failure.no-text'),
     });
     return null;
-  }
-
-  async function importFile(): Promise<string | null> {
-    if (!requestAccess()) return null;
-    const file = await services.systemActions.pickFile(IMPORT_MIME_TYPES);
-    if (!file) return null;
-    if (/\.pdf$/i.test(file.name)) return importPdf(file);
-    const result = await importTextDocument(services, file).finally(() =>
-      services.fileSystem.removePath(file.path),
-    );
-    return 'error' in result ? explainFailure(result) : result.documentId;
-  }
-
-  async function loadDocument(documentId: string | null): Promise<StoredDocument | null> {
-    const document = documentId === null ? null : await getDocument(services.database, documentId);
-    return document?.body.trim() === '' ? explainFailure({ error: 'no-text' }) : document;
   }
 
   return async function pickDocument() {
@@ -86,7 +62,7 @@ export function useDocumentPicker({
     if (choice === 'scan') onScan?.();
     if (choice === null || choice === 'scan') return null;
     const document = await runTask(async () =>
-      loadDocument(choice === 'import' ? await importFile() : choice.documentId),
+      loadDocument(choice === 'import' ? await importDocument() : choice.documentId),
     );
     return document ?? null;
   };

@@ -8,6 +8,7 @@ import { formatNote, isNoteBlank } from '../../domain/notes/note';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { IconButton } from '../../ui/IconButton';
+import { UndoButtons } from '../../ui/UndoButtons';
 import type { useNoteEditor } from './useNoteEditor';
 
 interface NoteActionsProps {
@@ -36,18 +37,7 @@ export function NoteActions({ documentId, editor }: NoteActionsProps) {
 
   return (
     <>
-      <IconButton
-        icon="undo-2"
-        label={t('undo')}
-        isDisabled={!editor.canUndo}
-        onPress={editor.undoChange}
-      />
-      <IconButton
-        icon="redo-2"
-        label={t('redo')}
-        isDisabled={!editor.canRedo}
-        onPress={editor.redoChange}
-      />
+      <UndoButtons {...editor} />
       <IconButton
         icon="share"
         label={t('export')}

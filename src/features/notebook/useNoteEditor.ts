@@ -19,15 +19,20 @@ export function useNoteEditor({ documentId, initialNote, isNew }: OpenedNote) {
   const services = useServices();
   const navigation = useNavigation();
   const { value: note, updateValue, ...history } = useUndoableState(initialNote);
-  const isStoredRef = useRef(!isNew);
+  const storedNoteRef = useRef(isNew ? null : initialNote);
 
   const saveChanges = useAutosave(note, async changedNote => {
-    if (isStoredRef.current) {
-      await updateDocument(services, documentId, formatNote(changedNote));
-    } else if (!isNoteBlank(changedNote)) {
-      await createDocument(services, { id: documentId, kind: 'note', ...formatNote(changedNote) });
-      isStoredRef.current = true;
+    const storedNote = storedNoteRef.current;
+    if (!storedNote && isNoteBlank(changedNote)) return;
+    const { title, body } = formatNote(changedNote);
+    if (storedNote) {
+      // On a tablet, Files can rename the note beside its editor. An unchanged title keeps that name.
+      const hasNewTitle = title !== formatNote(storedNote).title;
+      await updateDocument(services, documentId, hasNewTitle ? { title, body } : { body });
+    } else {
+      await createDocument(services, { id: documentId, kind: 'note', title, body });
     }
+    storedNoteRef.current = changedNote;
   });
 
   // Unlike useAccess's requestAccess, this check keeps its identity, which the memoized rows need.
