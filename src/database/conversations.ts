@@ -20,8 +20,17 @@ const conversationSchema = z.object({
   updatedAt: z.number(),
 });
 
-/** `act-loading` means that the download of an act outlasted the wait for it. */
-const answerNoteSchema = researchNoteSchema.or(z.object({ code: z.literal('act-loading') }));
+/**
+ * `changed-text`: an article's official text differs from the one that its summary was checked
+ * against. `outdated-text`: a newer version than the app's text applies.
+ */
+export const VERSION_CODES = ['changed-text', 'outdated-text'] as const;
+
+export type VersionCode = (typeof VERSION_CODES)[number];
+
+const answerNoteSchema = researchNoteSchema.or(
+  z.object({ code: z.enum(VERSION_CODES), articleIds: z.array(z.string()) }),
+);
 
 export type AnswerNote = z.infer<typeof answerNoteSchema>;
 

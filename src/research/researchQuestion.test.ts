@@ -1,4 +1,5 @@
 import { createJsonResponse } from '../../dev/fakes/research/createJsonResponse';
+import { respondAsResearchSource } from '../../dev/fakes/research/respondAsResearchSource';
 import { createSoapResponse } from '../../dev/fakes/research/respondAsUidRegister';
 import { openResearchServices } from '../../test/support/research';
 import type { Language } from '../domain/language';
@@ -207,4 +208,34 @@ test('an aborted question sends nothing', async () => {
     signal: controller.signal,
   });
   expect(services.httpClient.requests).toEqual([]);
+});
+
+describe('a source that needs three consecutive requests', () => {
+  afterEach(() => jest.useRealTimers());
+
+  async function askSlowEncyclopedia(responseDelayMs: number) {
+    const services = await openResearchServices();
+    services.database.applyChanges = async () => {};
+    services.httpClient.upstream = {
+      sendRequest: request =>
+        new Promise((resolve, reject) => {
+          setTimeout(() => resolve(respondAsResearchSource(request)), responseDelayMs);
+          request.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+        }),
+    };
+    jest.useFakeTimers();
+    const findings = askQuestion(services, 'What is usufruct?');
+    await jest.advanceTimersByTimeAsync(10_000);
+    return findings;
+  }
+
+  test('is used if they take 9 s in total', async () => {
+    expect((await askSlowEncyclopedia(3000)).passages).toHaveLength(1);
+  });
+
+  test('is abandoned after 10 s in total', async () => {
+    expect((await askSlowEncyclopedia(4000)).notes).toEqual([
+      { code: 'source-failed', source: 'encyclopedia' },
+    ]);
+  });
 });

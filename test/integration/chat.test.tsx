@@ -114,6 +114,16 @@ test('retry replaces the answer', async () => {
   expect(screen.getByText(/^\w+ answer$/)).toHaveTextContent('Second answer');
 });
 
+test('a retry keeps the question that is being edited', async () => {
+  await openNewConversation();
+  await askQuestion('Can I sublet?');
+  await pressButton('Edit question');
+  await fillField('Your question', 'Can I sublet a room?');
+  await pressButton('Try again');
+  await waitForAnswer();
+  expect(screen.getByDisplayValue('Can I sublet a room?')).toBeOnTheScreen();
+});
+
 test('an edited question replaces the original and its answer', async () => {
   const { database } = await openNewConversation('First answer', 'Second answer');
   await askQuestion(QUESTION);

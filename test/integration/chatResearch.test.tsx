@@ -1,11 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDocument } from '../../src/database/documents';
 import { MISSING_DATA_NOTE } from '../../src/features/chat/answering/addOnlineSources';
-import { askQuestion, getLastPrompt, openResearchChat } from '../support/chatActions';
+import { VERSION_NOTES } from '../../src/features/chat/answering/findSources';
+import {
+  askQuestion,
+  getLastPrompt,
+  openResearchChat,
+  waitForAnswer,
+} from '../support/chatActions';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
 import { fillField, pressButton, renderApp } from '../support/renderApp';
+import { startResearchServer } from '../support/research';
 
 const RATE_QUESTION = '100 EUR in CHF';
+const RENT_QUESTION = 'Can my landlord raise the rent?';
 
 let ports: TestPorts;
 
@@ -27,6 +35,16 @@ describe('with research off', () => {
     await askQuestion(RATE_QUESTION);
     expect(screen.getByText(/needs online research/)).toBeOnTheScreen();
     expect(ports.httpClient.requests).toEqual([]);
+  });
+
+  test('turning research on from the note answers the question again', async () => {
+    await startResearchServer(ports);
+    await askQuestion(RATE_QUESTION);
+    await pressButton('Turn on online research');
+    await pressButton('Agree and turn on');
+    await screen.findByText(/valid on/);
+    await waitForAnswer();
+    expect(getLastPrompt(ports)).toContain('[FOCBS]');
   });
 
   test('the model is told not to guess the rate', async () => {
@@ -65,6 +83,14 @@ test('an unsent draft sends no request', async () => {
   expect(ports.httpClient.requests).toEqual([]);
 });
 
+test('a follow-up sends no term of the previous question', async () => {
+  await openResearchChat(ports);
+  await askQuestion('Is Muster AG in the commercial register?');
+  const requestCount = ports.httpClient.requests.length;
+  await askQuestion('And then?');
+  expect(JSON.stringify(ports.httpClient.requests.slice(requestCount))).not.toContain('Muster');
+});
+
 test('a typed question gets no weather', async () => {
   await openResearchChat(ports);
   await askQuestion('What is the weather in Bern?');
@@ -95,11 +121,30 @@ describe('Fedlex', () => {
     expect(ports.systemActions.openedUrls).toEqual([expect.stringMatching(/#art_2001$/)]);
   });
 
+  test('the model is told that an official text differs from its summary', async () => {
+    await openResearchChat(ports);
+    await askQuestion(RENT_QUESTION);
+    expect(getLastPrompt(ports)).toContain(VERSION_NOTES['changed-text']);
+  });
+
+  test('the user is told that an official text differs from its summary', async () => {
+    await openResearchChat(ports);
+    await askQuestion(RENT_QUESTION);
+    expect(screen.getByText(/^Art\. 269d CO: the official text differs/)).toBeOnTheScreen();
+  });
+
+  test('a follow-up links the articles of its subject', async () => {
+    await openResearchChat(ports);
+    await askQuestion(RENT_QUESTION);
+    await askQuestion('And then?');
+    expect(screen.getAllByRole('button', { name: 'Fedlex: Art. 269d CO' })).toHaveLength(2);
+  });
+
   test('a failure gives the answer with a note', async () => {
     ports.languageModel.scriptedAnswers.push('Yes, with notice.');
     await openResearchChat(ports);
     ports.httpClient.upstream = null;
-    await askQuestion('Can my landlord raise the rent?');
+    await askQuestion(RENT_QUESTION);
     expect(screen.getByText('Yes, with notice.')).toBeOnTheScreen();
     expect(screen.getByText(/Fedlex.*: not available/)).toBeOnTheScreen();
   });

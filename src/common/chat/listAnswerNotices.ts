@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import type { Message } from '../../database/conversations';
 import type { Language } from '../../domain/language';
-import { formatAnswerNote } from '../research/formatResearchNote';
+import { formatAnswerNote } from '../research/formatAnswerNote';
 import { formatCitationAsWritten } from './formatCitationAsWritten';
 
 /** Returns the lines of the yellow banner. Here and below, i18n must have loaded language. */

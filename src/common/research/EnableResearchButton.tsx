@@ -3,9 +3,18 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { useTask } from '../useTask';
 import { useResearchConsent } from './useResearchConsent';
 
-export function EnableResearchButton({ variant }: Pick<ButtonProps, 'variant'>) {
+interface EnableResearchButtonProps extends Pick<ButtonProps, 'variant'> {
+  onEnabled?: () => void;
+}
+
+export function EnableResearchButton({ variant, onEnabled }: EnableResearchButtonProps) {
   const { t } = useTranslation('research');
   const requestConsent = useResearchConsent();
   const { runTask } = useTask();
-  return <Button label={t('turnOn')} variant={variant} onPress={() => runTask(requestConsent)} />;
+
+  async function enableResearch() {
+    if (await requestConsent()) onEnabled?.();
+  }
+
+  return <Button label={t('turnOn')} variant={variant} onPress={() => runTask(enableResearch)} />;
 }

@@ -3,10 +3,15 @@ import type { AnswerNote } from '../../database/conversations';
 import { useSetting } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
 import { EnableResearchButton } from './EnableResearchButton';
-import { formatAnswerNote } from './formatResearchNote';
+import { formatAnswerNote } from './formatAnswerNote';
+
+interface ResearchNotesProps {
+  notes: readonly AnswerNote[];
+  onResearchEnabled?: () => void;
+}
 
 /** The research notes of an answer, with a way to turn research on where that would help. */
-export function ResearchNotes({ notes }: { notes: readonly AnswerNote[] }) {
+export function ResearchNotes({ notes, onResearchEnabled }: ResearchNotesProps) {
   const { i18n } = useTranslation();
   const uiLanguage = useSetting('uiLanguage');
   const isResearchEnabled = useSetting('researchEnabled');
@@ -15,7 +20,7 @@ export function ResearchNotes({ notes }: { notes: readonly AnswerNote[] }) {
     !isResearchEnabled && notes.some(note => note.code === 'needs-online-research');
   return (
     <Banner text={notes.map(note => formatAnswerNote(note, i18n, uiLanguage)).join('\n')}>
-      {needsConsent && <EnableResearchButton variant="link" />}
+      {needsConsent && <EnableResearchButton variant="link" onEnabled={onResearchEnabled} />}
     </Banner>
   );
 }

@@ -143,3 +143,14 @@ test('accepts any text', () => {
     }),
   );
 });
+
+test.each(['Wann ist Auffahrt 2027?', 'Ist morgen Feiertag?'])(
+  'selects holidays for %j',
+  question => {
+    expect(createPlan(question, 'de').holidays).toEqual({ cantonCode: null, year: 2027 });
+  },
+);
+
+test('selects no holidays for a personal question that names one', () => {
+  expect(createPlan('When must I reply after Easter?').holidays).toBeNull();
+});

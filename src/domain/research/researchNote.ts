@@ -23,6 +23,7 @@ export const researchNoteSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('exchange-rate'), equation: z.string(), date: z.iso.date() }),
   z.object({
     code: z.enum([
+      'act-loading',
       'personal-data',
       'unofficial-holidays',
       'bank-rates-differ',

@@ -18,7 +18,12 @@ const mentionsHoliday = createKeywordMatcher('holiday*');
 const mentionsOtherTopic = createKeywordMatcher('school, weeks, entitle*, home*, festival*');
 const asksForDates = createKeywordMatcher(`
   when, which, next, list, switzerland, wann, welche*, nächste*, schweiz, quand, quels, prochain*, suisse,
-  quando, quali, prossim*, svizzera, когда, какие, следующ*, швейцари*, kada, koji, sledeć*, švajcarsk*, 20*`);
+  quando, quali, prossim*, svizzera, когда, какие, следующ*, швейцари*, kada, koji, sledeć*, švajcarsk*, 20*,
+  today, tomorrow, heute, morgen, aujourd hui, demain, oggi, domani, сегодня, завтра, danas, sutra`);
+/** Their dates change each year, so a model cannot know them. */
+const mentionsMovableHoliday = createKeywordMatcher(`
+  good friday, easter, ascension, whitsun, whit monday, pentec*, karfreitag, ostern, ostermontag, auffahrt, pfingst*,
+  vendredi saint, pâques, venerdì santo, pasqua, ascensione`);
 const mentionsNextYear = createKeywordMatcher(`
   next year, nächste* jahr*, an* prochain*, prossimo anno, anno prossimo, следующ* год*, sledeć* godin*`);
 
@@ -26,7 +31,9 @@ const mentionsNextYear = createKeywordMatcher(`
 const MAX_NATIONWIDE_WORD_COUNT = 12;
 
 export function selectHolidayQuery(question: string, today: CalendarDate): HolidayQuery | null {
-  const isExplicit = mentionsPublicHoliday(question);
+  const isExplicit =
+    mentionsPublicHoliday(question) ||
+    (mentionsMovableHoliday(question) && !isPersonalStatement(question));
   if ((!isExplicit && !mentionsHoliday(question)) || mentionsOtherTopic(question)) return null;
   const cantonCode = findCantonCode(question);
   const isShort = splitFoldedWords(question).length <= MAX_NATIONWIDE_WORD_COUNT;

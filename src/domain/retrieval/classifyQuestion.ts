@@ -33,6 +33,17 @@ const CLARIFICATION_PATTERNS: Record<Language, RegExp> = {
   'sr-Latn': /^(objasn|pojasn|primer|tacno|jednostavn|detaljn|stvarno|sigurn|znaci|dalje)/,
 };
 
+/** Folded words that thank for the last answer, or ask for it in another length or language. */
+const REACTION_PATTERNS: Record<Language, RegExp> = {
+  de: /^(danke?|merci|vielen|ok|okay|kurzer|nochmals?|sage?|ubersetzen?|deutsch|englisch|franzosisch|italienisch)$/,
+  en: /^(thanks?|lot|very|ok|okay|shorter|again|say|translate|german|english|french|italian)$/,
+  fr: /^(merci|beaucoup|plait|ok|court|traduis(ez)?|allemand|anglais|francais|italien)$/,
+  it: /^(grazie|mille|favore|ok|breve|traduc[ai]|tedesco|inglese|francese|italiano)$/,
+  ru: /^(спасибо|большое|пожалуиста|ок|короче|переведи(те)?|(немецк|англииск|французск|итальянск|русск)(и|ии|ом))$/,
+  'sr-Latn':
+    /^(hvala|puno|molim|ok|krace|prevedi(te)?|(nemack|englesk|francusk|italijansk|srpsk)(i|om))$/,
+};
+
 /** A short question is a follow-up only if all its words belong to the previous one's subject. */
 export function classifyQuestion(
   index: SearchIndex,
@@ -42,6 +53,7 @@ export function classifyQuestion(
   if (FOLLOW_UP_PATTERNS[language].test(question)) return 'follow-up';
   const topicWords = words
     .filter(word => !CLARIFICATION_PATTERNS[language].test(word))
+    .filter(word => !REACTION_PATTERNS[language].test(word))
     .slice(0, MAX_COMPARED_WORD_COUNT);
   if (topicWords.length === 0) return 'follow-up';
   if (previous.topScore === 0) return 'new-subject';

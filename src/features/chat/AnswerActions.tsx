@@ -34,7 +34,10 @@ export function AnswerActions({ answer, questionText, onRetry }: AnswerActionsPr
   async function showMenu() {
     const notices = listAnswerNotices(answer, i18n, uiLanguage);
     const text = [answer.text, ...notices, ...listSourceLines(answer)].join('\n\n');
-    const note = { title: createTitle(questionText), markdown: `${text}\n\n*${t('disclaimer')}*` };
+    const note = {
+      title: createTitle(questionText),
+      markdown: `${text}\n\n*${t('exportDisclaimer')}*`,
+    };
     const options: MenuAction[] = [
       { label: t('common:copy'), icon: 'copy', value: () => copyText(text) },
       { label: t('answer.saveAsNote'), icon: 'notebook-pen', value: () => saveAsNote(note) },

@@ -37,7 +37,7 @@ export const AnswerView = memo(function AnswerView({
         <AnswerProgress answer={answer} />
       ) : (
         <>
-          <AnswerFindings answer={answer} />
+          <AnswerFindings answer={answer} onRetry={onRetry} />
           <RelatedTools answer={answer} />
           <AnswerActions answer={answer} questionText={questionText} onRetry={onRetry} />
         </>
@@ -59,7 +59,7 @@ function AnswerProgress({ answer }: { answer: Message }) {
   );
 }
 
-function AnswerFindings({ answer }: { answer: Message }) {
+function AnswerFindings({ answer, onRetry }: Pick<AnswerViewProps, 'answer' | 'onRetry'>) {
   const { t, i18n } = useTranslation('chat');
   const uiLanguage = useSetting('uiLanguage');
   const { citations, researchNotes, sources } = answer;
@@ -71,7 +71,7 @@ function AnswerFindings({ answer }: { answer: Message }) {
       <AnswerOutcome answer={answer} />
       {warning !== '' && <Banner tone="warning" title={t('warning.title')} text={warning} />}
       {excerptNotice !== '' && <Banner text={excerptNotice} />}
-      <ResearchNotes notes={researchNotes} />
+      <ResearchNotes notes={researchNotes} onResearchEnabled={onRetry} />
       {citations.length > 0 && (
         <Column gap="xs">
           <Text variant="caption" color="secondaryText">

@@ -31,7 +31,7 @@ export function createConversationDocument(
   return {
     title,
     language,
-    pageHeader: t('disclaimer'),
+    pageHeader: t('exportDisclaimer'),
     blocks: [
       { type: 'heading', level: 1, text: title },
       ...messages.flatMap(message =>

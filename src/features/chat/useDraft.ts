@@ -20,11 +20,12 @@ export function useDraft(session: ChatSession, initialText: string) {
   const [newText, setNewText] = useState(initialText);
   const [edit, setEdit] = useState<{ question: Message; text: string } | null>(null);
   const text = edit?.text ?? newText;
-  const hasTypedText = text.trim() !== '' && text !== initialText;
+  const hasNewText = newText.trim() !== '' && newText !== initialText;
+  const hasEditedText = edit !== null && edit.text !== edit.question.text;
 
   usePrefill(session, text, edit?.question);
   useLeaveGuard(
-    hasTypedText
+    hasNewText || hasEditedText
       ? () =>
           dialogs.confirmAction({
             title: t('composer.discardTitle'),
@@ -39,7 +40,6 @@ export function useDraft(session: ChatSession, initialText: string) {
     Keyboard.dismiss();
     try {
       await session.sendQuestion(question, { replacedQuestion });
-      setEdit(null);
       return true;
     } catch (error) {
       reportError(error);
@@ -59,7 +59,9 @@ export function useDraft(session: ChatSession, initialText: string) {
     sendQuestion,
     async sendDraft() {
       const isSent = await sendQuestion(text, edit?.question);
-      if (isSent && !edit) setNewText('');
+      if (!isSent) return;
+      if (edit) setEdit(null);
+      else setNewText('');
     },
   };
 }

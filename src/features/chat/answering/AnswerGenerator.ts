@@ -74,9 +74,13 @@ export class AnswerGenerator {
         : context.exchanges.map(exchange => ({ ...exchange, passages: [], notes: [] }));
   }
 
+  getPreviousQuestion(): string | undefined {
+    return this.context.exchanges.at(-1)?.question;
+  }
+
   findSources(question: string): Promise<Sources> {
-    const { expertId, uiLanguage, exchanges, attachment } = this.context;
-    const query = { question, previousQuestion: exchanges.at(-1)?.question, uiLanguage };
+    const { expertId, uiLanguage, attachment } = this.context;
+    const query = { question, previousQuestion: this.getPreviousQuestion(), uiLanguage };
     if (!attachment) return findSources(this.dependencies.lawLibrary, expertId, query);
     const systemPrompt = this.getSystemPrompt();
     return findDocumentSources(this.dependencies, { attachment, expertId, systemPrompt, query });

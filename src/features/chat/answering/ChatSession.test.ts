@@ -72,6 +72,16 @@ describe('prompt', () => {
     expect(getLastPrompt().startsWith(`${firstPrompt}\nYes.\n`)).toBe(true);
   });
 
+  test.each([
+    ['Thanks a lot!', QUESTION],
+    ['Please say that in German', QUESTION],
+    ['Vielen Dank!', 'Darf mein Vermieter die Miete erhöhen?'],
+    ['Большое спасибо', 'Может ли арендодатель повысить плату?'],
+  ])('"%s" keeps the law of the previous question', async (reaction, question) => {
+    await askQuestion(question);
+    expect((await askQuestion(reaction))?.retrievedArticleIds).toContain('OR 269d');
+  });
+
   test('a follow-up repeats no entry', async () => {
     await askQuestion(QUESTION);
     await askQuestion(QUESTION);
@@ -117,6 +127,15 @@ describe('answer', () => {
     expect((await askQuestion('Zyxwv qqq?', 'Practise for 47 days.'))?.unsupportedFigures).toEqual(
       [],
     );
+  });
+
+  test('notes an article whose known change has taken effect', async () => {
+    const entries = await services.lawLibrary.listEntries('en');
+    const articleId = entries.find(entry => entry.validUntilDate !== undefined)?.id;
+    services.clock.getTimeMs = () => Date.UTC(2099, 0, 1);
+    expect((await askQuestion(`What does ${articleId} say?`))?.researchNotes).toEqual([
+      { code: 'outdated-text', articleIds: expect.arrayContaining([articleId]) },
+    ]);
   });
 
   test('marks a truncated answer', async () => {

@@ -10,12 +10,16 @@ export const MISSING_DATA_NOTE =
 
 export type ResearchServices = Pick<Services, 'clock' | 'lawLibrary' | 'researchClient'>;
 
-type OnlineRequest = ResearchQuestion & { signal: AbortSignal };
+interface OnlineRequest extends ResearchQuestion {
+  /** An input of the local search that selects the acts to fetch. It is never sent. */
+  previousQuestion?: string;
+  signal: AbortSignal;
+}
 
 /**
- * Returns localSources with the findings of online research. Only request decides what is sent, so
- * neither the history nor an attachment reaches a source. findLocalSources repeats the local search
- * after an act was downloaded.
+ * Returns localSources with the findings of online research. Search terms come only from
+ * request.question, so neither the history nor an attachment reaches a source. findLocalSources
+ * repeats the local search after an act was downloaded.
  */
 export async function addOnlineSources(
   services: ResearchServices,
@@ -48,13 +52,13 @@ export async function addOnlineSources(
 /** Fetches the acts that the question needs from Fedlex, and links their articles in the prompt. */
 async function updateLaw(
   { lawLibrary }: ResearchServices,
-  { question, language, signal }: OnlineRequest,
+  { question, previousQuestion, language, signal }: OnlineRequest,
   localSources: Sources,
   findLocalSources: () => Promise<Sources>,
 ): Promise<Sources> {
-  // Alone, "And then?" matches arbitrary acts weakly. It needs none if its context matches well.
+  // "What must I do?" matches arbitrary acts weakly. It needs none if its attachment matches well.
   const isLegalField = localSources.isLegalQuestion && localSources.isWeakMatch;
-  const query = { question, uiLanguage: language };
+  const query = { question, previousQuestion, uiLanguage: language };
   const { links, notes } = await lawLibrary.researchLaw(query, { isLegalField, signal });
   const sources = links.length > 0 ? await findLocalSources() : localSources;
   return {

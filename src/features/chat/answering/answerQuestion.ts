@@ -1,10 +1,11 @@
 import { logError } from '../../../common/logError';
-import type { Message } from '../../../database/conversations';
+import { type AnswerNote, type Message, VERSION_CODES } from '../../../database/conversations';
 import { InferenceError } from '../../../inference/InferenceError';
 import type { GenerationResult } from '../../../inference/LanguageModel';
 import { waitUnlessAborted } from '../../../inference/waitUnlessAborted';
 import type { ResearchServices } from './addOnlineSources';
 import type { AnswerGenerator } from './AnswerGenerator';
+import type { Passage } from './buildPrompt';
 import { checkAnswer } from './checkAnswer';
 import type { Sources } from './findSources';
 
@@ -61,11 +62,22 @@ async function collectSources(
   updateAnswer({ retrievedArticleIds: articleIds, documentExcerpts });
 
   const { addOnlineSources } = await import('./addOnlineSources');
-  const request = { question: question.text, language, isVoice, signal };
+  const previousQuestion = generator.getPreviousQuestion();
+  const request = { question: question.text, previousQuestion, language, isVoice, signal };
   const sources = await addOnlineSources(services, request, localSources, findLocalSources);
   if (signal.aborted) return null;
-  updateAnswer({ sources: sources.links, researchNotes: sources.researchNotes });
+  const researchNotes = [...listVersionNotes(sources.passages), ...sources.researchNotes];
+  updateAnswer({ sources: sources.links, researchNotes });
   return sources;
+}
+
+function listVersionNotes(passages: readonly Passage[]): AnswerNote[] {
+  return VERSION_CODES.flatMap(code => {
+    const articleIds = passages
+      .filter(passage => passage.versionCodes?.includes(code))
+      .flatMap(passage => passage.articleId ?? []);
+    return articleIds.length > 0 ? { code, articleIds } : [];
+  });
 }
 
 async function streamAnswer(

@@ -1,4 +1,5 @@
 import { EXPERTS, type ExpertId, SHARED_RULES } from '../../../../content/experts/experts';
+import type { VersionCode } from '../../../database/conversations';
 import { type CalendarDate, formatDate } from '../../../domain/calendarDate';
 import type { PromptMessage } from '../../../inference/LanguageModel';
 
@@ -9,6 +10,8 @@ export interface Passage {
   text: string;
   /** Set on a passage of the law. */
   articleId?: string;
+  /** What the user is told about the version of that article. */
+  versionCodes?: VersionCode[];
 }
 
 export interface Turn {

@@ -1,22 +1,17 @@
 import { EXPERTS, type ExpertId } from '../../../../content/experts/experts';
-import type { Message } from '../../../database/conversations';
+import type { Message, VersionCode } from '../../../database/conversations';
 import type { Language } from '../../../domain/language';
 import { formatCitation } from '../../../domain/law/formatCitation';
-import type { LawLibrary, LawQuery } from '../../../law/createLawLibrary';
+import type { LawLibrary, LawPassage, LawQuery } from '../../../law/createLawLibrary';
 import type { Passage } from './buildPrompt';
+import { createLanguageNote } from './createLanguageNote';
 
 export const WEAK_MATCH_NOTE =
-  'The built-in law may not cover this question. If it is a legal one and no source answers it, say so and cite nothing.';
-const OUTDATED_NOTE = '(This article may have changed since this text. Tell the user.)';
+  'If this is a legal question and no source answers it, say that the built-in law may not cover it, and cite nothing.';
 
-/** Written in the language itself, which a small model follows more reliably than a name. */
-const LANGUAGE_NOTES: Record<Language, string> = {
-  de: 'Antworte auf Deutsch.',
-  en: 'Answer in English.',
-  fr: 'Réponds en français.',
-  it: 'Rispondi in italiano.',
-  ru: 'Отвечай на русском языке.',
-  'sr-Latn': 'Odgovori na srpskom, latinicom.',
+export const VERSION_NOTES: Record<VersionCode, string> = {
+  'changed-text': "(This official text differs from the app's summary. Rely on this text.)",
+  'outdated-text': '(This article may have changed since. Say so if you cite it.)',
 };
 
 /** What one answer may draw on. */
@@ -44,17 +39,31 @@ export async function findSources(
   const lawPassages = isLegalQuestion ? passages : [];
   return {
     language,
-    passages: lawPassages.map(({ id, text, mayBeOutdated }) => ({
-      articleId: id,
-      label: formatCitation(id, language),
-      text: mayBeOutdated ? `${text} ${OUTDATED_NOTE}` : text,
-    })),
-    notes: [...(isWeakMatch ? [WEAK_MATCH_NOTE] : []), LANGUAGE_NOTES[language]],
+    passages: lawPassages.map(passage => createPromptPassage(passage, language)),
+    notes: [
+      ...(isWeakMatch ? [WEAK_MATCH_NOTE] : []),
+      createLanguageNote(query.question, language),
+    ],
     articleIds: lawPassages.map(passage => passage.id),
     isWeakMatch,
     isLegalQuestion,
     links: [],
     researchNotes: [],
     documentExcerpts: null,
+  };
+}
+
+function createPromptPassage(
+  { id, text, kind, mayBeOutdated }: LawPassage,
+  language: Language,
+): Passage {
+  const versionCodes: VersionCode[] = [];
+  if (kind === 'changed-text') versionCodes.push('changed-text');
+  if (mayBeOutdated) versionCodes.push('outdated-text');
+  return {
+    articleId: id,
+    versionCodes,
+    label: formatCitation(id, language),
+    text: [text, ...versionCodes.map(code => VERSION_NOTES[code])].join(' '),
   };
 }
