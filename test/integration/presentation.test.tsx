@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strToU8, unzipSync } from 'fflate';
-import { createDocument } from '../../src/database/documents';
+import { createDocument, queryDocuments } from '../../src/database/documents';
 import { createSlide } from '../../src/domain/presentation/Presentation';
 import { storeNewPresentation } from '../../src/features/presentation/presentationStorage';
 import { readPptx } from '../../src/formats/pptx/readPptx';
@@ -8,7 +8,8 @@ import { createPptxWithShape } from '../support/createPptx';
 import { createTestPorts } from '../support/createTestPorts';
 import { drawPageImage } from '../support/drawPageImage';
 import type { FakeSystemActions } from '../support/FakeSystemActions';
-import { fillField, openTab, pressButton, renderApp } from '../support/renderApp';
+import { openFiles } from '../support/files';
+import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
 
 const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000;
 const SLIDES = [
@@ -78,6 +79,19 @@ test('an edit is stored without a save button', async () => {
   await openEditor();
   await fillField('Title', 'Budget');
   await closeEditor();
+  await pressButton(/^Meeting/);
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Budget');
+});
+
+test('an edit survives a kill while the editor is open', async () => {
+  const app = await openEditor();
+  await fillField('Title', 'Budget');
+  await waitFor(async () =>
+    expect(await queryDocuments(app.database, { searchText: 'budget', limit: 1 })).toHaveLength(1),
+  );
+  await screen.unmountAsync();
+  await launchApp(app);
+  await openTab('Files');
   await pressButton(/^Meeting/);
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Budget');
 });
@@ -168,6 +182,16 @@ test('an import says what it omitted', async () => {
   await pressButton('Import PPTX');
   expect(await screen.findByText(/Images: slide 1/)).toBeOnTheScreen();
   await pressButton('Close');
+  await closeEditor();
+});
+
+test('an import from Files opens the file picker without a further tap', async () => {
+  const { systemActions } = await openFiles([]);
+  systemActions.fileToPick = { name: 'Offer.pptx', bytes: await createPptxWithShape('') };
+  await pressButton('Import a file');
+  await pressButton('PowerPoint file');
+  await pressButton('OK');
+  expect(await screen.findByText('Slide 1 of 1')).toBeOnTheScreen();
   await closeEditor();
 });
 

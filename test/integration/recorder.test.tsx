@@ -94,6 +94,67 @@ test('the notes are exported as DOCX', async () => {
   expect(readDocxXml(await waitForSharedBytes())).toContain('Order it (Anna, Friday)');
 });
 
+test('the copy in the notebook ends with the tasks as a checklist', async () => {
+  await recordAndTranscribe();
+  await createNotes();
+  await pressButton('More actions');
+  await pressButton('Copy notes to the notebook');
+  await screen.findByText('Saved to Files');
+  const [note] = await queryDocuments(services.database, { kinds: ['note'], limit: 1 });
+  const content = await services.database.findRow(documentContentsTable, note?.id ?? '');
+  expect(content?.body).toMatch(/- \[ \] Order it \(Anna, Friday\)$/);
+});
+
+describe('speech in another language than the UI', () => {
+  beforeEach(async () => {
+    await pressButton(/^Spoken language/);
+    await pressButton('Deutsch');
+    await recordAndTranscribe();
+  });
+
+  async function createGermanNotes() {
+    const summary = 'Wir haben über den Kauf gesprochen, und er ist beschlossen.';
+    ports.languageModel.scriptedAnswers.push(JSON.stringify({ summary, decisions: [], tasks: [] }));
+    await pressButton('Create notes');
+    await pressButton(/^Deutsch/);
+    await waitUntilSaved(summary);
+  }
+
+  test('the model is asked for notes in the chosen language', async () => {
+    await createGermanNotes();
+    expect(ports.languageModel.requests[0]?.messages[0]?.content).toContain('Deutsch');
+  });
+
+  test('the headings of the export are in the language of the notes', async () => {
+    await createGermanNotes();
+    await pressButton('Export');
+    await pressButton(/^Word/);
+    expect(readDocxXml(await waitForSharedBytes())).toMatch(/Zusammenfassung.*>Transkript</s);
+  });
+
+  test('the spoken language is offered again after a relaunch', async () => {
+    await screen.unmountAsync();
+    await launchApp(ports);
+    await openRecorder();
+    expect(await screen.findByText('Deutsch')).toBeOnTheScreen();
+  });
+});
+
+test('a transcript that a full disk refused is saved on leaving', async () => {
+  await recordAndTranscribe();
+  await pressButton('Edit');
+  const logSpy = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(services.database, 'applyChanges').mockRejectedValueOnce(new Error('ENOSPC'));
+  await fillField('0:00–0:45', 'We lease the van.');
+  await pressButton('OK');
+  logSpy.mockRestore();
+  await pressButton('Back');
+  await screen.findByRole('button', { name: 'Start recording' });
+  expect(await queryDocuments(services.database, { searchText: 'lease', limit: 1 })).toHaveLength(
+    1,
+  );
+});
+
 test('the exported PDF marks a gap', async () => {
   await recordWithFailedSegment();
   await createNotes();

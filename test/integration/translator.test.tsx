@@ -97,6 +97,19 @@ test('a saved translation is found in Files', async () => {
   ]);
 });
 
+test('a translation that a full disk refused can be saved again', async () => {
+  const { database } = await openTranslator(TRANSLATION);
+  await translateTypedText();
+  await screen.findByRole('button', { name: 'Save' });
+  const logSpy = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(database, 'applyChanges').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Save');
+  await pressButton('OK');
+  logSpy.mockRestore();
+  await pressButton('Save');
+  expect(await screen.findByRole('button', { name: 'Saved' })).toBeOnTheScreen();
+});
+
 test('Files hands every page of a document to the translator', async () => {
   await openFiles([LETTER]);
   await pressButton('Actions for Letter');

@@ -2,7 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { DictationButton } from '../../src/common/voice/DictationButton';
-import { ReadAloudButton } from '../../src/common/voice/ReadAloudButton';
+import { ReadAloudToggle } from '../../src/common/voice/ReadAloudButton';
 import { useReadAloud } from '../../src/common/voice/useReadAloud';
 import { createI18n } from '../../src/i18n/createI18n';
 import { FocusContext } from '../../src/navigation/useNavigation';
@@ -18,12 +18,16 @@ let ports: TestPorts;
 
 function VoiceControls() {
   const [text, setText] = useState('Hello');
-  const readAloud = useReadAloud();
+  const { readingTextId, readStream, stopReading } = useReadAloud();
   return (
     <>
       <TextField label="Question" value={text} onChangeText={setText} />
       <DictationButton value={text} onChangeText={setText} />
-      <ReadAloudButton readAloud={readAloud} textId="answer" text="One. Two." language="en" />
+      <ReadAloudToggle
+        isReading={readingTextId === 'answer'}
+        onStart={() => void readStream('en', speaker => speaker.finishText('One. Two.'), 'answer')}
+        onStop={stopReading}
+      />
     </>
   );
 }

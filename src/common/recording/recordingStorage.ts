@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import type { AppDatabase } from '../../database/AppDatabase';
 import { saveRows, updateRow } from '../../database/changes';
 import {
   createDocument,
   type DocumentStorage,
   getDocumentDirectory,
+  queryDocuments,
   updateDocument,
 } from '../../database/documents';
 import { recordingsTable } from '../../database/recordings';
@@ -42,6 +44,13 @@ export function createRecording(
       { id, language, filePath: '', durationSec: 0, transcript: '', notes: '' },
     ]),
   );
+}
+
+/** Returns the spoken language of the first recording in the list, or null without one. */
+export async function getRecentLanguage(database: AppDatabase): Promise<Language | null> {
+  const [document] = await queryDocuments(database, { kinds: ['transcript'], limit: 1 });
+  const recording = document && (await database.findRow(recordingsTable, document.id));
+  return recording?.language ?? null;
 }
 
 /** The audio between two pauses is one part. The paths sort in recording order. */

@@ -3,7 +3,7 @@ import type { DocumentSummary } from '../../database/documents';
 import { formatDateTime } from '../../domain/calendarDate';
 import type { RecordingContent } from '../../domain/recording/formatRecording';
 import { useDocumentExport } from '../documents/useDocumentExport';
-import { useRecordingLabels } from './useRecordingLabels';
+import { getRecordingLabels } from './getRecordingLabels';
 
 export interface RecordingExport {
   isExporting: boolean;
@@ -12,8 +12,7 @@ export interface RecordingExport {
 }
 
 export function useRecordingExport(): RecordingExport {
-  const { t } = useTranslation('recorder');
-  const labels = useRecordingLabels();
+  const { i18n } = useTranslation();
   const { isExporting, exportDocument } = useDocumentExport();
 
   async function exportRecordingText(
@@ -21,9 +20,14 @@ export function useRecordingExport(): RecordingExport {
     content: RecordingContent,
   ) {
     const { createRecordingBlocks } = await import('../../domain/recording/formatRecording');
+    const { detectLanguage } = await import('../../domain/text/detectLanguage');
+    // The notes can be in another language than the speech. The export's own texts follow them.
+    const language = detectLanguage(content.notes, content.language);
+    await i18n.loadLanguages(language);
+    const t = i18n.getFixedT(language, 'recorder');
     return exportDocument({
       title,
-      language: content.language,
+      language,
       blocks: [
         { type: 'heading', level: 1, text: title },
         {
@@ -31,7 +35,7 @@ export function useRecordingExport(): RecordingExport {
           isNote: true,
           text: `${formatDateTime(createdAt)}\n${t('notes.notice')}`,
         },
-        ...createRecordingBlocks(content, labels),
+        ...createRecordingBlocks(content, getRecordingLabels(t)),
       ],
     });
   }

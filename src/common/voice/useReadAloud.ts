@@ -11,12 +11,12 @@ import { useVoiceAlerts } from './useVoiceAlerts';
 type TextProducer = (speaker: StreamingSpeaker, signal: AbortSignal) => Promise<void>;
 
 export interface ReadAloud {
-  isReading: boolean;
   /** The textId of the text that is being read, or null. */
   readingTextId: string | null;
-  /** Reads Markdown. Resolves to false if it was interrupted, or after explaining a failure. */
-  readText: (text: string, language: Language, textId?: string) => Promise<boolean>;
-  /** Like readText, for a text that is being generated. Without a voice, produceText is not called. */
+  /**
+   * Reads finished or streaming Markdown. Resolves to false if it was interrupted, or after
+   * explaining a failure. Without a voice, produceText is not called.
+   */
   readStream: (language: Language, produceText: TextProducer, textId?: string) => Promise<boolean>;
   stopReading: () => void;
 }
@@ -54,10 +54,7 @@ export function useReadAloud(): ReadAloud {
   }
 
   return {
-    isReading: isRunning,
     readingTextId: isRunning ? lastTextId : null,
-    readText: (text, language, textId) =>
-      readStream(language, speaker => speaker.finishText(text), textId),
     readStream,
     stopReading: cancelTask,
   };

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { formatRecordingMarkdown } from '../recording/formatRecording';
-import { createOutlineSlides, removeTranscript } from './createOutlineSlides';
+import { createOutlineSlides } from './createOutlineSlides';
 import { createPresentation, presentationSchema } from './Presentation';
 
 const createContentSlides = (body: string) => createOutlineSlides('Meeting', body).slice(1);
@@ -32,22 +31,6 @@ test('finds headings and bullets in plain text', () => {
 
 test('a heading equal to the title adds no second title slide', () => {
   expect(createContentSlides('# Meeting')).toEqual([]);
-});
-
-test('removeTranscript keeps only the notes of a recording', () => {
-  const notes = '## Tasks\n\n- Call Anna';
-  const labels = {
-    summary: '',
-    decisions: '',
-    tasks: '',
-    none: '',
-    transcript: 'Transcript',
-    formatGap: () => '',
-  };
-  const segments = [{ startSec: 0, endSec: 5, text: 'Good morning.' }];
-  expect(
-    removeTranscript(formatRecordingMarkdown({ language: 'en', notes, segments }, labels)),
-  ).toBe(notes);
 });
 
 test('any text gives a valid presentation', () => {

@@ -14,18 +14,11 @@ const EXCERPT_SENTENCE_COUNT = 3;
 const SAMPLE_LENGTH = 2_000;
 /** One short line without closing punctuation. */
 const PLAIN_HEADING_PATTERN = /^.{0,79}[^\s.,;!]$/;
-/** The heading and the first timestamp that formatRecordingMarkdown appends to a recording's notes. */
-const TRANSCRIPT_PATTERN = /\n\n## .+\n\n\*\*[\d:]+\*\* [^]*/;
 
 interface Section {
   heading: string;
   listLines: string[];
   paragraphs: string[];
-}
-
-/** Returns the notes in the body of a recording, or the whole body if it has no notes. */
-export function removeTranscript(body: string): string {
-  return body.replace(TRANSCRIPT_PATTERN, '');
 }
 
 /**

@@ -5,6 +5,10 @@ import { formatDuration } from './formatDuration';
 import { formatTask, type Notes } from './notes';
 import { isGap, mergeGaps, type Segment } from './transcript';
 
+/** The heading before the first timestamp in the result of formatRecordingMarkdown. */
+const TRANSCRIPT_HEADING_PATTERN = /(?:^|\n\n)## .+\n\n(?=\*\*0:00\*\* )/;
+const TIMESTAMP_PATTERN = /^\*\*[\d:]+\*\* /gm;
+
 /** The editable part of a recording. */
 export interface RecordingContent {
   language: Language;
@@ -48,6 +52,12 @@ export function formatRecordingMarkdown(
   );
   const heading = paragraphs.length > 0 ? `## ${labels.transcript}` : '';
   return [notes.trim(), heading, ...paragraphs].filter(Boolean).join('\n\n');
+}
+
+/** Returns the notes in the body of a recording, or else its transcript without timestamps. */
+export function getNotesOrTranscript(body: string): string {
+  const [notes = '', transcript = ''] = body.split(TRANSCRIPT_HEADING_PATTERN);
+  return notes || transcript.replace(TIMESTAMP_PATTERN, '');
 }
 
 export function createRecordingBlocks(

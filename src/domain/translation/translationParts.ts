@@ -26,10 +26,19 @@ export function markAsStopped(part: TranslationPart): TranslationPart {
 }
 
 /** Removes the prompt's delimiters, and applies Swiss spelling and the Serbian Latin script. */
-export function cleanTranslation(output: string, targetLanguage: Language): string {
-  const text = output.replaceAll('"""', '').trim();
+export function cleanTranslation(
+  sourceText: string,
+  output: string,
+  targetLanguage: Language,
+): string {
+  const text = removeAddedBold(sourceText, output).replaceAll('"""', '').trim();
   if (targetLanguage === 'de') return text.replaceAll('ß', 'ss');
   return targetLanguage === 'sr-Latn' ? toSerbianLatin(text) : text;
+}
+
+/** Removes bold markers that the model added. A source with its own, such as "**** 1234", keeps all. */
+function removeAddedBold(sourceText: string, translatedText: string): string {
+  return sourceText.includes('**') ? translatedText : translatedText.replaceAll('**', '');
 }
 
 export function isImplausiblyShort(sourceText: string, translatedText: string): boolean {

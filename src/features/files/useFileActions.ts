@@ -38,6 +38,7 @@ export function useFileActions() {
       options: IMPORT_KINDS.map(kind => ({ ...kind, label: t(`importKinds.${kind.value}`) })),
     });
     if (importKind === 'document') await runTask(importAndOpenDocument);
+    else if (importKind === 'presentations') openRoute({ name: importKind, startsImport: true });
     else if (importKind !== null) openRoute({ name: importKind });
   }
 

@@ -1,7 +1,7 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
 import { DocumentList } from '../../common/documents/DocumentList';
-import { DocumentLoader } from '../../common/documents/DocumentLoader';
 import { useTask } from '../../common/useTask';
 import { createSlide } from '../../domain/presentation/Presentation';
 import { useNavigation } from '../../navigation/useNavigation';
@@ -9,23 +9,13 @@ import { useServices } from '../../services/useServices';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FixedScreen } from '../../ui/Screen';
-import { SlideDraftScreen } from './draft/SlideDraftScreen';
 import { storeNewPresentation } from './presentationStorage';
 import { usePptxExport } from './usePptxExport';
 import { usePresentationImport } from './usePresentationImport';
 
 const DOCUMENT_KINDS = ['pptx'] as const;
 
-export function PresentationListScreen({ sourceDocumentId }: { sourceDocumentId?: string }) {
-  if (sourceDocumentId === undefined) return <PresentationList />;
-  return (
-    <DocumentLoader documentId={sourceDocumentId}>
-      {document => <SlideDraftScreen initialSource={document} />}
-    </DocumentLoader>
-  );
-}
-
-function PresentationList() {
+export function PresentationListScreen({ startsImport = false }: { startsImport?: boolean }) {
   const { t } = useTranslation('presentation');
   const services = useServices();
   const navigation = useNavigation();
@@ -33,6 +23,11 @@ function PresentationList() {
   const { isRunning: isCreating, runTask } = useTask();
   const { isImporting, importFile } = usePresentationImport();
   const { createExportAction } = usePptxExport();
+
+  const startRequestedImport = useEffectEvent(() => {
+    if (startsImport) void importFile();
+  });
+  useEffect(() => startRequestedImport(), []);
 
   async function openBlankPresentation() {
     const slides = [createSlide({ layout: 'title' })];

@@ -4,9 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useAccess } from '../../common/access/useAccess';
 import { DocumentList } from '../../common/documents/DocumentList';
 import { ArticleChips } from '../../common/law/ArticleChips';
+import { createRecording, getRecentLanguage } from '../../common/recording/recordingStorage';
+import { useLiveQuery } from '../../common/useLiveQuery';
 import { useTask } from '../../common/useTask';
+import { LANGUAGE_OPTIONS } from '../../common/voice/languageOptions';
 import { useVoiceAlerts } from '../../common/voice/useVoiceAlerts';
+import { documentsTable } from '../../database/documents';
 import { formatDateTime } from '../../domain/calendarDate';
+import type { Language } from '../../domain/language';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices, useSetting } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
@@ -17,8 +22,6 @@ import { Column } from '../../ui/Layout';
 import { FixedScreen } from '../../ui/Screen';
 import { SelectField } from '../../ui/SelectField';
 import { SPACING } from '../../ui/theme';
-import { LANGUAGE_OPTIONS } from './languageOptions';
-import { createRecording } from '../../common/recording/recordingStorage';
 
 const RECORDING_KINDS = ['transcript'] as const;
 const CONSENT_ARTICLE_IDS = ['StGB 179bis', 'StGB 179ter'];
@@ -34,7 +37,10 @@ export function RecorderScreen() {
   const { requestAccess } = useAccess('edit');
   const { explainFailure } = useVoiceAlerts();
   const { isRunning, runTask } = useTask();
-  const [language, setLanguage] = useState(useSetting('uiLanguage'));
+  const uiLanguage = useSetting('uiLanguage');
+  const recentLanguage = useLiveQuery(documentsTable, getRecentLanguage);
+  const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null);
+  const language = selectedLanguage ?? recentLanguage ?? uiLanguage;
 
   async function startRecording() {
     if (!requestAccess()) return;
@@ -80,7 +86,7 @@ export function RecorderScreen() {
                 hint={language === 'de' ? t('dialectHint') : undefined}
                 options={LANGUAGE_OPTIONS}
                 value={language}
-                onChange={setLanguage}
+                onChange={setSelectedLanguage}
               />
             ) : (
               <Banner text={t('oldAndroid')} />

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DictationButton } from '../../common/voice/DictationButton';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../domain/language';
+import { LANGUAGE_OPTIONS } from '../../common/voice/languageOptions';
+import { LANGUAGE_NAMES } from '../../domain/language';
 import { useSetting } from '../../services/useServices';
 import { Chip } from '../../ui/Chip';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Layout';
-
-export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface SourceControlsProps {
   text: string;

@@ -132,9 +132,11 @@ function TranslationProgress({ parts }: { parts: readonly TranslationPart[] }) {
   const { t } = useTranslation('translator');
   const index = parts.findIndex(part => part.status === 'streaming');
   const part = parts[index];
-  const label = part
-    ? t('progress', { partNumber: index + 1, partCount: parts.length })
-    : t('preparing');
+  const partLabel =
+    parts.length > 1
+      ? t('progress', { partNumber: index + 1, partCount: parts.length })
+      : t('translating');
+  const label = part ? partLabel : t('preparing');
   // A translation is about as long as its source.
   const finishedCount = part ? index + Math.min(part.text.length / part.sourceText.length, 1) : 0;
   return (

@@ -6,6 +6,7 @@ import { DocumentLoader } from '../../common/documents/DocumentLoader';
 import { useDocumentPicker } from '../../common/documents/useDocumentPicker';
 import { useDiscardGuard } from '../../common/useDiscardGuard';
 import { useTask } from '../../common/useTask';
+import { LANGUAGE_OPTIONS } from '../../common/voice/languageOptions';
 import { getDocument, type StoredDocument } from '../../database/documents';
 import { groupDigits } from '../../domain/money';
 import { convertNoteBodyToText } from '../../domain/notes/noteLines';
@@ -20,7 +21,7 @@ import { Column, Row } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { SelectField } from '../../ui/SelectField';
 import { TextField } from '../../ui/TextField';
-import { LANGUAGE_OPTIONS, SourceControls } from './SourceControls';
+import { SourceControls } from './SourceControls';
 
 const SOURCE_FIELD_STYLE = { minHeight: 160, maxHeight: 280 };
 

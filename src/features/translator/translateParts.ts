@@ -67,7 +67,7 @@ export async function translateParts(
         setPart(index, {
           ...part,
           status: 'streaming',
-          text: cleanTranslation(output, targetLanguage),
+          text: cleanTranslation(part.sourceText, output, targetLanguage),
         }),
     });
     setPart(index, finishPart(part, result, targetLanguage));
@@ -117,7 +117,7 @@ function finishPart(
   result: GenerationResult,
   targetLanguage: Language,
 ): TranslationPart {
-  const text = cleanTranslation(result.text, targetLanguage);
+  const text = cleanTranslation(part.sourceText, result.text, targetLanguage);
   if (result.finishReason === 'stopped') return markAsStopped({ ...part, text });
   if (result.finishReason !== 'completed' || isImplausiblyShort(part.sourceText, text)) {
     return { ...part, text, status: 'truncated' };

@@ -1,5 +1,6 @@
 export type PresentationRoute =
-  /** With sourceDocumentId, offers to draft slides from that document. */
-  | { name: 'presentations'; sourceDocumentId?: string }
+  /** With startsImport, the file picker opens at once. */
+  | { name: 'presentations'; startsImport?: boolean }
   | { name: 'presentation'; documentId: string }
-  | { name: 'presentationDraft' };
+  /** With sourceDocumentId, offers to draft slides from that document. */
+  | { name: 'presentationDraft'; sourceDocumentId?: string };

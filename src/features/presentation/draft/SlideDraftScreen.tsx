@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessNotice } from '../../../common/access/AccessNotice';
 import { DOCUMENT_ICONS } from '../../../common/documents/DocumentList';
+import { DocumentLoader } from '../../../common/documents/DocumentLoader';
 import { useDocumentPicker } from '../../../common/documents/useDocumentPicker';
 import { useDiscardGuard } from '../../../common/useDiscardGuard';
 import type { StoredDocument } from '../../../database/documents';
 import { groupDigits } from '../../../domain/money';
+import { getNotesOrTranscript } from '../../../domain/recording/formatRecording';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
@@ -17,13 +19,29 @@ import { TextField } from '../../../ui/TextField';
 import { MAX_SOURCE_LENGTH } from './generateSlides';
 import { useSlideDraft } from './useSlideDraft';
 
-export function SlideDraftScreen({ initialSource }: { initialSource?: StoredDocument }) {
+export function SlideDraftScreen({ sourceDocumentId }: { sourceDocumentId?: string }) {
+  if (sourceDocumentId === undefined) return <SlideDraftForm />;
+  return (
+    <DocumentLoader documentId={sourceDocumentId}>
+      {document => <SlideDraftForm initialSource={document} />}
+    </DocumentLoader>
+  );
+}
+
+/** A recording whose transcript is too long for the model is drafted from its notes. */
+function getModelText({ kind, body }: StoredDocument): string {
+  return kind === 'transcript' && body.length > MAX_SOURCE_LENGTH
+    ? getNotesOrTranscript(body)
+    : body;
+}
+
+function SlideDraftForm({ initialSource }: { initialSource?: StoredDocument }) {
   const { t } = useTranslation(['presentation', 'common']);
   const pickDocument = useDocumentPicker();
   const draft = useSlideDraft();
   const [topic, setTopic] = useState('');
   const [source, setSource] = useState(initialSource ?? null);
-  const text = source?.body ?? topic;
+  const text = source ? getModelText(source) : topic;
   const isTooLong = text.length > MAX_SOURCE_LENGTH;
   const canUseModel = draft.isModelAvailable && !isTooLong;
   useDiscardGuard(topic.trim() !== '');

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../../common/access/useAccess';
 import { useTask } from '../../../common/useTask';
 import type { StoredDocument } from '../../../database/documents';
-import {
-  createOutlineSlides,
-  removeTranscript,
-} from '../../../domain/presentation/createOutlineSlides';
+import { createOutlineSlides } from '../../../domain/presentation/createOutlineSlides';
 import { getSlide, MAX_SLIDE_COUNT, type Slide } from '../../../domain/presentation/Presentation';
+import { getNotesOrTranscript } from '../../../domain/recording/formatRecording';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { useServices } from '../../../services/useServices';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
@@ -48,7 +46,7 @@ export function useSlideDraft() {
 
   async function draftFromOutline({ kind, title, body }: StoredDocument) {
     if (!editAccess.requestAccess()) return;
-    const text = kind === 'transcript' ? removeTranscript(body) : body;
+    const text = kind === 'transcript' ? getNotesOrTranscript(body) : body;
     await outlineTask.runTask(() => openPresentation(createOutlineSlides(title, text)));
   }
 

@@ -17,6 +17,7 @@ import type { IconName } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
+import { UndoButtons } from '../../../ui/UndoButtons';
 import { usePptxExport } from '../usePptxExport';
 import { SlideFields } from './SlideFields';
 import { SlidePreview } from './SlidePreview';
@@ -77,18 +78,7 @@ export function EditorView({ document, editor, onPresent }: EditorViewProps) {
       subtitle={isExporting ? t('editor.exporting') : undefined}
       actions={
         <>
-          <IconButton
-            icon="undo-2"
-            label={t('common:undo')}
-            isDisabled={!editor.canUndo}
-            onPress={editor.undoChange}
-          />
-          <IconButton
-            icon="redo-2"
-            label={t('common:redo')}
-            isDisabled={!editor.canRedo}
-            onPress={editor.redoChange}
-          />
+          <UndoButtons {...editor} />
           <IconButton
             icon="share"
             label={t('editor.menu')}

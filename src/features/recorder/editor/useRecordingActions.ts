@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { type MenuAction, useDocumentMenu } from '../../../common/documents/useDocumentMenu';
+import { useSaveAsNote } from '../../../common/documents/useSaveAsNote';
 import { useRecordingExport } from '../../../common/recording/useRecordingExport';
 import { useFileExport } from '../../../common/useFileExport';
+import { LANGUAGE_OPTIONS } from '../../../common/voice/languageOptions';
 import type { DocumentSummary } from '../../../database/documents';
 import type { AudioIndex } from '../../../formats/audio/audioIndex';
 import { useNavigation } from '../../../navigation/useNavigation';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
-import { LANGUAGE_OPTIONS } from '../languageOptions';
 import type { RecordingEditor } from './useRecordingEditor';
 
 export interface RecordingActions {
@@ -26,13 +27,14 @@ export function useRecordingActions(
   const showDocumentMenu = useDocumentMenu();
   const { isExporting, exportRecordingText } = useRecordingExport();
   const { exportFile } = useFileExport();
+  const saveAsNote = useSaveAsNote();
   const { title } = document;
 
   const exportText = () => exportRecordingText(document, editor.content);
 
   async function openSlideDraft() {
     if (await editor.saveChanges())
-      navigation.openRoute({ name: 'presentations', sourceDocumentId: document.id });
+      navigation.openRoute({ name: 'presentationDraft', sourceDocumentId: document.id });
   }
 
   async function confirmNewTranscript() {
@@ -61,6 +63,10 @@ export function useRecordingActions(
         { label: t('exportText'), icon: 'file-text', value: exportText },
         { label: t('makeSlides'), icon: 'presentation', value: openSlideDraft },
       );
+    }
+    if (editor.hasNotes) {
+      const copyNotes = () => saveAsNote({ title, markdown: editor.content.notes });
+      actions.push({ label: t('notes.copy'), icon: 'notebook-pen', value: copyNotes });
     }
     if (audio) {
       const shareAudio = () =>

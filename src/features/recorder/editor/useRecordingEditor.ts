@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../../common/access/useAccess';
+import { getRecordingLabels } from '../../../common/recording/getRecordingLabels';
+import {
+  type OpenedRecording,
+  saveRecordingContent,
+} from '../../../common/recording/recordingStorage';
 import { useAutosave } from '../../../common/useAutosave';
 import { useTask } from '../../../common/useTask';
 import { useRecognitionSetup } from '../../../common/voice/useRecognitionSetup';
@@ -10,15 +16,11 @@ import {
   type RecordingContent,
 } from '../../../domain/recording/formatRecording';
 import { getTranscriptText, isGap } from '../../../domain/recording/transcript';
-import { useServices, useSetting } from '../../../services/useServices';
+import { useServices } from '../../../services/useServices';
 import { NotesGenerator } from '../NotesGenerator';
 import type { PartProgress } from '../PartProgress';
-import {
-  type OpenedRecording,
-  saveRecordingContent,
-} from '../../../common/recording/recordingStorage';
 import { transcribeAudio, type TranscriptionScope } from '../transcribeAudio';
-import { useRecordingLabels } from '../../../common/recording/useRecordingLabels';
+import { useNotesLanguageChoice } from './useNotesLanguageChoice';
 
 export type RecordingSection = 'transcript' | 'notes';
 
@@ -44,10 +46,10 @@ export function useRecordingEditor(
   documentId: string,
   { audio, content: savedContent }: OpenedRecording,
 ): RecordingEditor {
+  const { t, i18n } = useTranslation('recorder');
   const services = useServices();
   const { device, languageModel, speechRecognizer } = services;
-  const uiLanguage = useSetting('uiLanguage');
-  const labels = useRecordingLabels();
+  const chooseNotesLanguage = useNotesLanguageChoice();
   const editAccess = useAccess('edit');
   const aiAccess = useAccess('ai');
   const prepareRecognition = useRecognitionSetup();
@@ -59,7 +61,7 @@ export function useRecordingEditor(
   const [progress, setProgress] = useState<RecordingEditor['progress']>(null);
   const [notesGenerator] = useState(() => new NotesGenerator(languageModel));
   const saveChanges = useAutosave(content, value =>
-    saveRecordingContent(services, documentId, value, labels),
+    saveRecordingContent(services, documentId, value, getRecordingLabels(t)),
   );
 
   useEffect(() => (isRunning ? device.keepScreenAwake() : undefined), [device, isRunning]);
@@ -111,8 +113,12 @@ export function useRecordingEditor(
     setSection('notes');
     if (!aiAccess.requestAccess()) return;
     runGeneration('notes', async (signal, onProgress) => {
+      const language = await chooseNotesLanguage(content.language);
+      if (language === null) return;
+      await i18n.loadLanguages(language);
+      const labels = getRecordingLabels(i18n.getFixedT(language, 'recorder'));
       const notes = await notesGenerator.generateNotes(getTranscriptText(content.segments), {
-        language: uiLanguage,
+        language,
         signal,
         onProgress,
       });

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import type { RecordingLabels } from '../../domain/recording/formatRecording';
 
-export function useRecordingLabels(): RecordingLabels {
-  const { t } = useTranslation('recorder');
+export function getRecordingLabels(t: TFunction<'recorder'>): RecordingLabels {
   return {
     summary: t('notes.summary'),
     decisions: t('notes.decisions'),
