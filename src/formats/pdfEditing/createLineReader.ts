@@ -1,4 +1,3 @@
-import './finalizationRegistryPolyfill';
 import { PDF, type PdfDict, type PdfRef } from '@libpdf/core';
 import { groupCharacters } from '../../domain/pdf/groupCharacters';
 import type { PageGeometry } from '../../domain/pdf/pageGeometry';
