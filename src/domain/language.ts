@@ -12,6 +12,16 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   'sr-Latn': 'Srpski',
 };
 
+/** The locale whose spelling an office program checks in an exported file. */
+export const PROOFING_LOCALES: Record<Language, string> = {
+  de: 'de-CH',
+  en: 'en-GB',
+  fr: 'fr-CH',
+  it: 'it-CH',
+  ru: 'ru-RU',
+  'sr-Latn': 'sr-Latn-RS',
+};
+
 const LANGUAGE_BY_SUBTAG: Record<string, Language> = {
   de: 'de',
   gsw: 'de',

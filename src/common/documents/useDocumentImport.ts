@@ -11,11 +11,13 @@ import { usePdfImport } from './usePdfImport';
  * Returns a function that picks a PDF, DOCX or text file and stores it in Files. It resolves to the
  * document's id, or to null after a cancellation or a refusal that it has explained.
  */
-export function useDocumentImport(): () => Promise<string | null> {
+export function useDocumentImport(
+  pdfOptions?: Parameters<typeof usePdfImport>[0],
+): () => Promise<string | null> {
   const { t } = useTranslation('chat');
   const services = useServices();
   const dialogs = useDialogs();
-  const importPdf = usePdfImport();
+  const importPdf = usePdfImport(pdfOptions);
   const { requestAccess } = useAccess('edit');
 
   return async function importDocument() {

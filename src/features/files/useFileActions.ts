@@ -22,7 +22,7 @@ export function useFileActions() {
   const { database } = useServices();
   const { openRoute } = useNavigation();
   const dialogs = useDialogs();
-  const importDocument = useDocumentImport();
+  const importDocument = useDocumentImport({ canDeferText: true });
   const { isSharing, shareDocument } = useDocumentSharing();
   const { isRunning: isImporting, runTask } = useTask();
 
@@ -38,8 +38,8 @@ export function useFileActions() {
       options: IMPORT_KINDS.map(kind => ({ ...kind, label: t(`importKinds.${kind.value}`) })),
     });
     if (importKind === 'document') await runTask(importAndOpenDocument);
-    else if (importKind === 'presentations') openRoute({ name: importKind, startsImport: true });
-    else if (importKind !== null) openRoute({ name: importKind });
+    else if (importKind === 'scanner') openRoute({ name: importKind });
+    else if (importKind !== null) openRoute({ name: importKind, startsImport: true });
   }
 
   async function loadMenuActions({ id: documentId }: DocumentSummary): Promise<MenuAction[]> {

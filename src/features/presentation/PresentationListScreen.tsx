@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../common/access/useAccess';
 import { DocumentList } from '../../common/documents/DocumentList';
+import { useMountEffect } from '../../common/useMountEffect';
 import { useTask } from '../../common/useTask';
 import { createSlide } from '../../domain/presentation/Presentation';
 import { useNavigation } from '../../navigation/useNavigation';
@@ -24,10 +24,7 @@ export function PresentationListScreen({ startsImport = false }: { startsImport?
   const { isImporting, importFile } = usePresentationImport();
   const { createExportAction } = usePptxExport();
 
-  const startRequestedImport = useEffectEvent(() => {
-    if (startsImport) void importFile();
-  });
-  useEffect(() => startRequestedImport(), []);
+  useMountEffect(() => startsImport && importFile());
 
   async function openBlankPresentation() {
     const slides = [createSlide({ layout: 'title' })];

@@ -3,6 +3,7 @@ import { useAccess } from '../../common/access/useAccess';
 import { DocumentList } from '../../common/documents/DocumentList';
 import type { MenuAction } from '../../common/documents/useDocumentMenu';
 import { useFileExport } from '../../common/useFileExport';
+import { useMountEffect } from '../../common/useMountEffect';
 import { useTask } from '../../common/useTask';
 import type { DocumentSummary } from '../../database/documents';
 import { createWorkbook } from '../../domain/spreadsheet/Workbook';
@@ -17,7 +18,7 @@ import { useSpreadsheetImport } from './useSpreadsheetImport';
 
 const DOCUMENT_KINDS = ['xlsx'] as const;
 
-export function SpreadsheetListScreen() {
+export function SpreadsheetListScreen({ startsImport = false }: { startsImport?: boolean }) {
   const { t } = useTranslation('spreadsheet');
   const services = useServices();
   const navigation = useNavigation();
@@ -25,6 +26,8 @@ export function SpreadsheetListScreen() {
   const { isRunning: isCreating, runTask } = useTask();
   const { isImporting, importFile } = useSpreadsheetImport();
   const { exportFile } = useFileExport();
+
+  useMountEffect(() => startsImport && importFile());
 
   async function openBlankSpreadsheet() {
     const documentId = await createSpreadsheet(

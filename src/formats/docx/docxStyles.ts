@@ -10,19 +10,10 @@ import {
   NOTE_COLOR,
   PAGE_MM,
 } from '../../domain/document/pageLayout';
-import type { Language } from '../../domain/language';
+import { type Language, PROOFING_LOCALES } from '../../domain/language';
 
 /** Arial has the metrics of the PDF's Liberation Sans and is installed wherever Word is. */
 const FONT_NAME = 'Arial';
-
-const PROOFING_LOCALES: Record<Language, string> = {
-  de: 'de-CH',
-  en: 'en-GB',
-  fr: 'fr-CH',
-  it: 'it-CH',
-  ru: 'ru-RU',
-  'sr-Latn': 'sr-Latn-RS',
-};
 
 /** Font sizes are in half points, and distances in twips. */
 export function createStyles(language: Language): IStylesOptions {

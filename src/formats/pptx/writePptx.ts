@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import PptxGenJS from 'pptxgenjs';
 import { toPrintableString } from '../../domain/document/richText';
-import type { Language } from '../../domain/language';
+import { type Language, PROOFING_LOCALES } from '../../domain/language';
 import { layOutSlideText, type TextLayout } from '../../domain/presentation/layOutText';
 import { getPresentationText, type Presentation } from '../../domain/presentation/Presentation';
 import {
@@ -27,14 +27,6 @@ import { detectLanguage } from '../../domain/text/detectLanguage';
 const POINTS_PER_INCH = 72;
 const IMAGE_PLACEHOLDER_NAME = 'image';
 const LANGUAGE_SAMPLE_LENGTH = 2_000;
-const PROOFING_LANGUAGE_TAGS: Record<Language, string> = {
-  de: 'de-CH',
-  en: 'en-GB',
-  fr: 'fr-CH',
-  it: 'it-CH',
-  ru: 'ru-RU',
-  'sr-Latn': 'sr-Latn-RS',
-};
 
 export interface WriteOptions {
   title: string;
@@ -167,7 +159,7 @@ function convertText(
     text: paragraph.text,
     options: {
       fontSize,
-      lang: PROOFING_LANGUAGE_TAGS[language],
+      lang: PROOFING_LOCALES[language],
       bullet: paragraph.hasBullet && { indent: BULLET_INDENT },
       indentLevel: paragraph.level,
       paraSpaceBefore: index === 0 ? 0 : fontSize * PARAGRAPH_GAP_FACTOR,

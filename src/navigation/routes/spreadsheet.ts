@@ -1,4 +1,5 @@
 export type SpreadsheetRoute =
-  | { name: 'spreadsheets' }
+  /** With startsImport, the file picker opens at once. */
+  | { name: 'spreadsheets'; startsImport?: boolean }
   | { name: 'spreadsheet'; documentId: string }
   | { name: 'spreadsheetDraft' };

@@ -33,7 +33,6 @@ export function FormulaBar({ editor, input }: { editor: Editor; input: FormulaIn
         selection={input.requestedCaret}
         enterKeyHint="next"
         submitBehavior="submit"
-        blurOnSubmit={false}
         onChangeText={input.handleTextChange}
         onSelectionChange={event => input.handleCaretChange(event.nativeEvent.selection)}
         onSubmitEditing={input.commitAndMoveDown}
