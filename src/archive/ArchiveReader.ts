@@ -72,10 +72,13 @@ export class ArchiveReader {
   }
 
   /** Returns no rows for a table that was added after the archive was written. */
-  async readRows(table: Table, onBytesRead: (byteCount: number) => void): Promise<Identified[]> {
+  async readRows<Row extends Identified>(
+    table: Table<Row>,
+    onBytesRead: (byteCount: number) => void,
+  ): Promise<Row[]> {
     const expectedRowCount = this.manifest.rowCounts[table.name];
     if (expectedRowCount === undefined) return [];
-    const rows: Identified[] = [];
+    const rows: Row[] = [];
     let incompleteLine: Uint8Array = new Uint8Array();
     await this.extractEntry(getTableEntryName(table.name), async chunk => {
       const bytes = concatBytes([incompleteLine, chunk]);

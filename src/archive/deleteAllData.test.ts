@@ -7,6 +7,7 @@ import { updateDocument } from '../database/documents';
 import { settingsTable } from '../database/settings';
 import { sqliteDriver } from '../database/sqliteDriver';
 import { MODEL_FILE_PATH } from '../inference/modelPath';
+import { getActPath } from '../law/ActStorage';
 import type { DatabaseDriver } from '../ports/DatabaseDriver';
 import { openServices } from '../services/openServices';
 import { deleteAllData } from './deleteAllData';
@@ -59,6 +60,14 @@ test('keeps the model', async () => {
   const services = await createFilledServices();
   await deleteAllData(services);
   expect(await services.fileSystem.getFileSize(MODEL_FILE_PATH)).not.toBeNull();
+});
+
+test('removes downloaded acts', async () => {
+  const services = await createFilledServices();
+  const actPath = getActPath({ actId: 'StGB', language: 'de' });
+  await services.fileSystem.writeFile(actPath, 'articles');
+  await deleteAllData(services);
+  expect(await services.fileSystem.getFileSize(actPath)).toBeNull();
 });
 
 test('removes what a generation stores when it is stopped', async () => {

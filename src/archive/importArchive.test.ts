@@ -10,9 +10,16 @@ import {
   storeSampleData,
 } from '../../test/support/userData';
 import { deleteRows } from '../database/changes';
+import {
+  getRecipients,
+  getSenderProfile,
+  saveRecipient,
+  saveSenderProfile,
+} from '../database/contacts';
 import { conversationsTable, messagesTable, updateMessage } from '../database/conversations';
 import { createDocument, documentsTable, getDocument, updateDocument } from '../database/documents';
 import { invoiceLinesTable } from '../database/invoiceLines';
+import { EMPTY_PARTY, EMPTY_SENDER_PROFILE, type SenderProfile } from '../domain/party';
 import { TEMPORARY_DIRECTORY } from '../ports/FileSystem';
 
 let sampleArchive: Uint8Array;
@@ -117,6 +124,42 @@ test('a deleted conversation is restored with its messages', async () => {
   await target.database.applyChanges(deleteRows(conversationsTable), deleteRows(messagesTable));
   await importBytes(target, sampleArchive);
   expect(await readUserData(target)).toEqual(sampleData);
+});
+
+test('a recipient who was entered on both phones keeps the stored address only', async () => {
+  const source = await createArchiveStorage();
+  await saveRecipient(source, { ...EMPTY_PARTY, name: 'Muster AG', town: 'Bern' });
+  const target = await createArchiveStorage();
+  await saveRecipient(target, { ...EMPTY_PARTY, name: 'MUSTER AG', town: 'Thun' });
+
+  await importBytes(target, await exportToBytes(source));
+
+  expect(await getRecipients(target.database)).toMatchObject([{ town: 'Thun' }]);
+});
+
+describe('a stored sender profile', () => {
+  async function importProfile(stored: Partial<SenderProfile>, exported: Partial<SenderProfile>) {
+    const source = await createArchiveStorage();
+    await saveSenderProfile(source.database, { ...EMPTY_SENDER_PROFILE, ...exported });
+    const target = await createArchiveStorage();
+    await saveSenderProfile(target.database, { ...EMPTY_SENDER_PROFILE, ...stored });
+    await importBytes(target, await exportToBytes(source));
+    return getSenderProfile(target.database);
+  }
+
+  test('gains the values that it lacks', async () => {
+    const iban = 'CH9300762011623852957';
+    expect(await importProfile({ name: 'Ana' }, { name: 'Ana', iban })).toMatchObject({ iban });
+  });
+
+  test('keeps the values that it has', async () => {
+    expect(await importProfile({ phone: '044' }, { phone: '031' })).toMatchObject({ phone: '044' });
+  });
+
+  test('takes no part of another address', async () => {
+    const profile = await importProfile({ town: 'Thun' }, { street: 'Kramgasse', town: 'Bern' });
+    expect(profile).toMatchObject({ street: '', town: 'Thun' });
+  });
 });
 
 test('an answer that was exported while streaming is imported as stopped', async () => {

@@ -1,5 +1,6 @@
 import type { AppDatabase } from '../database/AppDatabase';
 import { type Change, saveRows } from '../database/changes';
+import { getSenderProfile, senderProfileTable } from '../database/contacts';
 import { conversationsTable, stopInterruptedMessages } from '../database/conversations';
 import type { Identified, Table } from '../database/defineTable';
 import { DOCUMENTS_DIRECTORY, documentsTable, getDocumentDirectory } from '../database/documents';
@@ -14,6 +15,7 @@ import {
   type ProgressOptions,
 } from './createProgressTracker';
 import { getDocumentIdOfPath, isDocumentPath } from './documentPaths';
+import { mergeSenderProfiles } from './mergeSenderProfiles';
 import { selectNewRows } from './selectNewRows';
 import { USER_TABLES } from './userTables';
 
@@ -68,10 +70,15 @@ export async function importArchive(
   }
 }
 
-async function readChanges({ database, reader, advanceProgress }: ImportContext) {
+async function readChanges(context: ImportContext) {
+  const { database, reader, advanceProgress } = context;
   const changes: Change[] = [];
   const counts: ImportCounts = { addedCount: 0, skippedCount: 0 };
   for (const table of USER_TABLES) {
+    if (table === senderProfileTable) {
+      changes.push(await readSenderProfileChange(context));
+      continue;
+    }
     const rows = await reader.readRows(table, advanceProgress);
     if (!rows.every(hasSafePaths)) {
       throw new InvalidArchiveError('damaged', `Unsafe id or filePath in table=${table.name}`);
@@ -84,6 +91,15 @@ async function readChanges({ database, reader, advanceProgress }: ImportContext)
     }
   }
   return { changes, counts };
+}
+
+async function readSenderProfileChange({ database, reader, advanceProgress }: ImportContext) {
+  const storedProfile = await getSenderProfile(database);
+  const rows = await reader.readRows(senderProfileTable, advanceProgress);
+  return saveRows(
+    senderProfileTable,
+    rows.map(({ id, profile }) => ({ id, profile: mergeSenderProfiles(storedProfile, profile) })),
+  );
 }
 
 /** A row with a filePath is later turned into paths that the app reads, shares and removes. */

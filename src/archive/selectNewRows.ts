@@ -1,4 +1,5 @@
 import type { AppDatabase } from '../database/AppDatabase';
+import { recipientsTable } from '../database/contacts';
 import { conversationsTable, messagesTable } from '../database/conversations';
 import type { Identified, Table } from '../database/defineTable';
 import { documentsTable } from '../database/documents';
@@ -21,8 +22,17 @@ export async function selectNewRows(
 ): Promise<Identified[]> {
   const storedIds = new Set(await database.findIds(table));
   const newRows = rows.filter(row => !storedIds.has(row.id));
+  if (table === recipientsTable) return selectNewRecipients(database, newRows);
   const parent = PARENT_BY_TABLE.get(table);
   if (!parent) return newRows;
   const storedParentIds = new Set<unknown>(await database.findIds(parent.table));
   return newRows.filter(row => !storedParentIds.has(Reflect.get(row, parent.foreignKey)));
+}
+
+/** A recipient who was entered on both phones has two ids, so the name identifies them. */
+async function selectNewRecipients(database: AppDatabase, rows: Identified[]) {
+  const storedNames = new Set(
+    (await database.findRows(recipientsTable)).map(row => row.foldedName),
+  );
+  return rows.filter(row => !storedNames.has(recipientsTable.rowSchema.parse(row).foldedName));
 }

@@ -15,12 +15,11 @@ import { getDocumentIdOfPath } from './documentPaths';
 export interface TranscriptLabels {
   user: string;
   assistant: string;
-  unverifiedCitations: string;
-  /** Returns all notices of a message. Without it, only unverified citations are listed. */
-  listNotices?: (message: Message) => string[];
+  /** Returns the warnings and notes that accompany message. */
+  listNotices: (message: Message) => string[];
 }
 
-export interface ReadableTextOptions {
+interface ReadableTextOptions {
   database: AppDatabase;
   writer: ZipWriter;
   labels: TranscriptLabels;
@@ -76,12 +75,7 @@ function createEntryNamer(): (directory: string, item: TitledItem) => string {
 }
 
 function formatMessage(message: Message, labels: TranscriptLabels): string {
-  const { role, createdAt, text, unverifiedCitations } = message;
-  const lines = [`${labels[role]}, ${formatDateTime(createdAt)}`, text];
-  if (labels.listNotices) {
-    lines.push(...labels.listNotices(message));
-  } else if (unverifiedCitations.length > 0) {
-    lines.push(`${labels.unverifiedCitations} ${unverifiedCitations.join(', ')}`);
-  }
-  return [...lines, ...listSourceLines(message)].join('\n');
+  const { role, createdAt, text } = message;
+  const heading = `${labels[role]}, ${formatDateTime(createdAt)}`;
+  return [heading, text, ...labels.listNotices(message), ...listSourceLines(message)].join('\n');
 }

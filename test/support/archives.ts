@@ -2,8 +2,9 @@ import { FakeDevice } from '../../dev/fakes/FakeDevice';
 import type { ProgressOptions } from '../../src/archive/createProgressTracker';
 import { exportArchive } from '../../src/archive/exportArchive';
 import { importArchive } from '../../src/archive/importArchive';
-import messages from '../../src/i18n/messages/en/data.json';
 import { createTestStorage } from './createTestStorage';
+
+const TRANSCRIPT_LABELS = { user: 'You', assistant: 'AI', listNotices: () => [] };
 
 type ArchiveStorage = Awaited<ReturnType<typeof createArchiveStorage>>;
 
@@ -12,7 +13,7 @@ export async function createArchiveStorage() {
 }
 
 export function runExport(storage: ArchiveStorage, options?: ProgressOptions) {
-  return exportArchive(storage, messages.transcript, options);
+  return exportArchive(storage, TRANSCRIPT_LABELS, options);
 }
 
 export async function exportToBytes(storage: ArchiveStorage): Promise<Uint8Array> {

@@ -39,6 +39,7 @@ export function DataDeletionScreen() {
     <Screen title={t('deletion.title')} footer={footer}>
       <Column>
         <Text>{t('deletion.text')}</Text>
+        <Text color="secondaryText">{t('deletion.acts')}</Text>
         <Text color="secondaryText">{t('deletion.kept')}</Text>
         <Button
           variant="link"

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { exportArchive, type ExportResult } from '../../../archive/exportArchive';
+import type { TranscriptLabels } from '../../../archive/writeReadableTexts';
+import { listAnswerNotices } from '../../../common/chat/listAnswerNotices';
 import { usePasswordConfirmation } from '../../../common/lock/usePasswordConfirmation';
 import { useErrorReporter } from '../../../common/useErrorReporter';
 import { MIME_TYPES } from '../../../domain/fileTypes';
 import { formatByteCount } from '../../../domain/formatByteCount';
-import { useServices } from '../../../services/useServices';
+import { useServices, useSetting } from '../../../services/useServices';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
@@ -18,8 +20,9 @@ import { useArchiveTask } from './useArchiveTask';
  * can end while the app is locked, and the share sheet would open above the lock screen.
  */
 export function DataExportScreen() {
-  const { t } = useTranslation('data');
+  const { t, i18n } = useTranslation('data');
   const services = useServices();
+  const uiLanguage = useSetting('uiLanguage');
   const confirmPassword = usePasswordConfirmation();
   const reportError = useErrorReporter();
   const task = useArchiveTask<ExportResult>();
@@ -27,7 +30,11 @@ export function DataExportScreen() {
 
   async function startExport() {
     if (!(await confirmPassword())) return;
-    const labels = t('transcript', { returnObjects: true });
+    const labels: TranscriptLabels = {
+      user: t('transcript.user'),
+      assistant: t('transcript.assistant'),
+      listNotices: message => listAnswerNotices(message, i18n, uiLanguage),
+    };
     await task.runTask(options => exportArchive(services, labels, options));
   }
 

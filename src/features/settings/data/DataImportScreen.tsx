@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { importArchive, type ImportResult } from '../../../archive/importArchive';
 import { useTask } from '../../../common/useTask';
 import { MIME_TYPES } from '../../../domain/fileTypes';
+import { useNavigation } from '../../../navigation/useNavigation';
 import { useServices } from '../../../services/useServices';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -15,10 +16,12 @@ import { useArchiveTask } from './useArchiveTask';
 const ZIP_MIME_TYPES = [MIME_TYPES.zip, 'application/x-zip-compressed', 'application/octet-stream'];
 
 export function DataImportScreen() {
-  const { t } = useTranslation('data');
+  const { t } = useTranslation(['data', 'common']);
   const services = useServices();
+  const navigation = useNavigation();
   const pickerTask = useTask();
   const task = useArchiveTask<ImportResult>();
+  const isImported = task.result?.code === 'imported';
 
   async function startImport() {
     const file = await pickerTask.runTask(() => services.systemActions.pickFile(ZIP_MIME_TYPES));
@@ -32,16 +35,18 @@ export function DataImportScreen() {
     });
   }
 
-  const footer = task.isRunning ? (
-    <ArchiveProgress label={t('import.progress')} task={task} />
-  ) : (
-    <Button label={t('import.action')} isBusy={pickerTask.isRunning} onPress={startImport} />
-  );
+  function renderFooter() {
+    if (task.isRunning) return <ArchiveProgress label={t('import.progress')} task={task} />;
+    if (isImported) return <Button label={t('common:done')} onPress={navigation.goBack} />;
+    return (
+      <Button label={t('import.action')} isBusy={pickerTask.isRunning} onPress={startImport} />
+    );
+  }
 
   return (
-    <Screen title={t('import.title')} footer={footer}>
+    <Screen title={t('import.title')} footer={renderFooter()}>
       {task.result && <ImportResultBanner result={task.result} />}
-      <Text>{t('import.text')}</Text>
+      {!isImported && <Text>{t('import.text')}</Text>}
     </Screen>
   );
 }
