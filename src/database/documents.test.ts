@@ -63,6 +63,13 @@ test('deletion removes the files of the document', async () => {
   expect(await storage.fileSystem.listFiles(getDocumentDirectory('note'))).toEqual([]);
 });
 
+test('a document whose files could not be removed stays listed', async () => {
+  const storage = await createStorageWithNote('Title', 'Body');
+  jest.spyOn(storage.fileSystem, 'removePath').mockRejectedValue(new Error('EIO'));
+  await expect(deleteDocument(storage, 'note')).rejects.toThrow('EIO');
+  expect(await getDocument(storage.database, 'note')).not.toBeNull();
+});
+
 test('deletion leaves no text in the database file', async () => {
   const storage = await createStorageWithNote('Title', 'markertext '.repeat(2000));
   await deleteDocument(storage, 'note');

@@ -151,11 +151,12 @@ export async function deleteDocument(
     documentSearchTable,
     recordingsTable,
   ];
+  // Files go first: after a kill the document is still listed, and no file stays behind unseen.
+  await fileSystem.removePath(getDocumentDirectory(documentId));
   await database.applyChanges(
     ...tablesSharingId.map(table => deleteRows(table, Q.where('id', documentId))),
     deleteRows(invoiceLinesTable, Q.where('document_id', documentId)),
   );
-  await fileSystem.removePath(getDocumentDirectory(documentId));
   await database.purgeDeletedRows();
 }
 
