@@ -87,6 +87,11 @@ test('the launch after an expiry opens the paywall', async () => {
   expect(await screen.findByRole('button', { name: /^Subscribe for/ })).toBeOnTheScreen();
 });
 
+test('after an expiry, the paywall says when access ended', async () => {
+  await launchApp(await createExpiredPorts());
+  expect(await screen.findByText('Full access ended on 08.01.2028, 12:00')).toBeOnTheScreen();
+});
+
 test('the tabs stay reachable after an expiry', async () => {
   await launchApp(await createExpiredPorts());
   await pressButton('Continue read-only');

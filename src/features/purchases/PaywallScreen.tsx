@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntitlement } from '../../common/purchases/useEntitlement';
+import { formatDateTime } from '../../domain/calendarDate';
 import { isPassUsed } from '../../domain/entitlement/entitlement';
 import { isPass } from '../../domain/entitlement/products';
 import { useNavigation } from '../../navigation/useNavigation';
+import { useSetting } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
@@ -64,10 +66,7 @@ export function PaywallScreen({ onComplete }: PaywallScreenProps) {
 
   return (
     <Screen title={t('paywall.title')} footer={footer}>
-      {status === 'unconfirmed' && <Banner tone="warning" text={t('renewalUnconfirmed')} />}
-      {entitlement?.renewal === 'payment-failed' && (
-        <Banner tone="warning" text={t('renewal.payment-failed')} />
-      )}
+      <StatusBanner />
       <BenefitList />
       {offers === null && <LoadingIndicator />}
       {offers?.length === 0 && (
@@ -99,6 +98,22 @@ export function PaywallScreen({ onComplete }: PaywallScreenProps) {
       </Column>
     </Screen>
   );
+}
+
+/** Tells an earlier customer why the paywall shows. */
+function StatusBanner() {
+  const { t } = useTranslation('purchases');
+  const { entitlement, status } = useEntitlement();
+  const isSetupDone = useSetting('setupStep') === 'done';
+
+  if (!entitlement) return null;
+  if (status === 'unconfirmed') return <Banner tone="warning" text={t('renewalUnconfirmed')} />;
+  if (entitlement.renewal === 'payment-failed') {
+    return <Banner tone="warning" text={t('renewal.payment-failed')} />;
+  }
+  if (status !== 'expired' || !isSetupDone) return null;
+  const title = t('paywall.accessEnded', { dateTime: formatDateTime(entitlement.expiresAt) });
+  return <Banner title={title} text={t('dataAccess')} />;
 }
 
 /**

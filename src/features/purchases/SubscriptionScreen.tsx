@@ -20,7 +20,8 @@ export function SubscriptionScreen() {
   const { entitlement, status } = useEntitlement();
   const { isRestoring, restorePurchases } = usePurchaseActions();
   const { runTask } = useTask();
-  const isSubscribed = status === 'active' && entitlement !== null && !isPass(entitlement.type);
+  const hasPass = entitlement !== null && isPass(entitlement.type);
+  const isSubscribed = status === 'active' && !hasPass;
 
   const offersButton = (
     <Button
@@ -44,11 +45,14 @@ export function SubscriptionScreen() {
         <StatusExplanation />
       </Section>
       <Column>
-        <Button
-          variant="secondary"
-          label={t('manage')}
-          onPress={() => runTask(() => systemActions.openUrl(entitlementService.managementUrl))}
-        />
+        {/* The stores' management pages list no passes. */}
+        {!hasPass && (
+          <Button
+            variant="secondary"
+            label={t('manage')}
+            onPress={() => runTask(() => systemActions.openUrl(entitlementService.managementUrl))}
+          />
+        )}
         <Button
           variant="secondary"
           label={t('restore')}
@@ -61,14 +65,14 @@ export function SubscriptionScreen() {
 }
 
 function StatusExplanation() {
-  const { t } = useTranslation(['purchases', 'common']);
+  const { t } = useTranslation('purchases');
   const { entitlement, status } = useEntitlement();
   const renewal = entitlement?.renewal ?? 'none';
   if (status === 'unconfirmed') return <Banner tone="warning" text={t('renewalUnconfirmed')} />;
   if (renewal === 'payment-failed') return <Banner tone="warning" text={t(`renewal.${renewal}`)} />;
   return (
     <Text color="secondaryText">
-      {status === 'active' ? t(`renewal.${renewal}`) : t('common:access.no-entitlement.text')}
+      {status === 'active' ? t(`renewal.${renewal}`) : t('dataAccess')}
     </Text>
   );
 }
