@@ -1,5 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
+import { updateRow } from '../../src/database/changes';
 import { getSenderProfile } from '../../src/database/contacts';
+import { messagesTable } from '../../src/database/conversations';
 import { createDocument } from '../../src/database/documents';
 import { entitlementsTable } from '../../src/database/entitlements';
 import type { Services } from '../../src/services/Services';
@@ -7,7 +10,7 @@ import { COLORS } from '../../src/ui/theme';
 import { createTestPorts, type TestPorts } from '../support/createTestPorts';
 import { PASSWORD, renderUnlockedApp, submitPassword, suspendApp } from '../support/lock';
 import { fillField, launchApp, openTab, pressButton, renderApp } from '../support/renderApp';
-import { readUserData } from '../support/userData';
+import { readUserData, storeConversation } from '../support/userData';
 
 let ports: TestPorts;
 
@@ -65,22 +68,35 @@ describe('preferences', () => {
 });
 
 describe('sender details', () => {
-  async function saveIban(iban: string) {
+  async function saveField(label: RegExp, text: string) {
     await pressButton(/^Sender details/);
-    await fillField(/^IBAN/, iban);
+    await fillField(label, text);
     await pressButton('Save');
   }
 
   test('an IBAN is stored in its electronic form', async () => {
     const { database } = await openSettings();
-    await saveIban('ch93 0076 2011 6238 5295 7');
+    await saveField(/^IBAN/, 'ch93 0076 2011 6238 5295 7');
     await screen.findByRole('tab', { name: 'Settings' });
     expect(await getSenderProfile(database)).toMatchObject({ iban: 'CH9300762011623852957' });
   });
 
+  test('text that is no VAT number is refused', async () => {
+    await openSettings();
+    await saveField(/^VAT number/, 'none');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/leave the field empty/);
+  });
+
+  test('a VAT number with its suffix is stored', async () => {
+    const { database } = await openSettings();
+    await saveField(/^VAT number/, 'CHE-123.456.788 MWST');
+    await screen.findByRole('tab', { name: 'Settings' });
+    expect(await getSenderProfile(database)).toMatchObject({ vatNumber: 'CHE-123.456.788 MWST' });
+  });
+
   test('an invalid IBAN is refused', async () => {
     await openSettings();
-    await saveIban('CH00 1234');
+    await saveField(/^IBAN/, 'CH00 1234');
     expect(await screen.findByRole('alert')).toHaveTextContent(/IBAN/);
   });
 });
@@ -97,10 +113,24 @@ describe('data', () => {
     await pressButton('Import data');
     await pressButton('Choose ZIP file');
     await screen.findByText(/Chats and files added: 1/);
-    await pressButton('Back');
+    await pressButton('Done');
     await openTab('Files');
 
     expect(await screen.findByText('Lease notes')).toBeVisible();
+  });
+
+  test('an exported chat includes the warning about an unsupported figure', async () => {
+    await renderApp(ports, async ({ database }) => {
+      await storeConversation(database, { id: 'chat', title: 'Rent', texts: ['When?', 'Soon.'] });
+      await database.applyChanges(
+        updateRow(messagesTable, 'chat-1', { unsupportedFigures: ['45 days'] }),
+      );
+    });
+    await openTab('Settings');
+
+    const { bytes } = await exportAllData();
+
+    expect(strFromU8(unzipSync(bytes)['chats/2027-01-08 Rent.txt'])).toContain('45 days');
   });
 
   test('a foreign file is refused with an explanation', async () => {

@@ -9,6 +9,7 @@ import { saveSenderProfile } from '../../database/contacts';
 import { defineForm } from '../../domain/forms/FormDefinition';
 import { createInputs, type InputDefaults } from '../../domain/forms/formInputs';
 import { EMPTY_PARTY } from '../../domain/party';
+import { findUidQuery } from '../../domain/research/company';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { useDialogs } from '../../ui/dialogs/useDialogs';
@@ -77,5 +78,10 @@ function defineProfileForm(t: TFunction<['settings', 'common']>) {
         profileKey: 'vatNumber',
       },
     },
+    // Any stored vatNumber makes new invoices charge VAT, so text such as "none" is refused.
+    checkValues: ({ vatNumber }) =>
+      vatNumber && findUidQuery(vatNumber)?.kind !== 'uid'
+        ? [{ path: 'vatNumber', severity: 'error', message: t('sender.invalidVatNumber') }]
+        : [],
   });
 }
