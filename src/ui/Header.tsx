@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { SCREEN_MARGIN, SPACING } from './theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from './theme';
 
 /** The stack provides the action of the header's back button. A home tab has none. */
 export const BackActionContext = createContext<(() => void) | undefined>(undefined);
@@ -52,6 +52,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   rootHeader: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
     paddingLeft: SCREEN_MARGIN,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
