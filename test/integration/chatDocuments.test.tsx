@@ -92,6 +92,11 @@ test('an answer offers the calculator of its articles', async () => {
   expect(screen.getByRole('button', { name: /rent.*, Calculator$/i })).toBeOnTheScreen();
 });
 
+test('an answer that cites no article offers no template', async () => {
+  await receiveAnswer('Talk to your landlord.');
+  expect(screen.queryByRole('button', { name: /, Template$/ })).toBeNull();
+});
+
 test('an answer is saved as a note with its warning', async () => {
   const { database } = await receiveAnswer('See Art. 999 OR.');
   await pressButton('Actions for this answer');

@@ -21,7 +21,9 @@ export function RelatedTools({ answer }: { answer: Message }) {
   );
   const [template] = findTemplatesForArticles(articleIds);
   const [calculatorId] = findCalculatorsForArticles(articleIds);
-  if (answer.isWeakMatch || (!template && !calculatorId)) return null;
+  // "Help me move an appointment" retrieves notice periods, which its answer then does not cite.
+  const ignoresLaw = answer.status === 'done' && answer.citations.length === 0;
+  if (answer.isWeakMatch || ignoresLaw || (!template && !calculatorId)) return null;
   return (
     <View>
       {template && (

@@ -64,13 +64,13 @@ function requestPath(
   });
 }
 
-export function parseSearchTitles(json: string): string[] {
+function parseSearchTitles(json: string): string[] {
   const { search } = searchSchema.parse(JSON.parse(json)).query;
   return search.slice(0, MAX_HIT_COUNT).map(hit => hit.title);
 }
 
 /** Returns null for a page that is not an article, such as a disambiguation. */
-export function parseSummary(json: string): EncyclopediaArticle | null {
+function parseSummary(json: string): EncyclopediaArticle | null {
   const { type, title, extract, content_urls: urls } = summarySchema.parse(JSON.parse(json));
   return type === 'standard' && extract !== '' ? { title, extract, url: urls.desktop.page } : null;
 }

@@ -51,7 +51,7 @@ export async function fetchHolidays(
 }
 
 /** Keeps the days that apply in all of regionCode. The response also has those of its districts. */
-export function parseHolidays(json: string, regionCode: string): Holiday[] {
+function parseHolidays(json: string, regionCode: string): Holiday[] {
   return responseSchema
     .parse(JSON.parse(json))
     .filter(entry => entry.nationwide || entry.subdivisions.some(({ code }) => code === regionCode))

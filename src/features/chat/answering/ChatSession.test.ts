@@ -177,6 +177,15 @@ describe('answer', () => {
     await asking;
   });
 
+  test('an edit that meets a full disk leaves the thread unchanged', async () => {
+    await askQuestion(QUESTION);
+    const { messages } = session.store.getState();
+    services.database.applyChanges = () => Promise.reject(new Error('SQLITE_FULL'));
+    const edit = session.sendQuestion('Can I sublet?', { replacedQuestion: messages[0] });
+    await expect(edit).rejects.toThrow('SQLITE_FULL');
+    expect(session.store.getState()).toMatchObject({ messages, isAnswering: false });
+  });
+
   test('an answer that met a full disk can be saved later', async () => {
     languageModel.scriptedAnswers.push('Yes.');
     await session.sendQuestion(QUESTION);
