@@ -1,7 +1,7 @@
 // The entry of debug builds on a phone, which need neither store products nor a backend.
 import { restoreBundleLoader } from './restoreBundleLoader';
 
-import 'expo';
+import '../src/adapters/polyfills';
 import { createNativePorts } from '../src/adapters/createNativePorts';
 import { registerApp } from '../src/app/registerApp';
 import { FakeEntitlementService } from './fakes/FakeEntitlementService';

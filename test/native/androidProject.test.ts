@@ -100,3 +100,10 @@ test('calls the check of publisher.json', () => {
     'scripts/release/checkPublisherConfig.ts',
   );
 });
+
+test('no dependency links ML Kit, which sends usage data', () => {
+  const gradlePaths = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/build.gradle`)
+    .filter(existsSync);
+  expect(gradlePaths.filter(path => readFileSync(path, 'utf8').includes('mlkit'))).toEqual([]);
+});

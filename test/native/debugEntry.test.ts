@@ -13,3 +13,11 @@ test('imports restoreBundleLoader before any other module', () => {
   const firstImport = /^import .*$/m.exec(readFileSync('dev/index.ts', 'utf8'))?.[0];
   expect(firstImport).toContain('./restoreBundleLoader');
 });
+
+test.each(['index.ts', 'dev/index.ts'])(
+  '%s imports the polyfills before any app module',
+  entryPath => {
+    const firstAppImport = /^import .*\/src\/.*$/m.exec(readFileSync(entryPath, 'utf8'))?.[0];
+    expect(firstAppImport).toContain('adapters/polyfills');
+  },
+);
