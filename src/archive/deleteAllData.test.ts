@@ -25,7 +25,7 @@ function createDriver(journalMode: string): DatabaseDriver {
   };
 }
 
-/** Phones use the journal mode `wal`. */
+/** Android uses the journal mode `wal`. */
 async function createFilledServices(journalMode = 'wal') {
   const ports = { ...createTestPorts(), databaseDriver: createDriver(journalMode) };
   const services = { ...(await openServices(ports)), ...ports };

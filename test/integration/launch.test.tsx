@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
 import { DATABASE_PATH } from '../../src/database/openDatabase';
 import { schema } from '../../src/database/schema';
+import { TEMPORARY_DIRECTORY } from '../../src/ports/FileSystem';
 import { openServices } from '../../src/services/openServices';
 import { createTestPorts } from '../support/createTestPorts';
 import { pressButton } from '../support/renderApp';
@@ -32,4 +33,13 @@ test('a launch that failed on a full disk can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Know your rights in Switzerland.')).toBeVisible();
+});
+
+test('a launch removes the files that earlier exports left behind', async () => {
+  const ports = createTestPorts();
+  await ports.fileSystem.writeFile(`${TEMPORARY_DIRECTORY}/export/letter.pdf`, 'content');
+
+  await openServices(ports);
+
+  expect(await ports.fileSystem.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
 });

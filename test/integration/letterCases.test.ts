@@ -44,17 +44,20 @@ function listUnknownKeys(fields: Fields, inputs: FormInputs): string[] {
   });
 }
 
-test('at least 95 % of the letters get their expected type', () => {
+test('at least 95 % of the training letters get their expected type', () => {
   const matches = letters.filter(
     ({ expected }, index) => analyses[index]?.letterType === expected.letterType,
   );
   expect(matches.length / letters.length).toBeGreaterThanOrEqual(0.95);
 });
 
-test('no deadline is later than the expected one', async () => {
-  const { metrics } = await suite.scoreCases({ filePath: join(__dirname, '../data/letters.json') });
-  expect(metrics['late or missing deadlines']).toBe(0);
-});
+test.each(['letters.json', 'held-out-letters.json'])(
+  'no deadline in %s is late or missing',
+  async fileName => {
+    const { metrics } = await suite.scoreCases({ filePath: join(__dirname, '../data', fileName) });
+    expect(metrics['late or missing deadlines']).toBe(0);
+  },
+);
 
 test.each([
   ['without line breaks', ' '],

@@ -171,7 +171,7 @@ test('the preview says that it is not legal advice', async () => {
   expect(await screen.findByText(/not legal advice.*professional review/)).toBeOnTheScreen();
 });
 
-test('the reading copy cannot be exported', async () => {
+test('the reference translation cannot be exported', async () => {
   await openDraft(OBJECTION_ID);
   await pressButton('Show preview');
   await pressButton('Read in English');

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { completeSetup } from '../../dev/completeSetup';
 import { App } from '../../src/app/App';
 import type { Ports, Services } from '../../src/services/Services';
+import { forbidRequestsWithoutResearch } from './forbidRequestsWithoutResearch';
 
 // A screen's modules are transformed when it first opens, which takes seconds with a cold cache.
 configure({ asyncUtilTimeout: 20_000 });
@@ -15,6 +16,7 @@ export async function launchApp(
 ): Promise<Services> {
   const openedServices: Services[] = [];
   const onServicesOpen = async (services: Services) => {
+    forbidRequestsWithoutResearch(services);
     await prepareServices?.(services);
     openedServices.push(services);
   };
