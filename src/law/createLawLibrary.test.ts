@@ -48,6 +48,26 @@ describe('findLaw', () => {
     );
   });
 
+  test.each([
+    ['Und bis wann muss ich reagieren?', 'Darf mein Vermieter die Miete erhöhen?'],
+    ['Et dans quel délai dois-je réagir ?', 'Mon bailleur peut-il augmenter le loyer ?'],
+    ['E entro quando devo reagire?', 'Il padrone di casa può aumentare l’affitto?'],
+    ['A koji je rok da reagujem?', 'Može li gazda da poveća kiriju?'],
+  ])('finds no deadline of another topic for the follow-up "%s"', async (question, previous) => {
+    const articleIds = await findArticleIds(question, previous);
+    const entries = await lawLibrary.listEntries('en');
+    const topics = entries.filter(({ id }) => articleIds.includes(id)).map(({ topic }) => topic);
+    expect(new Set(topics)).toEqual(new Set(['tenancy']));
+  });
+
+  test('finds the article for a follow-up with a subject of its own', async () => {
+    const articleIds = await findArticleIds(
+      'Und wie viele Ferien habe ich?',
+      'Darf mein Vermieter die Miete erhöhen?',
+    );
+    expect(articleIds).toContain('OR 329a');
+  });
+
   test('keeps a cited article for a follow-up', async () => {
     expect((await findArticleIds('And why?', 'Explain Art. 8 CC'))[0]).toBe('ZGB 8');
   });
@@ -85,6 +105,15 @@ describe('findLaw', () => {
       expect((await findLaw(question)).isWeakMatch).toBe(false);
     },
   );
+
+  test.each([
+    ['a citation', 'What does Art. 8 CC say?'],
+    ['a strong match', 'Can I repay a consumer loan early?'],
+    ['several matches in one topic', 'Come faccio testamento?'],
+    ['legal wording', 'Nachmieter wie viele'],
+  ])('marks a question with %s as clearly legal', async (_evidence, question) => {
+    expect((await findLaw(question)).isClearlyLegal).toBe(true);
+  });
 
   test('marks a non-legal question as a weak match', async () => {
     expect((await findLaw('Write a poem about autumn')).isWeakMatch).toBe(true);

@@ -16,7 +16,7 @@ const DECISIVE_MATCH_COUNT = 2;
 export interface LawFindings {
   links: SourceLink[];
   /** `act-loading` means that a download continues after the answer. */
-  notes: (ResearchNote | { code: 'act-loading' })[];
+  notes: ResearchNote[];
 }
 
 export interface LawResearchOptions {
@@ -86,7 +86,7 @@ function createLink({ id, article }: ArticleMatch, language: Language): SourceLi
   return url === null ? null : { title: `Fedlex: ${formatCitation(id, language)}`, url };
 }
 
-function createNotes(outcomes: readonly (DownloadOutcome | null)[]): LawFindings['notes'] {
+function createNotes(outcomes: readonly (DownloadOutcome | null)[]): ResearchNote[] {
   const codes = new Set(outcomes.flatMap(outcome => getNoteCode(outcome) ?? []));
   return [...codes].map(code => (code === 'act-loading' ? { code } : { code, source: 'fedlex' }));
 }

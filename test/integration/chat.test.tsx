@@ -106,6 +106,14 @@ test('a copied answer carries its warning', async () => {
   ]);
 });
 
+test('warns about a court decision that no source contains', async () => {
+  await openNewConversation('See BGE 140 III 244 and 4A_320/2014.');
+  await askQuestion(QUESTION);
+  expect(
+    screen.getByText('Court decisions that could not be verified: BGE 140 III 244, 4A_320/2014'),
+  ).toBeOnTheScreen();
+});
+
 test('retry replaces the answer', async () => {
   await openNewConversation('First answer', 'Second answer');
   await askQuestion(QUESTION);

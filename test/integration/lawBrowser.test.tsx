@@ -78,6 +78,26 @@ test('starts a question about an entry', async () => {
   expect(await screen.findByDisplayValue(/question about Art\. 336c CO/)).toBeOnTheScreen();
 });
 
+test('offers no question on a phone with too little RAM for the model', async () => {
+  const ports = createTestPorts();
+  ports.device.totalMemoryBytes = 3.9e9;
+  await jumpToArticle('336c OR', ports);
+  await screen.findByText('Related articles');
+  expect(screen.queryByRole('button', { name: 'Ask about this' })).toBeNull();
+});
+
+test("offers an entry's templates", async () => {
+  await jumpToArticle('270b OR');
+  expect(
+    await screen.findByRole('button', { name: /rent increase.*, Template$/i }),
+  ).toBeOnTheScreen();
+});
+
+test("offers an entry's calculator", async () => {
+  await jumpToArticle('336c OR');
+  expect(await screen.findByRole('button', { name: /, Calculator$/ })).toBeOnTheScreen();
+});
+
 test('announces a known change before its date', async () => {
   await jumpToArticle('336c OR');
   expect(await screen.findByText(/applies until 30\.06\.2027/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { DictationButton } from '../../src/common/voice/DictationButton';
-import { ReadAloudToggle } from '../../src/common/voice/ReadAloudButton';
+import { ReadAloudToggle } from '../../src/common/voice/ReadAloudToggle';
 import { useReadAloud } from '../../src/common/voice/useReadAloud';
 import { createI18n } from '../../src/i18n/createI18n';
 import { FocusContext } from '../../src/navigation/useNavigation';

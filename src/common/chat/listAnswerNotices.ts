@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import type { Message } from '../../database/conversations';
+import { isCourtDecision } from '../../domain/citations/courtDecisions';
 import type { Language } from '../../domain/language';
 import { formatAnswerNote } from '../research/formatAnswerNote';
 import { formatCitationAsWritten } from './formatCitationAsWritten';
@@ -8,11 +9,14 @@ import { formatCitationAsWritten } from './formatCitationAsWritten';
 export function listAnswerWarnings(answer: Message, i18n: I18n, language: Language): string[] {
   const t = i18n.getFixedT(language, 'chat');
   const citationList = answer.unverifiedCitations
+    .filter(citation => !isCourtDecision(citation))
     .map(id => formatCitationAsWritten(id, answer.text, language))
     .join(', ');
+  const decisionList = answer.unverifiedCitations.filter(isCourtDecision).join(', ');
   const figureList = answer.unsupportedFigures.join('; ');
   return [
     citationList && t('warning.citations', { list: citationList }),
+    decisionList && t('warning.decisions', { list: decisionList }),
     figureList && t('warning.figures', { list: figureList }),
   ].filter(Boolean);
 }

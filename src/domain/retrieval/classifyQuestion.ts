@@ -44,6 +44,30 @@ const REACTION_PATTERNS: Record<Language, RegExp> = {
     /^(hvala|puno|molim|ok|krace|prevedi(te)?|(nemack|englesk|francusk|italijansk|srpsk)(i|om))$/,
 };
 
+/** The beginnings of folded words that fit any subject: time limits, costs, form, proof and help. */
+const PROCEDURE_PATTERNS: Record<Language, RegExp> = {
+  de: /^(frist(en)?$|zeit$|lange?$|dauer|reagier|antwort|kost|schriftlich|beweis|unterlagen|dokument|wenden|anwalt|ausnahme|gilt)/,
+  en: /^(deadline|time$|long$|soon|react|respon[ds]e?$|reply|cost|writing|proof|prove|evidence|document|contact|lawyer|exception|appl(y|ies))/,
+  fr: /^(delai|temps|prend|reagi|repond|cout|ecrit|preuve|prouver|document|adresser|avocat|exception)/,
+  it: /^(termin[ei]$|entro$|tempo$|dura$|reagi|rispond|cost[aio]$|iscritto|prove$|document|rivolg|avvocat|eccezion)/,
+  ru: /^(срок|врем(я|ени)$|долго$|(от)?реагир|ответ(ит|ить)?$|стоит|письменн|доказ|документ|обра[тщ]|адвокат|юрист|исключени)/,
+  'sr-Latn':
+    /^(rok|vreme(na)?$|dugo$|traje|reag|odgovor(im?|iti)?$|kosta|pismen|dokaz|dokument|obrat|advokat|izuze)/,
+};
+
+/** Returns the words that can name a subject: "Ferien", but not "Frist" or "danke". */
+export function selectSubjectWords(words: readonly string[], language: Language): string[] {
+  return removeConversationWords(words, language).filter(
+    word => !PROCEDURE_PATTERNS[language].test(word),
+  );
+}
+
+function removeConversationWords(words: readonly string[], language: Language): string[] {
+  return words
+    .filter(word => !CLARIFICATION_PATTERNS[language].test(word))
+    .filter(word => !REACTION_PATTERNS[language].test(word));
+}
+
 /** A short question is a follow-up only if all its words belong to the previous one's subject. */
 export function classifyQuestion(
   index: SearchIndex,
@@ -51,10 +75,7 @@ export function classifyQuestion(
   previous: EntryScores,
 ): QuestionKind {
   if (FOLLOW_UP_PATTERNS[language].test(question)) return 'follow-up';
-  const topicWords = words
-    .filter(word => !CLARIFICATION_PATTERNS[language].test(word))
-    .filter(word => !REACTION_PATTERNS[language].test(word))
-    .slice(0, MAX_COMPARED_WORD_COUNT);
+  const topicWords = removeConversationWords(words, language).slice(0, MAX_COMPARED_WORD_COUNT);
   if (topicWords.length === 0) return 'follow-up';
   if (previous.topScore === 0) return 'new-subject';
 

@@ -1,8 +1,10 @@
 import type { Language } from '../language';
 import type { LawEntry } from '../law/LawEntry';
-import { classifyQuestion, type QuestionKind } from './classifyQuestion';
+import { classifyQuestion, type QuestionKind, selectSubjectWords } from './classifyQuestion';
 import { findCitedEntries } from './findCitedEntries';
+import { hasLegalWording } from './hasLegalWording';
 import { type EntryCollection, type EntryScores, scoreEntries } from './scoreEntries';
+import { scoreFollowUp } from './scoreFollowUp';
 import { splitQueryWords } from './tokenizeText';
 
 export interface EntryQuery {
@@ -19,6 +21,8 @@ export interface EntryMatches {
   /** The ids of articles that the question cites and that have no entry. */
   missingArticleIds: string[];
   isWeakMatch: boolean;
+  /** More than a chance match shows that the question, or the one that it follows up, is legal. */
+  hasLegalEvidence: boolean;
   citedEntryIds: string[];
   /** One score per entry of the collection. */
   scores: number[];
@@ -51,14 +55,19 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
     missingArticleIds.push(...previousCitations.missingArticleIds);
   }
 
-  const previousWeight = getPreviousWeight(current, previous, kind);
+  const dependsOnPrevious = isFollowUp && !previous.isWeakMatch && !current.isStrongMatch;
+  const questionScores = dependsOnPrevious
+    ? scoreFollowUp({
+        current,
+        previous,
+        subject: scoreEntries(collection, selectSubjectWords(words, query.language)),
+      })
+    : addPreviousScores(current, previous, kind);
   const relatedIds = new Set(citedEntries.flatMap(entry => entry.relatedEntryIds));
   const relatedBonus = RELATED_ENTRY_BONUS * Math.max(current.topScore, 1);
   const scores = entries.map(
     (entry, entryIndex) =>
-      (current.scores[entryIndex] ?? 0) +
-      previousWeight * (previous.scores[entryIndex] ?? 0) +
-      (relatedIds.has(entry.id) ? relatedBonus : 0),
+      (questionScores[entryIndex] ?? 0) + (relatedIds.has(entry.id) ? relatedBonus : 0),
   );
   const rankedEntries = entries
     .map((entry, entryIndex) => ({ entry, score: scores[entryIndex] ?? 0 }))
@@ -81,6 +90,10 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
     entries: [...new Set([...citedEntries, ...otherEntries])].slice(0, query.limit),
     missingArticleIds,
     isWeakMatch: current.isWeakMatch && !hasContext,
+    hasLegalEvidence:
+      hasCitation ||
+      hasLegalEvidence(question, current, query.language) ||
+      (isFollowUp && hasLegalEvidence(previousQuestion, previous, query.language)),
     citedEntryIds: citedEntries.map(entry => entry.id),
     scores,
     words: isLookup ? [] : [...words, ...(isFollowUp ? previousWords : [])],
@@ -91,6 +104,21 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
 function truncateQuery(text: string): string {
   if (text.length <= MAX_QUERY_LENGTH) return text.trim();
   return `${text.slice(0, MAX_QUERY_LENGTH / 2)}\n${text.slice(-MAX_QUERY_LENGTH / 2)}`;
+}
+
+function hasLegalEvidence(question: string, scores: EntryScores, language: Language): boolean {
+  return scores.isStrongMatch || scores.isTopicMatch || hasLegalWording(question, language);
+}
+
+function addPreviousScores(
+  current: EntryScores,
+  previous: EntryScores,
+  kind: QuestionKind,
+): number[] {
+  const previousWeight = getPreviousWeight(current, previous, kind);
+  return current.scores.map(
+    (score, entryIndex) => score + previousWeight * (previous.scores[entryIndex] ?? 0),
+  );
 }
 
 /** Scales the previous question's scores so that they never exceed those of the current one. */

@@ -4,7 +4,7 @@ import { listAnswerNotices } from '../../common/chat/listAnswerNotices';
 import type { MenuAction } from '../../common/documents/useDocumentMenu';
 import { useSaveAsNote } from '../../common/documents/useSaveAsNote';
 import { useCopyText } from '../../common/useCopyText';
-import { ReadAloudToggle } from '../../common/voice/ReadAloudButton';
+import { ReadAloudToggle } from '../../common/voice/ReadAloudToggle';
 import { listSourceLines, type Message } from '../../database/conversations';
 import { detectLanguage } from '../../domain/text/detectLanguage';
 import { useSetting } from '../../services/useServices';

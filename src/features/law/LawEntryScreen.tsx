@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useAccess } from '../../common/access/useAccess';
+import { ArticleTools } from '../../common/law/ArticleTools';
 import { useCopyText } from '../../common/useCopyText';
 import { formatDate } from '../../domain/calendarDate';
 import { findAct } from '../../domain/law/acts';
@@ -26,6 +28,7 @@ import { type ArticleContent, useArticle } from './useArticle';
 import { ValidityNotice } from './ValidityNotice';
 
 interface ArticleProps extends ArticleContent {
+  articleId: string;
   citation: string;
   actId: string | null;
   actName: string | undefined;
@@ -46,7 +49,7 @@ export function LawEntryScreen({ entryId }: { entryId: string }) {
     );
   }
   const fedlexUrl = getFedlexUrl(entryId, uiLanguage);
-  const props = { ...content, citation, actId, actName, fedlexUrl };
+  const props = { ...content, articleId: entryId, citation, actId, actName, fedlexUrl };
   return content.entry || content.article ? (
     <ArticleDetails {...props} />
   ) : (
@@ -59,6 +62,7 @@ function ArticleDetails(props: ArticleProps) {
   const { t } = useTranslation(['law', 'common']);
   const navigation = useNavigation();
   const copyText = useCopyText();
+  const hasMemoryForAi = useAccess('ai').denial !== 'low-memory';
   const title = entry?.title || (article && getArticleTitle(article)) || citation;
   const draftText = `${t('entry.draftText', { citation })} `;
   const copiedTexts = [
@@ -78,11 +82,13 @@ function ArticleDetails(props: ArticleProps) {
         />
       }
       footer={
-        <Button
-          label={t('entry.ask')}
-          icon="message-square"
-          onPress={() => navigation.openRoute({ name: 'conversation', draftText })}
-        />
+        hasMemoryForAi && (
+          <Button
+            label={t('entry.ask')}
+            icon="message-square"
+            onPress={() => navigation.openRoute({ name: 'conversation', draftText })}
+          />
+        )
       }
     >
       <Column>
@@ -95,6 +101,7 @@ function ArticleDetails(props: ArticleProps) {
           {!props.isActDownloaded && <DownloadActButton actId={actId} />}
         </Column>
       </Column>
+      <ArticleTools articleIds={[props.articleId]} />
       {article && <OfficialTextSection article={article} />}
       {relatedEntries.length > 0 && (
         <Section title={t('entry.related')}>

@@ -55,6 +55,24 @@ describe('prompt', () => {
     });
   });
 
+  test.each([
+    ['general', 'Write a polite message to move an appointment'],
+    ['finance', 'How do I draw up a monthly budget?'],
+    ['it', 'How do I set up a backup for my laptop?'],
+  ] as const)('the expert %s gets no entries for "%s"', async (expertId, question) => {
+    session.selectExpert(expertId);
+    expect(await askQuestion(question)).toMatchObject({
+      retrievedArticleIds: [],
+      isWeakMatch: false,
+    });
+  });
+
+  test('a follow-up to a legal question keeps its entries with a non-legal expert', async () => {
+    session.selectExpert('general');
+    await askQuestion(QUESTION);
+    expect((await askQuestion('And how soon?'))?.retrievedArticleIds).toContain('OR 269d');
+  });
+
   test('tells the model about a weak match', async () => {
     await askQuestion('Zyxwv qqq?');
     expect(getLastPrompt()).toContain(WEAK_MATCH_NOTE);
@@ -120,6 +138,11 @@ describe('answer', () => {
   test("accepts a figure from the user's earlier message", async () => {
     await askQuestion('My rent is CHF 1873.');
     expect((await askQuestion(QUESTION, 'You pay CHF 1873.'))?.unsupportedFigures).toEqual([]);
+  });
+
+  test("accepts a court decision from the user's earlier message", async () => {
+    await askQuestion('My landlord cites ATF 140 III 244.');
+    expect((await askQuestion(QUESTION, 'See BGE 140 III 244.'))?.unverifiedCitations).toEqual([]);
   });
 
   test('checks no figures in a non-legal answer', async () => {

@@ -23,7 +23,7 @@ export interface Sources extends Pick<Message, 'researchNotes' | 'documentExcerp
   /** The articles among passages, best first. */
   articleIds: string[];
   isWeakMatch: boolean;
-  /** False when the question matches no law and the expert's field is not a legal one. */
+  /** True if the question is clearly legal or the expert's field is a legal one. */
   isLegalQuestion: boolean;
   links: Message['sources'];
 }
@@ -34,8 +34,11 @@ export async function findSources(
   expertId: ExpertId,
   query: LawQuery,
 ): Promise<Sources> {
-  const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
-  const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
+  const match = await lawLibrary.findLaw(query);
+  const { language, passages } = match;
+  const { isLegalField } = EXPERTS[expertId];
+  const isWeakMatch = isLegalField ? match.isWeakMatch : !match.isClearlyLegal;
+  const isLegalQuestion = isLegalField || match.isClearlyLegal;
   const lawPassages = isLegalQuestion ? passages : [];
   return {
     language,
