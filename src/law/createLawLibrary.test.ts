@@ -106,15 +106,6 @@ describe('findLaw', () => {
     },
   );
 
-  test.each([
-    ['a citation', 'What does Art. 8 CC say?'],
-    ['a strong match', 'Can I repay a consumer loan early?'],
-    ['several matches in one topic', 'Come faccio testamento?'],
-    ['legal wording', 'Nachmieter wie viele'],
-  ])('marks a question with %s as clearly legal', async (_evidence, question) => {
-    expect((await findLaw(question)).isClearlyLegal).toBe(true);
-  });
-
   test('marks a non-legal question as a weak match', async () => {
     expect((await findLaw('Write a poem about autumn')).isWeakMatch).toBe(true);
   });

@@ -37,8 +37,6 @@ export interface LawMatch {
   /** At most six, best first. */
   passages: LawPassage[];
   isWeakMatch: boolean;
-  /** False for a weak match, and for one that everyday words can reach by chance. */
-  isClearlyLegal: boolean;
 }
 
 /** Both lists hold distinct article ids ("OR 336c"); formatCitation formats any of them. */
@@ -100,8 +98,7 @@ export function createLawLibrary(dependencies: Dependencies): LawLibrary {
       const passages = result.matches.map(match =>
         createPassage(match, result.weightsByTerm, today),
       );
-      const { isWeakMatch, hasLegalEvidence } = result;
-      return { language, passages, isWeakMatch, isClearlyLegal: !isWeakMatch && hasLegalEvidence };
+      return { language, passages, isWeakMatch: result.isWeakMatch };
     },
 
     async researchLaw(query, options = {}) {

@@ -10,13 +10,13 @@ import { differsFromSummary, findDownloadedArticle } from '../domain/law/Downloa
 import type { LawEntry } from '../domain/law/LawEntry';
 import { getArticleTitle } from '../domain/law/OfficialArticle';
 import type { ArticleMatch } from '../domain/retrieval/createPassage';
-import { type EntryMatches, type EntryQuery, findEntries } from '../domain/retrieval/findEntries';
+import { type EntryQuery, findEntries } from '../domain/retrieval/findEntries';
 import type { IndexedAct } from '../domain/retrieval/IndexedAct';
 import { rankArticles } from '../domain/retrieval/rankArticles';
 import type { ActCollection } from '../domain/retrieval/scoreArticles';
 import { scoreHints } from '../domain/retrieval/scoreHints';
 
-export interface SearchResult extends Pick<EntryMatches, 'hasLegalEvidence'> {
+export interface SearchResult {
   /** Best first. */
   matches: ArticleMatch[];
   /** The entries among matches. */
@@ -73,7 +73,6 @@ export async function searchLaw(
     missingArticleIds,
     weightsByTerm: ranking.weightsByTerm,
     isWeakMatch: ranking.isWeakMatch && citedIds.length === 0,
-    hasLegalEvidence: entryMatches.hasLegalEvidence,
   };
 }
 

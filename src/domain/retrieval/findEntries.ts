@@ -2,7 +2,6 @@ import type { Language } from '../language';
 import type { LawEntry } from '../law/LawEntry';
 import { classifyQuestion, type QuestionKind, selectSubjectWords } from './classifyQuestion';
 import { findCitedEntries } from './findCitedEntries';
-import { hasLegalWording } from './hasLegalWording';
 import { type EntryCollection, type EntryScores, scoreEntries } from './scoreEntries';
 import { scoreFollowUp } from './scoreFollowUp';
 import { splitQueryWords } from './tokenizeText';
@@ -21,8 +20,6 @@ export interface EntryMatches {
   /** The ids of articles that the question cites and that have no entry. */
   missingArticleIds: string[];
   isWeakMatch: boolean;
-  /** More than a chance match shows that the question, or the one that it follows up, is legal. */
-  hasLegalEvidence: boolean;
   citedEntryIds: string[];
   /** One score per entry of the collection. */
   scores: number[];
@@ -90,10 +87,6 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
     entries: [...new Set([...citedEntries, ...otherEntries])].slice(0, query.limit),
     missingArticleIds,
     isWeakMatch: current.isWeakMatch && !hasContext,
-    hasLegalEvidence:
-      hasCitation ||
-      hasLegalEvidence(question, current, query.language) ||
-      (isFollowUp && hasLegalEvidence(previousQuestion, previous, query.language)),
     citedEntryIds: citedEntries.map(entry => entry.id),
     scores,
     words: isLookup ? [] : [...words, ...(isFollowUp ? previousWords : [])],
@@ -104,10 +97,6 @@ export function findEntries(collection: EntryCollection, query: EntryQuery): Ent
 function truncateQuery(text: string): string {
   if (text.length <= MAX_QUERY_LENGTH) return text.trim();
   return `${text.slice(0, MAX_QUERY_LENGTH / 2)}\n${text.slice(-MAX_QUERY_LENGTH / 2)}`;
-}
-
-function hasLegalEvidence(question: string, scores: EntryScores, language: Language): boolean {
-  return scores.isStrongMatch || scores.isTopicMatch || hasLegalWording(question, language);
 }
 
 function addPreviousScores(

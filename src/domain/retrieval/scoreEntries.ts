@@ -1,5 +1,5 @@
 import type { LawEntry, LawTopic } from '../law/LawEntry';
-import { scoreDocuments, type SearchIndex, selectTopIndexes } from './searchIndex';
+import { scoreDocuments, type SearchIndex } from './searchIndex';
 import { weighQueryTerms } from './tokenizeText';
 
 /** The index of one language. Its documents are the entries, in their order. */
@@ -20,8 +20,6 @@ export interface EntryScores {
   isWeakMatch: boolean;
   /** The top score is higher than everyday words reach by chance. */
   isStrongMatch: boolean;
-  /** Several entries of one topic match well, which chance matches rarely do. */
-  isTopicMatch: boolean;
 }
 
 const TOPIC_WEIGHT = 0.5;
@@ -32,9 +30,6 @@ const MIN_NORMALIZED_SCORE = 5.5;
 const FULL_MATCH_SHARE = 0.5;
 /** Replaces QUERY_LENGTH_EXPONENT in the score that a strong match requires. */
 const STRONG_MATCH_EXPONENT = 0.3;
-const TOPIC_MATCH_ENTRY_COUNT = 6;
-/** The entries of a topic match together reach this multiple of a strong match's score. */
-const TOPIC_MATCH_FACTOR = 3.5;
 
 /** Scores each entry by its own text, by the mean of its topic and by its prior. */
 export function scoreEntries(
@@ -64,19 +59,7 @@ export function scoreEntries(
     topScore,
     isWeakMatch: topScore <= requiredScore,
     isStrongMatch: topScore > strongScore,
-    isTopicMatch: sumBestTopicScores(entries, scores) > TOPIC_MATCH_FACTOR * strongScore,
   };
-}
-
-/** Of the best entries, adds the scores of those that share the first one's topic. */
-function sumBestTopicScores(entries: readonly LawEntry[], scores: readonly number[]): number {
-  const bestEntries = selectTopIndexes(scores, TOPIC_MATCH_ENTRY_COUNT).map(entryIndex => ({
-    topic: entries[entryIndex]?.topic,
-    score: scores[entryIndex] ?? 0,
-  }));
-  return bestEntries
-    .filter(({ topic }) => topic === bestEntries[0]?.topic)
-    .reduce((sum, { score }) => sum + score, 0);
 }
 
 /** Returns the mean text score of each topic's entries. */

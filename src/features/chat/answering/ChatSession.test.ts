@@ -55,18 +55,6 @@ describe('prompt', () => {
     });
   });
 
-  test.each([
-    ['general', 'Write a polite message to move an appointment'],
-    ['finance', 'How do I draw up a monthly budget?'],
-    ['it', 'How do I set up a backup for my laptop?'],
-  ] as const)('the expert %s gets no entries for "%s"', async (expertId, question) => {
-    session.selectExpert(expertId);
-    expect(await askQuestion(question)).toMatchObject({
-      retrievedArticleIds: [],
-      isWeakMatch: false,
-    });
-  });
-
   test('a follow-up to a legal question keeps its entries with a non-legal expert', async () => {
     session.selectExpert('general');
     await askQuestion(QUESTION);

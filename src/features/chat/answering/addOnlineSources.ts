@@ -1,5 +1,4 @@
 import { toCalendarDate } from '../../../domain/calendarDate';
-import { extractCitations } from '../../../domain/citations/extractCitations';
 import { planResearch, type ResearchQuestion } from '../../../domain/research/planResearch';
 import { QUOTED_TEXT_RULE, quoteUntrustedText } from '../../../inference/quoteUntrustedText';
 import { researchQuestion } from '../../../research/researchQuestion';
@@ -57,7 +56,6 @@ async function updateLaw(
   localSources: Sources,
   findLocalSources: () => Promise<Sources>,
 ): Promise<Sources> {
-  if (!localSources.isLegalQuestion && extractCitations(question).length === 0) return localSources;
   // "What must I do?" matches arbitrary acts weakly. It needs none if its attachment matches well.
   const isLegalField = localSources.isLegalQuestion && localSources.isWeakMatch;
   const query = { question, previousQuestion, uiLanguage: language };

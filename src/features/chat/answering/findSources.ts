@@ -23,7 +23,7 @@ export interface Sources extends Pick<Message, 'researchNotes' | 'documentExcerp
   /** The articles among passages, best first. */
   articleIds: string[];
   isWeakMatch: boolean;
-  /** True if the question is clearly legal or the expert's field is a legal one. */
+  /** False when the question matches no law and the expert's field is not a legal one. */
   isLegalQuestion: boolean;
   links: Message['sources'];
 }
@@ -34,11 +34,8 @@ export async function findSources(
   expertId: ExpertId,
   query: LawQuery,
 ): Promise<Sources> {
-  const match = await lawLibrary.findLaw(query);
-  const { language, passages } = match;
-  const { isLegalField } = EXPERTS[expertId];
-  const isWeakMatch = isLegalField ? match.isWeakMatch : !match.isClearlyLegal;
-  const isLegalQuestion = isLegalField || match.isClearlyLegal;
+  const { language, passages, isWeakMatch } = await lawLibrary.findLaw(query);
+  const isLegalQuestion = EXPERTS[expertId].isLegalField || !isWeakMatch;
   const lawPassages = isLegalQuestion ? passages : [];
   return {
     language,
