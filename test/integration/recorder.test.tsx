@@ -230,6 +230,17 @@ test('a screen reader can seek', async () => {
   expect(screen.getByText('0:15 / 1:20')).toBeOnTheScreen();
 });
 
+test('a task is edited without its Markdown marker and stays a task', async () => {
+  await recordAndTranscribe();
+  await createNotes();
+  await pressButton('Edit');
+  await fireEventAsync.changeText(
+    await screen.findByDisplayValue('Order it (Anna, Friday)'),
+    'Lease it',
+  );
+  await waitUntilSaved('- [ ] Lease it');
+});
+
 test('stopping the notes stores none', async () => {
   ports.languageModel.isWaitingForAbort = true;
   await recordAndTranscribe();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import type { UpdateNote } from '../../common/notes/LineRow';
 import { DictationButton } from '../../common/voice/DictationButton';
 import { changeLineText, toggleLineStyle } from '../../domain/notes/editNote';
 import { getLineText, type NoteLine } from '../../domain/notes/noteLines';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Layout';
-import type { UpdateNote } from './useNoteEditor';
 
 const STYLE_BUTTONS = [
   { style: 'heading', icon: 'heading' },

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { AccessNotice } from '../../common/access/AccessNotice';
 import { useAccess } from '../../common/access/useAccess';
+import { LineRow } from '../../common/notes/LineRow';
 import { FixedScreen, ScreenList } from '../../ui/Screen';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
 import { FormatBar } from './FormatBar';
-import { LineRow } from './LineRow';
 import { NoteActions } from './NoteActions';
 import { type OpenedNote, useNoteEditor } from './useNoteEditor';
 

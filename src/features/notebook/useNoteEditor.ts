@@ -1,12 +1,11 @@
 import { useCallback, useRef } from 'react';
+import type { UpdateNote } from '../../common/notes/LineRow';
 import { useAutosave } from '../../common/useAutosave';
-import { type UndoableState, useUndoableState } from '../../common/useUndoableState';
+import { useUndoableState } from '../../common/useUndoableState';
 import { createDocument, updateDocument } from '../../database/documents';
 import { formatNote, isNoteBlank, type Note } from '../../domain/notes/note';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
-
-export type UpdateNote = UndoableState<Note>['updateValue'];
 
 export interface OpenedNote {
   documentId: string;

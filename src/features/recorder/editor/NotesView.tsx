@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { AccessNotice } from '../../../common/access/AccessNotice';
+import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Markdown } from '../../../ui/Markdown';
 import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
 import { GapNotice } from './GapNotice';
+import { NotesEditor } from './NotesEditor';
 import type { RecordingEditor } from './useRecordingEditor';
 
-export function NotesView({ editor, isEditing }: { editor: RecordingEditor; isEditing: boolean }) {
+interface NotesViewProps {
+  editor: RecordingEditor;
+  isEditing: boolean;
+  onMakeSlides: () => void;
+}
+
+export function NotesView({ editor, isEditing, onMakeSlides }: NotesViewProps) {
   const { t } = useTranslation('recorder');
   const { notes } = editor.content;
-  if (isEditing)
-    return (
-      <TextField multiline label={t('notes.title')} value={notes} onChangeText={editor.setNotes} />
-    );
+  if (isEditing) return <NotesEditor initialMarkdown={notes} onChange={editor.setNotes} />;
   if (!editor.hasNotes) {
     return (
       <>
@@ -29,6 +33,7 @@ export function NotesView({ editor, isEditing }: { editor: RecordingEditor; isEd
       <Text variant="caption" color="secondaryText">
         {t('notes.notice')}
       </Text>
+      <Button variant="link" icon="presentation" label={t('makeSlides')} onPress={onMakeSlides} />
     </>
   );
 }

@@ -85,7 +85,7 @@ export function RecordingView({ document, recording, startsTranscription }: Reco
     </FixedScreen>
   ) : (
     <Screen {...screenProps}>
-      <NotesView editor={editor} isEditing={isEditing} />
+      <NotesView editor={editor} isEditing={isEditing} onMakeSlides={actions.openSlideDraft} />
     </Screen>
   );
 }

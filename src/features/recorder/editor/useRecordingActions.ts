@@ -13,6 +13,7 @@ import type { RecordingEditor } from './useRecordingEditor';
 export interface RecordingActions {
   isExporting: boolean;
   exportText: () => Promise<boolean>;
+  openSlideDraft: () => Promise<void>;
   showMenu: () => Promise<void>;
 }
 
@@ -84,5 +85,5 @@ export function useRecordingActions(
     return showDocumentMenu(document, { actions, onDeleted: navigation.goBack });
   }
 
-  return { isExporting, exportText, showMenu };
+  return { isExporting, exportText, openSlideDraft, showMenu };
 }

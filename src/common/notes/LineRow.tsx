@@ -1,9 +1,8 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { RichTextView } from '../../common/documents/RichTextView';
 import { changeLineText, deleteBeforeLine, toggleLineCheck } from '../../domain/notes/editNote';
-import type { Caret } from '../../domain/notes/note';
+import type { Caret, Note } from '../../domain/notes/note';
 import {
   getLineDepth,
   getLineText,
@@ -12,12 +11,15 @@ import {
 } from '../../domain/notes/noteLines';
 import { Markdown } from '../../ui/Markdown';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+import { RichTextView } from '../documents/RichTextView';
+import type { UndoableState } from '../useUndoableState';
 import { LineInput } from './LineInput';
 import { LineMarker } from './LineMarker';
-import type { UpdateNote } from './useNoteEditor';
 
 /** The last input extends over the free space, so that a tap below the text continues the note. */
 const LAST_LINE_HEIGHT = 120;
+
+export type UpdateNote = UndoableState<Note>['updateValue'];
 
 interface LineRowProps {
   line: NoteLine;
@@ -26,7 +28,7 @@ interface LineRowProps {
   isEditable: boolean;
   caret: Caret | null;
   updateNote: UpdateNote;
-  onFocusLine: (lineId: number) => void;
+  onFocusLine?: (lineId: number) => void;
 }
 
 /** Memoized, so that typing renders one line only. */
@@ -59,7 +61,7 @@ function LineRowContent(props: LineRowProps) {
 
   function startEditing() {
     setIsEditing(true);
-    onFocusLine(line.id);
+    onFocusLine?.(line.id);
   }
 
   return (
