@@ -50,6 +50,24 @@ test('scanning leaves no photo in the temporary directory', async () => {
   expect(await ports.fileSystem.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
 });
 
+test('a picked photo replaces the camera, ready to be rotated', async () => {
+  ports.imagePicker.imagesToPick = [await drawPageImage(INVOICE)];
+  await openScanner();
+  await pressButton('Photos');
+  await screen.findByRole('button', { name: 'Read and save 1 page', disabled: false });
+  expect(screen.getByRole('button', { name: /^Rotate/ })).toBeOnTheScreen();
+});
+
+test('the letter assistant opens the photo picker directly', async () => {
+  ports.imagePicker.imagesToPick = [await drawPageImage(INVOICE)];
+  await renderApp(ports);
+  await pressButton(/^Understand a letter/);
+  await pressButton(/^Choose (a )?photo/);
+  expect(
+    await screen.findByRole('button', { name: 'Read and save 1 page', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
 test('picked photos and an imported PDF become pages in the chosen order', async () => {
   ports.imagePicker.imagesToPick = [await drawPageImage('Seite aus der Galerie')];
   ports.systemActions.fileToPick = {

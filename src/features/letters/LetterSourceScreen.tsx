@@ -11,7 +11,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 export function LetterSourceScreen() {
-  const { t } = useTranslation(['letters', 'tools']);
+  const { t } = useTranslation(['letters', 'tools', 'documents']);
   const { openRoute } = useNavigation();
   const { requestAccess } = useAccess('edit');
   const pickDocument = useDocumentPicker();
@@ -39,6 +39,14 @@ export function LetterSourceScreen() {
         <Text color="secondaryText">{t('source.text')}</Text>
       </Column>
       <Section title={t('source.alternatives')}>
+        <ListRow
+          icon="image"
+          title={t('documents:photo.choose')}
+          onPress={() =>
+            requestAccess() &&
+            openRoute({ name: 'scanner', startsImport: true, onScanned: openLetter })
+          }
+        />
         <ListRow icon="file" title={t('source.file')} onPress={pickLetter} />
         <ListRow
           icon="clipboard-paste"

@@ -124,7 +124,7 @@ function PageText({
   const copyText = useCopyText();
   return (
     <Section title={t('text.title', { pageNumber: pageIndex + 1 })} gap="xs">
-      <Row isWrapping gap="xl" style={{ rowGap: 0 }}>
+      <Row isWrapping gap="xl">
         <Button variant="link" icon="pencil" label={t('text.correct')} onPress={onEdit} />
         {text !== '' && (
           <Button

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessNotice } from '../../common/access/AccessNotice';
+import { useMountEffect } from '../../common/useMountEffect';
 import { useTask } from '../../common/useTask';
 import { deleteDocument } from '../../database/documents';
 import { useLeaveGuard, useNavigation } from '../../navigation/useNavigation';
@@ -21,20 +22,26 @@ const LATIN_LANGUAGE_CODES = 'DE · FR · IT · EN';
 
 interface ScannerScreenProps {
   documentId?: string;
+  startsImport?: boolean;
   onScanned?: (documentId: string) => void;
 }
 
-export function ScannerScreen({ documentId: existingId, onScanned }: ScannerScreenProps) {
+export function ScannerScreen({
+  documentId: existingId,
+  startsImport = false,
+  onScanned,
+}: ScannerScreenProps) {
   const { t } = useTranslation('scanner');
   const { cryptography } = useServices();
   const navigation = useNavigation();
   const [documentId] = useState(() => existingId ?? cryptography.createUuid());
   const [selectedIndex, setSelectedIndex] = useState<number | null>(existingId ? 0 : null);
-  const capture = useScanCapture(documentId);
+  const capture = useScanCapture(documentId, setSelectedIndex);
   const { pages, script } = capture.scan;
   const hasPages = pages.length > 0;
   const selectedPage = selectedIndex === null ? undefined : pages[selectedIndex];
   useUnfinishedScanGuard(hasPages && !existingId ? documentId : null);
+  useMountEffect(() => startsImport && capture.addPickedImages());
 
   async function saveScan() {
     if (!(await capture.finishScan())) return;

@@ -20,8 +20,11 @@ import {
 } from './scanPages';
 import { useScanDocument } from './useScanDocument';
 
-/** The state and the actions of the scanner for a scan that may not exist yet. */
-export function useScanCapture(documentId: string) {
+/**
+ * The state and the actions of the scanner for a scan that may not exist yet. onImported receives
+ * the index of the first page that picked photos or a picked PDF added.
+ */
+export function useScanCapture(documentId: string, onImported: (pageIndex: number) => void) {
   const { t } = useTranslation('scanner');
   const services = useServices();
   const { requestAccess } = useAccess('edit');
@@ -57,13 +60,21 @@ export function useScanCapture(documentId: string) {
     for (const image of images) await addScanPage(services, getTarget(), image);
   }
 
+  async function importImages() {
+    const images = await services.imagePicker.pickImages({ maxCount });
+    await addImages(images);
+    if (images.length > 0) onImported(scan.pages.length);
+  }
+
   function importPdf() {
     return runPickedPdfTask(async (file, options) => {
       const pdf = await readPickedPdf(services.fileSystem, file, {
         ...options,
         maxPageCount: maxCount,
       });
-      if (!('error' in pdf)) await addPdfPages(services, getTarget(), pdf, options.reportProgress);
+      if ('error' in pdf) return pdf;
+      await addPdfPages(services, getTarget(), pdf, options.reportProgress);
+      onImported(scan.pages.length);
       return pdf;
     });
   }
@@ -81,8 +92,7 @@ export function useScanCapture(documentId: string) {
     runEdit,
     addPhoto: (photoView: PhotoViewHandle) =>
       runAddition(async () => addImages([await photoView.takePhoto()])),
-    addPickedImages: () =>
-      runAddition(async () => addImages(await services.imagePicker.pickImages({ maxCount }))),
+    addPickedImages: () => runAddition(importImages),
     addPdf: () => runAddition(importPdf),
     selectScript: () => runEdit(changeScript),
     /** Recognizes the pages and writes the PDF. Resolves to its success. */
