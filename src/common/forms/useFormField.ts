@@ -2,6 +2,7 @@ import { getIn } from 'formik';
 import { createContext, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Field, FormIssue } from '../../domain/forms/FormDefinition';
+import { listDependentPaths } from './listDependentPaths';
 import type { Form } from './useForm';
 import { useTextLocalizer } from './useTextLocalizer';
 
@@ -26,7 +27,7 @@ export function useFormField(path: string) {
   const { t } = useTranslation(['documents', 'common']);
   const localize = useTextLocalizer();
   const { form, isReadOnly } = useFormContext();
-  const { formik, inputs, issues } = form;
+  const { formik, fields, inputs, issues } = form;
   const input: unknown = getIn(inputs, path);
   const isTouched = formik.submitCount > 0 || getIn(formik.touched, path) === true;
   const error = issues.find(issue => issue.severity === 'error' && issue.path === path);
@@ -57,7 +58,9 @@ export function useFormField(path: string) {
         .map(getMessage),
     isReadOnly,
     setInput(newInput: unknown) {
-      if (!isReadOnly) void formik.setFieldValue(path, newInput);
+      if (isReadOnly) return;
+      for (const changedPath of [path, ...listDependentPaths(fields, inputs, path)])
+        void formik.setFieldValue(changedPath, newInput);
     },
     markTouched: () => void formik.setFieldTouched(path),
   };
