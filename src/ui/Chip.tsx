@@ -2,7 +2,14 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './ChoiceRows';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { CORNER_RADIUS, DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import {
+  CORNER_RADIUS,
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  SPACING,
+  useColors,
+} from './theme';
 
 interface ChipProps {
   label: string;
@@ -35,7 +42,7 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled }: ChipProps
   );
 }
 
-/** A horizontally scrolling filter with one selected chip. */
+/** A horizontally scrolling filter with one selected chip. It extends over the screen margins. */
 export function ChipSelector<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <ScrollView
@@ -79,6 +86,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   dimmed: { opacity: DISABLED_OPACITY },
-  selector: { flexGrow: 0, flexShrink: 0 },
-  selectorContent: { gap: SPACING.sm },
+  selector: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
+  selectorContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -59,7 +59,7 @@ export function DocumentPreviewScreen(props: DocumentPreviewScreenProps) {
     >
       <Column>
         {introduction}
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping>
           {chips}
           {canTranslate && (
             <Chip

@@ -93,7 +93,7 @@ function RecipientSources({ onSelect }: { onSelect: (party: Party) => void }) {
   }
 
   return (
-    <Row isWrapping style={{ rowGap: 0 }}>
+    <Row isWrapping>
       {recipients.length > 0 && (
         <Chip
           icon="history"

@@ -12,7 +12,7 @@ export function SourceLinks({ links }: { links: readonly SourceLink[] }) {
   const { runTask } = useTask();
   if (links.length === 0) return null;
   return (
-    <Row isWrapping aria-label={t('onlineSources')} style={{ rowGap: 0 }}>
+    <Row isWrapping aria-label={t('onlineSources')}>
       {links.map(({ title, url }) => (
         <Chip
           key={url}

@@ -58,7 +58,7 @@ export function LineEditor({ line, isVatRegistered, onChange, onRemove }: LineEd
           {renderDecimalInput('unitPrice', 3)}
           {isVatRegistered && renderDecimalInput('vatRate', 2)}
         </Row>
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping>
           {isVatRegistered && <VatRateChips />}
           <DiscountChip />
           {onRemove && <Chip icon="trash-2" label={t('lines.remove')} onPress={onRemove} />}

@@ -82,7 +82,7 @@ export function FieldDrafter({ template, path, instruction }: FieldDrafterProps)
       {isRunning ? (
         <Button variant="link" label={t('common:cancel')} onPress={cancelTask} />
       ) : (
-        <Row gap="xl" isWrapping style={{ rowGap: 0 }}>
+        <Row gap="xl" isWrapping>
           <Button variant="link" label={t('drafting.accept')} onPress={acceptSuggestion} />
           <Button variant="link" label={t('drafting.discard')} onPress={() => setSuggestion('')} />
         </Row>

@@ -113,7 +113,7 @@ function SourceForm({ initialDocument }: { initialDocument?: StoredDocument }) {
         onChange={setTargetLanguage}
       />
       <Column gap="sm">
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping>
           <Chip icon="camera" label={t('source.scan')} onPress={openScanner} />
           <Chip
             icon="paperclip"

@@ -128,7 +128,7 @@ export function PdfSignScreen({ pdf, title, onSaved }: PdfToolParameters) {
     <FixedScreen
       title={t('sign.title')}
       toolbar={
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping>
           <Chip icon="signature" label={t('sign.signature')} onPress={addSignature} />
           <Chip icon="type" label={t('sign.text')} onPress={addText} />
           <Chip label={t('sign.date')} onPress={addDate} />

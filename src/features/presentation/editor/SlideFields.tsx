@@ -23,7 +23,7 @@ export function SlideFields({ editor }: { editor: PresentationEditor }) {
 
   return (
     <Column>
-      <Row isWrapping aria-label={t('fields.layout')} style={{ rowGap: 0 }}>
+      <Row isWrapping aria-label={t('fields.layout')}>
         {SLIDE_LAYOUTS.map(layout => (
           <Chip
             key={layout}

@@ -71,6 +71,6 @@ export function SlidePreview({ editor }: { editor: PresentationEditor }) {
 const styles = StyleSheet.create({
   border: { borderWidth: 1 },
   slide: { aspectRatio: SLIDE_WIDTH / SLIDE_HEIGHT, overflow: 'hidden' },
-  toolbar: { gap: 0 },
+  toolbar: { columnGap: 0 },
   position: { flex: 1 },
 });

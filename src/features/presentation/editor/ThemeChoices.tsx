@@ -23,7 +23,7 @@ export function ThemeChoices({ editor, onChoose }: ThemeChoicesProps) {
     title: presentation.slides[0]?.title || t('list.create'),
   });
   return (
-    <Row gap="md" isWrapping>
+    <Row gap="md" isWrapping style={{ rowGap: SPACING.md }}>
       {THEME_IDS.map(themeId => (
         <Column key={themeId} gap="xs" style={{ width }}>
           <SlideThumbnail
