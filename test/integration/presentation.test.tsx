@@ -63,6 +63,27 @@ test('a new presentation is shared with its text and notes', async () => {
   await closeEditor();
 });
 
+test('a new presentation that is left blank is deleted', async () => {
+  const { database } = await openList();
+  await pressButton('New presentation');
+  await screen.findByText('Slide 1 of 1');
+  await closeEditor();
+  await waitFor(async () =>
+    expect(await queryDocuments(database, { kinds: ['pptx'], limit: 5 })).toMatchObject([
+      { title: 'Meeting' },
+    ]),
+  );
+});
+
+test('a new presentation with text is kept', async () => {
+  await openList();
+  await pressButton('New presentation');
+  await fillField('Title', 'Offer');
+  await closeEditor();
+  await pressButton(/^Offer/);
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Offer');
+});
+
 test('a picked image is in the shared file', async () => {
   const { imagePicker, systemActions } = await openEditor();
   imagePicker.imagesToPick = [await drawPageImage('Plan')];

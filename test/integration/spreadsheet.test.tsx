@@ -60,6 +60,23 @@ test('a new spreadsheet calculates a formula with semicolons', async () => {
   await closeEditor();
 });
 
+test('a new spreadsheet that is left blank is deleted', async () => {
+  await openSpreadsheets();
+  await pressButton('New spreadsheet');
+  await screen.findByLabelText(FORMULA_BAR);
+  await closeEditor();
+  expect(await screen.findByText('No spreadsheets yet')).toBeOnTheScreen();
+});
+
+test('a new spreadsheet with unconfirmed text is kept', async () => {
+  await openSpreadsheets();
+  await pressButton('New spreadsheet');
+  await fillField(FORMULA_BAR, '40');
+  await closeEditor();
+  await pressButton(/^New spreadsheet,/);
+  expect(await screen.findByLabelText('A1, 40')).toBeOnTheScreen();
+});
+
 test('pressing a cell while typing a formula inserts its reference', async () => {
   await importFile();
   await pressLabel('C1');

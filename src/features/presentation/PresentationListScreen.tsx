@@ -29,7 +29,7 @@ export function PresentationListScreen({ startsImport = false }: { startsImport?
   async function openBlankPresentation() {
     const slides = [createSlide({ layout: 'title' })];
     const documentId = await storeNewPresentation(services, '', slides);
-    navigation.openRoute({ name: 'presentation', documentId });
+    navigation.openRoute({ name: 'presentation', documentId, isNew: true });
   }
 
   return (

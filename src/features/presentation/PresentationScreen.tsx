@@ -5,16 +5,21 @@ import { EditorView } from './editor/EditorView';
 import { usePresentationEditor } from './editor/usePresentationEditor';
 import { Presenter } from './presenter/Presenter';
 
-export function PresentationScreen({ documentId }: { documentId: string }) {
+interface PresentationScreenProps {
+  documentId: string;
+  isNew?: boolean;
+}
+
+export function PresentationScreen({ documentId, isNew = false }: PresentationScreenProps) {
   return (
     <DocumentLoader documentId={documentId}>
-      {document => <LoadedPresentation document={document} />}
+      {document => <LoadedPresentation document={document} isNew={isNew} />}
     </DocumentLoader>
   );
 }
 
-function LoadedPresentation({ document }: { document: StoredDocument }) {
-  const editor = usePresentationEditor(document);
+function LoadedPresentation({ document, isNew }: { document: StoredDocument; isNew: boolean }) {
+  const editor = usePresentationEditor(document, isNew);
   const [isPresenting, setIsPresenting] = useState(false);
   return isPresenting ? (
     <Presenter editor={editor} onClose={() => setIsPresenting(false)} />

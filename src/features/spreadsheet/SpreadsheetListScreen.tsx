@@ -35,7 +35,7 @@ export function SpreadsheetListScreen({ startsImport = false }: { startsImport?:
       t('list.create'),
       createWorkbook(`${t('sheets.baseName')}1`),
     );
-    navigation.openRoute({ name: 'spreadsheet', documentId });
+    navigation.openRoute({ name: 'spreadsheet', documentId, isNew: true });
   }
 
   function getActions(document: DocumentSummary): MenuAction[] {

@@ -7,22 +7,27 @@ import { useServices } from '../../services/useServices';
 import { LoadingIndicator } from '../../ui/Progress';
 import { SpreadsheetEditor } from './editor/SpreadsheetEditor';
 
-export function SpreadsheetScreen({ documentId }: { documentId: string }) {
+interface SpreadsheetScreenProps {
+  documentId: string;
+  isNew?: boolean;
+}
+
+export function SpreadsheetScreen({ documentId, isNew = false }: SpreadsheetScreenProps) {
   return (
     <DocumentLoader documentId={documentId}>
-      {document => <WorkbookLoader document={document} />}
+      {document => <WorkbookLoader document={document} isNew={isNew} />}
     </DocumentLoader>
   );
 }
 
-function WorkbookLoader({ document }: { document: DocumentSummary }) {
+function WorkbookLoader({ document, isNew }: { document: DocumentSummary; isNew: boolean }) {
   const { fileSystem } = useServices();
   const { filePath } = document;
   const content = useAsyncValue(
     useCallback(() => readStoredXlsx(fileSystem, filePath), [fileSystem, filePath]),
   );
   return content ? (
-    <SpreadsheetEditor document={document} content={content} />
+    <SpreadsheetEditor document={document} content={content} isNew={isNew} />
   ) : (
     <LoadingIndicator />
   );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAccess } from '../../../common/access/useAccess';
+import { useBlankDocumentCleanup } from '../../../common/documents/useBlankDocumentCleanup';
 import { useAutosave } from '../../../common/useAutosave';
 import { logError } from '../../../common/logError';
 import { useUndoableState } from '../../../common/useUndoableState';
@@ -19,7 +20,8 @@ import { removeUnusedImages, savePresentation } from '../presentationStorage';
 
 export type PresentationEditor = ReturnType<typeof usePresentationEditor>;
 
-export function usePresentationEditor({ id: documentId, formData }: StoredDocument) {
+export function usePresentationEditor(document: StoredDocument, isNew: boolean) {
+  const { id: documentId, formData } = document;
   const services = useServices();
   const { denial, requestAccess } = useAccess('edit');
   const [initialPresentation] = useState(() => presentationSchema.parse(formData));
@@ -33,6 +35,7 @@ export function usePresentationEditor({ id: documentId, formData }: StoredDocume
   const isReadOnly = denial !== null;
 
   useAutosave(history.value, presentation => savePresentation(services, documentId, presentation));
+  useBlankDocumentCleanup(document, isNew && history.value === initialPresentation);
   useEffect(() => {
     removeUnusedImages(services.fileSystem, documentId, initialPresentation).catch(logError);
   }, [services.fileSystem, documentId, initialPresentation]);

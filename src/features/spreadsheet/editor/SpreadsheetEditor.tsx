@@ -21,10 +21,11 @@ import { useStructureMenus } from './useStructureMenus';
 interface SpreadsheetEditorProps {
   document: DocumentSummary;
   content: XlsxContent;
+  isNew: boolean;
 }
 
-export function SpreadsheetEditor({ document, content }: SpreadsheetEditorProps) {
-  const editor = useEditor(document, content);
+export function SpreadsheetEditor({ document, content, isNew }: SpreadsheetEditorProps) {
+  const editor = useEditor(document, content, isNew);
   const input = useFormulaInput(editor);
   const { showAxisMenu } = useStructureMenus(editor);
   const [isExtending, setIsExtending] = useState(false);

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccess } from '../../../common/access/useAccess';
 import { useToday } from '../../../common/deadlines/useToday';
+import { useBlankDocumentCleanup } from '../../../common/documents/useBlankDocumentCleanup';
 import { useAutosave } from '../../../common/useAutosave';
 import { useUndoableState } from '../../../common/useUndoableState';
 import type { DocumentSummary } from '../../../database/documents';
@@ -50,6 +51,7 @@ function useCalculator() {
 export function useEditor(
   document: DocumentSummary,
   { workbook: initialWorkbook, sourceParts }: XlsxContent,
+  isNew: boolean,
 ) {
   const { t } = useTranslation('spreadsheet');
   const services = useServices();
@@ -87,6 +89,7 @@ export function useEditor(
     useMemo(() => ({ workbook, changedText }), [workbook, changedText]),
     () => saveSpreadsheet(services, document, calculate(getWorkbookToSave()), sourceParts),
   );
+  useBlankDocumentCleanup(document, isNew && workbook === initialWorkbook && changedText === null);
 
   /** Makes result the next undo step, or explains its refusal. Returns true if it was applied. */
   function applyEdit(result: EditResult): boolean {
