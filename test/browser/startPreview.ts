@@ -14,13 +14,15 @@ export interface Preview {
 
 /** Starts the server of `npm run dev` on a free loopback port. */
 export function startPreview(): Promise<Preview> {
-  const server = spawn('node_modules/.bin/vite', {
+  const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.mts'], {
     env: { ...process.env, NODE_ENV: 'development', MODEL_PATH: undefined },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   return new Promise((resolve, reject) => {
     server.once('error', reject);
-    server.once('exit', exitCode => reject(new Error(`vite ended with exitCode=${exitCode}`)));
+    server.once('exit', exitCode =>
+      reject(new Error(`The preview ended with exitCode=${exitCode}`)),
+    );
     createInterface(server.stdout).on('line', line => {
       const url = /http:\/\/127\.0\.0\.1:\d+/.exec(stripVTControlCharacters(line))?.[0];
       if (url) resolve({ url, stopServer: () => server.kill() });
