@@ -74,3 +74,10 @@ test('a result says that a rate past its validity may be outdated', async () => 
   await pressButton('Calculate');
   expect(await screen.findByText(/^This result may be outdated/)).toBeOnTheScreen();
 });
+
+test('going back asks before it discards an unfinished form', async () => {
+  await openCalculator(/^Legal deadline/);
+  await selectOption(/^What do you need to do/, 'Object to a payment order');
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
+});

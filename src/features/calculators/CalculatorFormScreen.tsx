@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../common/deadlines/useToday';
 import { DefinedFormScreen } from '../../common/forms/DefinedFormScreen';
 import { useForm } from '../../common/forms/useForm';
+import { useDiscardGuard } from '../../common/useDiscardGuard';
 import type { FormInputs } from '../../domain/forms/FormDefinition';
 import { createInputs } from '../../domain/forms/formInputs';
 import type { CalculatorParams } from '../../navigation/routes/calculators';
@@ -27,6 +28,7 @@ export function CalculatorFormScreen({
     onSubmit: values =>
       navigation.openRoute({ name: 'calculatorResult', calculatorId, replyInputs, values }),
   });
+  useDiscardGuard(form.formik.dirty && form.formik.submitCount === 0);
   return (
     <DefinedFormScreen
       title={t(`titles.${calculatorId}`)}
