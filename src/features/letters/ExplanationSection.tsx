@@ -83,9 +83,11 @@ function CheckedExplanation({ explanation }: { explanation: LetterExplanation })
   const citationList = unverifiedCitations
     .map(id => formatCitationAsWritten(id, text, language))
     .join(', ');
+  const decisionList = explanation.unsupportedDecisions.join(', ');
   const figureList = unsupportedFigures.join('; ');
   const warnings = [
     citationList && t('chat:warning.citations', { list: citationList }),
+    decisionList && t('chat:warning.decisions', { list: decisionList }),
     figureList && t('explanation.unsupportedFigures', { list: figureList }),
     isPartial && t('explanation.partial'),
   ].filter(Boolean);

@@ -1,3 +1,4 @@
+import { findUnsupportedDecisions } from '../../domain/citations/courtDecisions';
 import { findUnsupportedFigures } from '../../domain/figures/findUnsupportedFigures';
 import { type Language, LANGUAGE_NAMES } from '../../domain/language';
 import { repairOcrText } from '../../domain/letters/normalizeOcrText';
@@ -23,6 +24,7 @@ export interface LetterExplanation {
   text: string;
   unsupportedFigures: string[];
   unverifiedCitations: string[];
+  unsupportedDecisions: string[];
   /** True if the model read only the beginning of the letter or did not finish. */
   isPartial: boolean;
 }
@@ -57,6 +59,7 @@ export async function explainLetter(
       ...findUnsupportedDates(text, sourceTexts),
     ],
     unverifiedCitations: (await lawLibrary.checkCitations(text, [])).unverifiedCitations,
+    unsupportedDecisions: findUnsupportedDecisions(text, sourceTexts),
     isPartial: firstPart.length < letterText.length || finishReason !== 'completed',
   };
 }
