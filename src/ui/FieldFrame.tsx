@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { type ColorName, type Colors, CORNER_RADIUS, SPACING } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldTexts {
   label: string;
@@ -13,6 +14,7 @@ export interface FieldTexts {
 
 /** The label above an input and the hint or error under it. */
 export function FieldFrame({ label, hint, error, children }: FieldTexts & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>

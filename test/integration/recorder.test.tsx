@@ -224,7 +224,7 @@ test('a time in the transcript plays the audio from there', async () => {
 
 test('a screen reader can seek', async () => {
   await recordAndTranscribe();
-  await fireEventAsync(screen.getByRole('slider'), 'accessibilityAction', {
+  await fireEventAsync(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   expect(screen.getByText('0:15 / 1:20')).toBeOnTheScreen();

@@ -1,14 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { CORNER_RADIUS, SCREEN_MARGIN, SPACING, useColors } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 const TOAST_DURATION_MS = 2500;
 
 export function Toast({ text, onTimeout }: { text: string; onTimeout: () => void }) {
   const colors = useColors();
+  useAnnouncement(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(onTimeout, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [text, onTimeout]);

@@ -37,7 +37,7 @@ export function PlayerBar({ playback }: { playback: Playback }) {
       )}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('position')}
         aria-valuetext={formatDuration(positionSec)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
