@@ -76,7 +76,7 @@ export const DEADLINE_TITLES: Record<DeadlineType, LocalizedText> = {
   ],
   abusiveDismissalObjection: [
     'Object to a dismissal',
-    'Einsprache gegen Entlassung',
+    'Einsprache gegen die Kündigung',
     'Opposition au licenciement',
     'Opposizione al licenziamento',
     'Возражение против увольнения',

@@ -8,7 +8,7 @@ import type {
 } from '../../src/ports/VoicePorts';
 import { waitForAbort } from './waitForAbort';
 
-export const SAMPLE_SENTENCES: Record<Language, string> = {
+const SAMPLE_SENTENCES: Record<Language, string> = {
   de: 'Wie lange ist die Kündigungsfrist für meine Wohnung?',
   en: 'How long is the notice period for my flat?',
   fr: 'Quel est le délai de congé pour mon appartement ?',

@@ -71,7 +71,7 @@ export function shiftColumns(workbook: Workbook, columnName: string, count: numb
 }
 
 /** Returns the code of an error, and the reason of an uncalculated formula. */
-export function simplifyResult(result: CellResult) {
+function simplifyResult(result: CellResult) {
   if (result instanceof Uncalculated) return result.reason;
   return result instanceof FormulaError ? result.code : result;
 }

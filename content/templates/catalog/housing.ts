@@ -56,7 +56,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
       'Innert 30 Tagen an die Schlichtungsbehörde gelangen',
       'Saisir l’autorité de conciliation dans les 30 jours',
       'Rivolgersi all’autorità di conciliazione entro 30 giorni',
-      'Обратиться в согласительный орган за 30 дней',
+      'Обратиться в примирительный орган за 30 дней',
       'Obratite se organu za mirenje u roku od 30 dana',
     ],
     keywords: [
@@ -85,7 +85,7 @@ export const housingTemplates: readonly CatalogEntry[] = [
       'Tieferen Referenzzinssatz geltend machen',
       'Faire valoir la baisse du taux de référence',
       'Far valere il calo del tasso di riferimento',
-      'Сослаться на снижение референтной ставки',
+      'Сослаться на снижение базовой ставки',
       'Pozovite se na nižu referentnu kamatnu stopu',
     ],
     keywords: [

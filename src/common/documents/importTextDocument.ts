@@ -11,7 +11,7 @@ import type { Services } from '../../services/Services';
 
 export const MAX_TEXT_FILE_BYTE_COUNT = 20_000_000;
 /** About 300 pages. */
-export const MAX_TEXT_LENGTH = 900_000;
+const MAX_TEXT_LENGTH = 900_000;
 
 export interface TextImportFailure {
   error: 'damaged' | 'too-large' | 'no-text' | 'not-utf8' | 'unsupported-format';

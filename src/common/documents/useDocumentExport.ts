@@ -41,10 +41,7 @@ export function useDocumentExport(): DocumentExport {
 }
 
 /** Loads the library of format on first use. */
-export async function renderDocument(
-  model: DocumentModel,
-  format: DocumentFormat,
-): Promise<Uint8Array> {
+async function renderDocument(model: DocumentModel, format: DocumentFormat): Promise<Uint8Array> {
   return format === 'pdf'
     ? (await import('../../formats/pdf/renderPdf')).renderPdf(model)
     : (await import('../../formats/docx/renderDocx')).renderDocx(model);

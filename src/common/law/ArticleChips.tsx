@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { formatCitation } from '../../domain/law/formatCitation';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useSetting } from '../../services/useServices';
@@ -11,7 +10,7 @@ export function ArticleChips({ articleIds }: { articleIds: readonly string[] }) 
   const navigation = useNavigation();
   if (articleIds.length === 0) return null;
   return (
-    <Row isWrapping style={styles.chips}>
+    <Row isWrapping>
       {[...new Set(articleIds)].map(entryId => (
         <Chip
           key={entryId}
@@ -23,5 +22,3 @@ export function ArticleChips({ articleIds }: { articleIds: readonly string[] }) 
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -26,7 +26,7 @@ const LETTER_PATTERN = new RegExp(`^\\p{L}(${LATIN_ORDINALS})?$`, 'u');
 const MAX_LIST_STEP = 5;
 
 /** Reads an article or paragraph number with its suffixes: "336c", "42 sexies", "1er". */
-export function readNumber(tokens: readonly Token[], index: number): Parsed<string> | null {
+function readNumber(tokens: readonly Token[], index: number): Parsed<string> | null {
   const token = getToken(tokens, index);
   if (!/^\d/.test(token.text)) return null;
   let value = NUMBER_PATTERN.exec(

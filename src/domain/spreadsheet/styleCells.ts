@@ -18,7 +18,7 @@ export type StyleChange = Partial<Pick<CellStyle, 'isBold' | 'numberFormat'>>;
 
 /** In characters, as in XLSX. */
 export const DEFAULT_COLUMN_WIDTH = 14;
-export const MIN_COLUMN_WIDTH = 3;
+const MIN_COLUMN_WIDTH = 3;
 const MAX_COLUMN_WIDTH = 60;
 const COLUMN_PADDING_WIDTH = 3;
 

@@ -26,7 +26,7 @@ export function ConversationStart({
   return (
     <Column gap="xl">
       <Section title={t('expert')} gap="sm">
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping>
           {EXPERT_IDS.map(id => (
             <Chip
               key={id}
