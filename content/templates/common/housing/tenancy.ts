@@ -2,6 +2,7 @@ import type { Fields } from '../../../../src/domain/forms/FormDefinition';
 import type { LocalizedText } from '../../../../src/domain/forms/localizedText';
 import type { NextStep, TemplateRule, TextItem } from '../../../../src/domain/templates/Template';
 import { SIGN_IN_INK } from '../nextSteps';
+import { FULL_NAME_FIELD } from '../representation';
 
 export const TENANT: LocalizedText = [
   'Tenant',
@@ -80,18 +81,7 @@ export const TENANCY_FIELDS = {
       'Dodaj osobu',
     ],
     fields: {
-      name: {
-        kind: 'text',
-        keyboard: 'name',
-        label: [
-          'First and last name',
-          'Vor- und Nachname',
-          'Prénom et nom',
-          'Nome e cognome',
-          'Имя и фамилия',
-          'Ime i prezime',
-        ],
-      },
+      name: FULL_NAME_FIELD,
     },
   },
 } as const satisfies Fields;
