@@ -137,3 +137,9 @@ test('the model drafts a table from a description', async () => {
   await pressButton('Draft table');
   expect(await screen.findByLabelText('A4, CHF 2’000.00')).toBeOnTheScreen();
 });
+
+test('a Windows-1252 CSV keeps its accents once its language is chosen', async () => {
+  await importFile('Towns.csv', strToU8('Town\r\nGenève\r\n', true));
+  await pressButton('German, French, Italian or English');
+  expect(await screen.findByLabelText('A2, Genève')).toBeOnTheScreen();
+});
